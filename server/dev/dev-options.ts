@@ -1,0 +1,18 @@
+import { loadConfig } from '../src/common/config/app-config.js';
+import type { AppOptions } from '../src/common/config/app-options.js';
+import { DEFAULT_DATABASE_URL } from './databases.js';
+import { getDevPorts } from './dev-ports.js';
+
+/** Options for development and tests. A variable in `environment` overrides its default. */
+export function createDevOptions(environment: NodeJS.ProcessEnv): AppOptions {
+  const ports = getDevPorts(environment);
+  return {
+    config: loadConfig({
+      DATABASE_URL: DEFAULT_DATABASE_URL,
+      SMTP_URL: `smtp://127.0.0.1:${ports.mailSink}`,
+      MAIL_FROM: 'bookings@skiffbook.test',
+      ...environment,
+    }),
+    rateLimitMultiplier: 1000,
+  };
+}

@@ -1,0 +1,11 @@
+export interface DevPorts {
+  api: number;
+  mailInbox: number;
+  mailSink: number;
+}
+
+/** The stand-ins listen on the ports after PORT, so one setting moves the whole environment. */
+export function getDevPorts(environment: NodeJS.ProcessEnv): DevPorts {
+  const api = Number(environment.PORT ?? 3000);
+  return { api, mailInbox: api + 1, mailSink: api + 2 };
+}

@@ -1,0 +1,20 @@
+import type { INestApplicationContext } from '@nestjs/common';
+import sql, { type Sql } from 'sql-template-tag';
+import type { Member } from '../../src/common/access/member.js';
+import type { Database } from '../../src/common/database/database.js';
+
+export const SEED_TIME_ZONE = 'America/New_York';
+
+export interface SeedContext {
+  app: INestApplicationContext;
+  database: Database;
+  owner: Member;
+  guideUserId: string;
+  mateUserId: string;
+}
+
+/** The instant of a local time of day, `dayOffset` days from today. */
+export function getSeedInstant(dayOffset: number, time: string): Sql {
+  const date = sql`(now() AT TIME ZONE ${SEED_TIME_ZONE})::date + ${dayOffset}::integer`;
+  return sql`((${date} + ${time}::time) AT TIME ZONE ${SEED_TIME_ZONE})`;
+}

@@ -1,0 +1,40 @@
+import type { Rates } from '../trips/calculate-price.js';
+import type { BookingSource, BookingStatus } from './dto/booking.dto.js';
+
+export interface Assignees {
+  assignedUserId: string;
+  mateUserId: string | null;
+}
+
+/** What was booked, when, and at what price. */
+export interface BookingTerms extends Rates {
+  tripId: string;
+  start: string;
+  end: string;
+  partySize: number;
+  totalPrice: number;
+  depositDue: number;
+}
+
+/** A row of `bookings`, as the services read and write it. */
+export interface BookingRecord extends Assignees, BookingTerms {
+  id: string;
+  businessId: string;
+  guestId: string;
+  amountPaid: number;
+  source: BookingSource;
+  status: BookingStatus;
+  contactName: string | null;
+  contactPhone: string | null;
+  notes: string | null;
+  createdBy: string | null;
+}
+
+export function listAssigneeIds({ assignedUserId, mateUserId }: Assignees): string[] {
+  return mateUserId ? [assignedUserId, mateUserId] : [assignedUserId];
+}
+
+/** An active booking occupies its assignees' time. */
+export function isActiveBooking({ status }: { status: BookingStatus }): boolean {
+  return status === 'pending' || status === 'confirmed';
+}

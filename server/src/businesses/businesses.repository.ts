@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import type { Role } from '../common/access/permissions.js';
+import { Database } from '../common/database/database.js';
+import type { BusinessDto, CreateBusinessDto } from './dto/business.dto.js';
+
+interface MemberBusinessRow extends BusinessDto {
+  membershipId: string;
+  role: Role;
+  canEditWebsite: boolean;
+}
+
+const BUSINESS_COLUMNS = sql`
+  business.id, business.name, business.slug, business.time_zone AS "timeZone", business.currency,
+  business.currency_exponent AS "currencyExponent", business.home_waters AS "homeWaters",
+  business.instant_book AS "instantBook", business.payment_account_id AS "paymentAccountId",
+  business.created_at AS "createdAt"`;
+
+@Injectable()
+export class BusinessesRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Returns undefined when the slug is taken. */
+  insertBusiness(
+    fields: CreateBusinessDto,
+    currencyExponent: number,
+  ): Promise<BusinessDto | undefined> {
+    return this.database.queryOptionalRow(sql`
+      INSERT INTO businesses AS business
+        (name, slug, time_zone, currency, currency_exponent, home_waters)
+      VALUES (${fields.name}, ${fields.slug}, ${fields.timeZone}, ${fields.currency},
+        ${currencyExponent}, ${fields.homeWaters})
+      ON CONFLICT (slug) DO NOTHING
+      RETURNING ${BUSINESS_COLUMNS}`);
+  }
+
+  async insertOwnerMembership(businessId: string, userId: string): Promise<void> {
+    await this.database.executeStatement(sql`
+      INSERT INTO memberships (business_id, user_id, role, can_edit_website)
+      VALUES (${businessId}, ${userId}, 'owner', true)`);
+  }
+
+  listMemberBusinesses(userId: string): Promise<MemberBusinessRow[]> {
+    return this.database.queryRows(sql`
+      SELECT ${BUSINESS_COLUMNS}, membership.id AS "membershipId", membership.role,
+        membership.can_edit_website AS "canEditWebsite"
+      FROM memberships membership
+      JOIN businesses business ON business.id = membership.business_id
+      WHERE membership.user_id = ${userId} AND membership.status = 'active'
+      ORDER BY membership.created_at`);
+  }
+
+  /** Region ids only: PostgreSQL reads a name such as CET as a fixed offset. */
+  async listTimeZoneIds(): Promise<string[]> {
+    const rows = await this.database.queryRows<{ name: string }>(sql`
+      SELECT name FROM pg_timezone_names
+      WHERE name = 'UTC'
+        OR name ~ '^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)/'
+      ORDER BY name`);
+    return rows.map((row) => row.name);
+  }
+}

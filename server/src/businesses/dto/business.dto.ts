@@ -1,0 +1,46 @@
+import { Transform } from 'class-transformer';
+import { IsISO4217CurrencyCode, Length, Matches } from 'class-validator';
+import { IsText } from '../../common/validation/value-validators.js';
+
+export class CreateBusinessDto {
+  @IsText({ maxLength: 100 })
+  name: string;
+
+  /** The last segment of the website's address. */
+  @Transform(({ value }: { value: unknown }) =>
+    typeof value === 'string' ? value.trim().toLowerCase() : value,
+  )
+  @Matches(/^[a-z0-9]+(-[a-z0-9]+)*$/, {
+    message: 'slug must consist of letters and digits, separated by single hyphens',
+  })
+  @Length(2, 60)
+  slug: string;
+
+  /** An id from `GET /business-options`, such as `America/New_York`. */
+  @IsText({ maxLength: 100 })
+  timeZone: string;
+
+  /** An ISO 4217 code. */
+  @Transform(({ value }: { value: unknown }) =>
+    typeof value === 'string' ? value.trim().toUpperCase() : value,
+  )
+  @IsISO4217CurrencyCode({ message: 'currency must be an ISO 4217 code such as USD' })
+  currency: string;
+
+  @IsText({ maxLength: 200, allowEmpty: true })
+  homeWaters: string;
+}
+
+export class BusinessDto {
+  id: string;
+  name: string;
+  slug: string;
+  timeZone: string;
+  currency: string;
+  /** Count of decimal digits in a major unit: 2 for USD, 0 for JPY. */
+  currencyExponent: number;
+  homeWaters: string;
+  instantBook: boolean;
+  paymentAccountId: string | null;
+  createdAt: string;
+}

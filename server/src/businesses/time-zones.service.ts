@@ -1,0 +1,36 @@
+import { Injectable } from '@nestjs/common';
+import { isTimeZone } from 'class-validator';
+import { BadRequestError } from '../common/errors/api-error.js';
+import { getTimeZoneName } from '../common/time/get-time-zone-name.js';
+import { BusinessesRepository } from './businesses.repository.js';
+import type { NamedOptionDto } from './dto/business-options.dto.js';
+
+/** The time zones that both PostgreSQL and the JavaScript runtime know. */
+@Injectable()
+export class TimeZonesService {
+  private cachedIds?: string[];
+
+  constructor(private readonly businessesRepository: BusinessesRepository) {}
+
+  async listTimeZones(): Promise<NamedOptionDto[]> {
+    return (await this.listIds()).map((id) => ({ id, name: getTimeZoneName(id) }));
+  }
+
+  /** Returns the id in its canonical case, or throws a 400. */
+  async resolveTimeZone(timeZone: string): Promise<string> {
+    const ids = await this.listIds();
+    const match = ids.find((id) => id.toLowerCase() === timeZone.toLowerCase());
+    if (!match) {
+      throw new BadRequestError(
+        'UNKNOWN_TIME_ZONE',
+        `timeZone ${timeZone} is not an IANA id such as America/New_York`,
+      );
+    }
+    return match;
+  }
+
+  private async listIds(): Promise<string[]> {
+    this.cachedIds ??= (await this.businessesRepository.listTimeZoneIds()).filter(isTimeZone);
+    return this.cachedIds;
+  }
+}

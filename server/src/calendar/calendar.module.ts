@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { BlocksModule } from '../blocks/blocks.module.js';
+import { BookingsModule } from '../bookings/bookings.module.js';
+import { CalendarController } from './calendar.controller.js';
+import { CalendarRepository } from './calendar.repository.js';
+import { CalendarService } from './calendar.service.js';
+
+@Module({
+  imports: [BlocksModule, BookingsModule],
+  controllers: [CalendarController],
+  providers: [CalendarService, CalendarRepository],
+})
+export class CalendarModule {}

@@ -1,0 +1,22 @@
+import { BlockDto } from '../../blocks/dto/block.dto.js';
+import { BookingDto } from '../../bookings/dto/booking.dto.js';
+
+/** A member's time that is taken outside this business: by a calendar event or another business. */
+export class BusyTimeDto {
+  id: string;
+  userId: string;
+  /** The calendar's name, shown only to the calendar's owner. */
+  sourceName: string | null;
+  start: string;
+  end: string;
+  localStart: string;
+  localEnd: string;
+  allDay: boolean;
+}
+
+export class CalendarDto {
+  /** Every booking that overlaps the dates, except cancelled ones. */
+  bookings: BookingDto[];
+  blocks: BlockDto[];
+  busyTimes: BusyTimeDto[];
+}

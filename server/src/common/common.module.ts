@@ -1,0 +1,31 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { ThrottlerModule } from '@nestjs/throttler';
+import { createThrottlerOptions } from './access/rate-limit.js';
+import { AppConfig } from './config/app-config.js';
+import { AppOptions } from './config/app-options.js';
+import { Database } from './database/database.js';
+import { JobQueue } from './jobs/job-queue.js';
+import { JobRunner } from './jobs/job-runner.js';
+import { LocalTimeService } from './time/local-time.service.js';
+
+/** Infrastructure that every feature module can inject. */
+@Module({})
+export class CommonModule {
+  static register(options: AppOptions): DynamicModule {
+    const providers = [
+      { provide: AppOptions, useValue: options },
+      { provide: AppConfig, useValue: options.config },
+      Database,
+      JobQueue,
+      JobRunner,
+      LocalTimeService,
+    ];
+    return {
+      module: CommonModule,
+      global: true,
+      imports: [ThrottlerModule.forRoot(createThrottlerOptions(options.rateLimitMultiplier))],
+      providers,
+      exports: providers,
+    };
+  }
+}

@@ -1,0 +1,19 @@
+import type { Logger } from '@nestjs/common';
+import pg from 'pg';
+
+/** Creates a pool that survives dropped connections: an unhandled `error` event ends the process. */
+export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    // Idle connections stay open, because they hold the prepared statements.
+    idleTimeoutMillis: 0,
+    connectionTimeoutMillis: 30_000,
+    // Compiling a plan takes longer than any of the application's queries.
+    options: '-c jit=off -c timezone=UTC',
+  });
+  const logError = (error: Error): void => logger.warn(`Connection lost: ${error.message}`);
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}

@@ -1,0 +1,67 @@
+import {
+  Injectable,
+  Logger,
+  type OnApplicationBootstrap,
+  type OnModuleDestroy,
+} from '@nestjs/common';
+import {
+  type CronItem,
+  parseCronItems,
+  run,
+  type Runner,
+  type TaskList,
+  Logger as WorkerLogger,
+} from 'graphile-worker';
+import type pg from 'pg';
+import { AppConfig } from '../config/app-config.js';
+import { createPool } from '../database/create-pool.js';
+import type { JobAttempt, JobDefinition } from './job-definition.js';
+
+const CONCURRENCY = 5;
+
+/** Runs queued and scheduled jobs. Handlers register themselves in `onModuleInit`. */
+@Injectable()
+export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly logger = new Logger(JobRunner.name);
+  private readonly taskList: TaskList = {};
+  private readonly cronItems: CronItem[] = [];
+  private readonly pool: pg.Pool;
+  private runner?: Runner;
+
+  constructor(config: AppConfig) {
+    this.pool = createPool(config.databaseUrl, CONCURRENCY, this.logger);
+  }
+
+  /** A handler that rejects is retried, so it must be safe to run twice. */
+  registerHandler<Payload>(
+    job: JobDefinition<Payload>,
+    handleJob: (payload: Payload, attempt: JobAttempt) => Promise<void>,
+  ): void {
+    this.taskList[job.name] = (payload, helpers): Promise<void> =>
+      handleJob(payload as Payload, { attemptNumber: helpers.job.attempts });
+  }
+
+  /** Runs `handleJob` once per match of `cronPattern` (UTC), whatever the number of processes. */
+  registerSchedule(name: string, cronPattern: string, handleJob: () => Promise<void>): void {
+    this.taskList[name] = handleJob;
+    this.cronItems.push({ task: name, match: cronPattern, options: { maxAttempts: 3 } });
+  }
+
+  async onApplicationBootstrap(): Promise<void> {
+    this.runner = await run({
+      pgPool: this.pool,
+      concurrency: CONCURRENCY,
+      noHandleSignals: true,
+      taskList: this.taskList,
+      parsedCronItems: parseCronItems(this.cronItems),
+      logger: new WorkerLogger(() => (level: string, message: string): void => {
+        if (level === 'error' || level === 'warning') this.logger.warn(message);
+      }),
+    });
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+}

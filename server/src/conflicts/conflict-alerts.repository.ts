@@ -1,0 +1,68 @@
+import { Injectable } from '@nestjs/common';
+import sql, { type Sql } from 'sql-template-tag';
+import { hasPermission, type Member } from '../common/access/member.js';
+import { Database } from '../common/database/database.js';
+import type { ConflictAlertDto } from './dto/conflict.dto.js';
+import { selectConflicts, selectOverlaps, STORED_SUBJECT } from './select-conflicts.js';
+
+export interface NewConflictAlert {
+  id: string;
+  bookingId: string;
+}
+
+const IS_UPCOMING = sql`subject.status IN ('pending', 'confirmed')
+  AND subject.start_at > now() - interval '24 hours' AND subject.end_at > now()`;
+
+/** The owner gets every alert; other members get those of their own bookings. */
+function matchMemberAlerts(member: Member): Sql {
+  return sql`alert.business_id = ${member.businessId} AND subject.id = alert.booking_id AND (
+    ${hasPermission(member, 'manageAllBookings')}
+    OR ${member.userId}::uuid IN (subject.assigned_user_id, subject.mate_user_id)
+  )`;
+}
+
+@Injectable()
+export class ConflictAlertsRepository {
+  constructor(private readonly database: Database) {}
+
+  insertMissingAlerts(userId: string): Promise<NewConflictAlert[]> {
+    // A busy time with exactly the booking's range is that booking, listed on another calendar.
+    return this.database.queryRows(sql`
+      INSERT INTO conflict_alerts (business_id, booking_id, start_at, end_at)
+      SELECT subject.business_id, subject.id, overlap.start_at, overlap.end_at
+      FROM memberships membership
+      JOIN bookings subject ON subject.business_id = membership.business_id AND ${IS_UPCOMING}
+      CROSS JOIN LATERAL (${selectOverlaps(STORED_SUBJECT)}) overlap
+      WHERE membership.user_id = ${userId}
+        AND NOT (overlap.kind = 'busy'
+          AND overlap.start_at = subject.start_at AND overlap.end_at = subject.end_at)
+      ORDER BY subject.id, overlap.start_at, overlap.end_at
+      ON CONFLICT DO NOTHING
+      RETURNING id, booking_id AS "bookingId"`);
+  }
+
+  /** Lists the alerts whose overlap still exists. */
+  listAlerts(member: Member): Promise<ConflictAlertDto[]> {
+    return this.database.queryRows(sql`
+      SELECT DISTINCT ON (subject.start_at, alert.id)
+        alert.id, subject.id AS "bookingId", live.conflict,
+        coalesce(subject.contact_name, guest.name) AS "guestName",
+        subject.start_at AT TIME ZONE ${member.timeZone} AS "localStart"
+      FROM conflict_alerts alert
+      JOIN bookings subject ON ${matchMemberAlerts(member)} AND ${IS_UPCOMING}
+      JOIN guests guest ON guest.id = subject.guest_id
+      JOIN LATERAL (${selectConflicts(member, STORED_SUBJECT)}) live
+        ON live.start_at = alert.start_at AND live.end_at = alert.end_at
+      WHERE alert.end_at > now() AND NOT alert.dismissed
+      ORDER BY subject.start_at, alert.id`);
+  }
+
+  /** Returns whether the alert exists. */
+  async dismissAlert(member: Member, alertId: string): Promise<boolean> {
+    const rowCount = await this.database.executeStatement(sql`
+      UPDATE conflict_alerts alert SET dismissed = true
+      FROM bookings subject
+      WHERE alert.id = ${alertId} AND ${matchMemberAlerts(member)}`);
+    return rowCount > 0;
+  }
+}

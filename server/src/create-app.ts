@@ -1,0 +1,27 @@
+import type { LoggerService } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { AppModule } from './app.module.js';
+import type { AppOptions } from './common/config/app-options.js';
+import { runMigrations } from './common/database/run-migrations.js';
+import { ApiErrorFilter } from './common/errors/api-error.filter.js';
+import { createValidationPipe } from './common/validation/create-validation-pipe.js';
+
+/** Migrates the database and builds the application that every entry point runs. */
+export async function createApp(
+  options: AppOptions,
+  logger: LoggerService,
+): Promise<NestExpressApplication> {
+  await runMigrations(options.config.databaseUrl);
+  const app = await NestFactory.create<NestExpressApplication>(AppModule.register(options), {
+    logger,
+    bodyParser: false,
+  });
+  app.set('trust proxy', options.config.trustedProxyCount);
+  app.set('etag', false);
+  app.useSecurityHeaders();
+  app.useBodyParser('json', { limit: '1mb' });
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalFilters(new ApiErrorFilter());
+  return app;
+}

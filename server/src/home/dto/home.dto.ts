@@ -1,0 +1,21 @@
+import { BookingDto } from '../../bookings/dto/booking.dto.js';
+import { ConflictAlertDto } from '../../conflicts/dto/conflict.dto.js';
+
+export class HomeDto {
+  /** The current date in the business time zone. */
+  today: string;
+  hasTrips: boolean;
+  /** Paid today and in the six days before. Null without the permission `viewInsights`. */
+  revenueLast7Days: number | null;
+  pendingCount: number;
+  /** Pending and confirmed bookings that start today or in the six days after. */
+  weekBookingCount: number;
+  todayBookings: BookingDto[];
+  /** The next three confirmed bookings after today. */
+  nextBookings: BookingDto[];
+  /** The earliest ten. */
+  pendingBookings: BookingDto[];
+  /** The latest five confirmed bookings that have ended. */
+  finishedBookings: BookingDto[];
+  conflictAlerts: ConflictAlertDto[];
+}

@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import sql, { type Sql } from 'sql-template-tag';
+import { matchVisibleBookings } from '../common/access/booking-visibility.js';
+import { hasPermission, type Member } from '../common/access/member.js';
+import { Database } from '../common/database/database.js';
+import { matchBookingsInRange } from '../conflicts/select-occupied-times.js';
+
+export interface HomeSummary {
+  today: string;
+  hasTrips: boolean;
+  revenueLast7Days: number | null;
+  pendingCount: number;
+  weekBookingCount: number;
+  todayIds: string[];
+  nextIds: string[];
+  pendingIds: string[];
+  finishedIds: string[];
+}
+
+@Injectable()
+export class HomeRepository {
+  constructor(private readonly database: Database) {}
+
+  getSummary(member: Member): Promise<HomeSummary> {
+    const today = sql`(now() AT TIME ZONE ${member.timeZone})::date`;
+    const getMidnight = (dayOffset: number): Sql =>
+      sql`((${today} + ${dayOffset}::integer)::timestamp AT TIME ZONE ${member.timeZone})`;
+    const fromBookings = sql`FROM bookings booking WHERE ${matchVisibleBookings(member)}`;
+
+    return this.database.queryRow(sql`
+      SELECT ${today} AS today,
+        EXISTS (SELECT FROM trips WHERE business_id = ${member.businessId}) AS "hasTrips",
+        CASE WHEN ${hasPermission(member, 'viewInsights')} THEN (
+          SELECT coalesce(sum(amount), 0) FROM payments
+          WHERE business_id = ${member.businessId} AND status = 'paid'
+            AND paid_at >= ${getMidnight(-6)}
+        ) END AS "revenueLast7Days",
+        (SELECT count(*) ${fromBookings} AND status = 'pending') AS "pendingCount",
+        (
+          SELECT count(*) ${fromBookings} AND status IN ('pending', 'confirmed')
+            AND start_at >= ${getMidnight(0)} AND start_at < ${getMidnight(7)}
+        ) AS "weekBookingCount",
+        ARRAY(
+          SELECT id ${fromBookings} AND status <> 'cancelled'
+            AND ${matchBookingsInRange({ start: getMidnight(0), end: getMidnight(1) })}
+        ) AS "todayIds",
+        ARRAY(
+          SELECT id ${fromBookings} AND status = 'confirmed' AND start_at >= ${getMidnight(1)}
+          ORDER BY start_at LIMIT 3
+        ) AS "nextIds",
+        ARRAY(
+          SELECT id ${fromBookings} AND status = 'pending' ORDER BY start_at LIMIT 10
+        ) AS "pendingIds",
+        ARRAY(
+          SELECT id ${fromBookings} AND status = 'confirmed' AND start_at < now() AND end_at <= now()
+          ORDER BY start_at DESC LIMIT 5
+        ) AS "finishedIds"`);
+  }
+}

@@ -1,0 +1,30 @@
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { createTransport, type Transporter } from 'nodemailer';
+import { AppConfig } from '../common/config/app-config.js';
+import type { Email } from './email.js';
+
+/** The SMTP transport. Only job handlers call it; a request enqueues a job. */
+@Injectable()
+export class MailService implements OnApplicationShutdown {
+  private readonly transporter: Transporter;
+
+  constructor(private readonly config: AppConfig) {
+    this.transporter = createTransport({
+      url: config.smtpUrl,
+      connectionTimeout: 10_000,
+      greetingTimeout: 10_000,
+      socketTimeout: 30_000,
+    });
+  }
+
+  async sendEmail({ senderName, ...email }: Email): Promise<void> {
+    await this.transporter.sendMail({
+      ...email,
+      from: { name: senderName, address: this.config.mailFrom },
+    });
+  }
+
+  onApplicationShutdown(): void {
+    this.transporter.close();
+  }
+}

@@ -1,0 +1,16 @@
+import { Controller, Get } from '@nestjs/common';
+import { CurrentSession, SessionOnly } from '../common/access/access.decorators.js';
+import type { Session } from '../common/access/member.js';
+import { AccountDto } from './dto/user.dto.js';
+import { UsersService } from './users.service.js';
+
+@Controller('api/v1/account')
+@SessionOnly()
+export class UsersController {
+  constructor(private readonly usersService: UsersService) {}
+
+  @Get()
+  getAccount(@CurrentSession() session: Session): Promise<AccountDto> {
+    return this.usersService.getAccount(session.userId);
+  }
+}

@@ -1,0 +1,101 @@
+import sql from 'sql-template-tag';
+import { describe, expect, it } from 'vitest';
+import { createMemberFixture } from '../support/account-fixtures.js';
+import {
+  createBookingFixture,
+  createBusinessFixture,
+  getBooking,
+  postBlock,
+  postBooking,
+} from '../support/booking-fixtures.js';
+import { createTestApp } from '../support/test-app.js';
+
+const app = await createTestApp();
+
+async function createTeam(role: 'guide' | 'mate') {
+  const { owner, trip } = await createBusinessFixture(app);
+  return { owner, trip, member: await createMemberFixture(app, owner, role) };
+}
+
+describe('a guide', () => {
+  it('sees the booking of another member without actions', async () => {
+    const { owner, trip, member } = await createTeam('guide');
+    const { id } = await createBookingFixture(owner, trip);
+
+    expect((await getBooking(member, id)).allowedActions).toEqual([]);
+  });
+
+  it('cannot cancel the booking of another member', async () => {
+    const { owner, trip, member } = await createTeam('guide');
+    const { id } = await createBookingFixture(owner, trip);
+
+    expect((await member.api.post(`/bookings/${id}/cancel`)).status).toBe(403);
+  });
+
+  it('cannot book another member', async () => {
+    const { owner, trip, member } = await createTeam('guide');
+
+    expect((await postBooking(member, trip, { assignedUserId: owner.userId })).status).toBe(403);
+  });
+
+  it('cannot reassign their own booking', async () => {
+    const { owner, trip, member } = await createTeam('guide');
+    const { id } = await createBookingFixture(member, trip);
+
+    const response = await member.api.patch(`/bookings/${id}`, { assignedUserId: owner.userId });
+
+    expect(response.status).toBe(403);
+  });
+
+  it('cannot block the whole business', async () => {
+    const { member } = await createTeam('guide');
+
+    expect((await postBlock(member, { userId: null })).status).toBe(403);
+  });
+
+  it('loses access on the first request after revocation', async () => {
+    const { member } = await createTeam('guide');
+
+    await app.database.executeStatement(sql`
+      UPDATE memberships SET status = 'revoked' WHERE user_id = ${member.userId}`);
+
+    expect((await member.api.get('/bookings')).status).toBe(403);
+  });
+});
+
+describe('a mate', () => {
+  it('cannot create a booking', async () => {
+    const { trip, member } = await createTeam('mate');
+
+    expect((await postBooking(member, trip)).status).toBe(403);
+  });
+
+  it('cannot be the assignedUserId', async () => {
+    const { owner, trip, member } = await createTeam('mate');
+
+    const response = await postBooking(owner, trip, { assignedUserId: member.userId });
+
+    expect(response.body.code).toBe('INVALID_ASSIGNEE');
+  });
+
+  it.each(['/bookings', '/guests'])('sees nothing of an unassigned booking on %s', async (path) => {
+    const { owner, trip, member } = await createTeam('mate');
+    await createBookingFixture(owner, trip);
+
+    expect((await member.api.get(path)).body.items).toEqual([]);
+  });
+
+  it('may close out an assigned booking that has ended', async () => {
+    const { owner, trip, member } = await createTeam('mate');
+    const { id } = await createBookingFixture(owner, trip, {
+      localStart: '2020-06-10T08:00',
+      mateUserId: member.userId,
+    });
+
+    expect((await getBooking(member, id)).allowedActions).toEqual([
+      'complete',
+      'markNoShow',
+      'recordPayment',
+    ]);
+  });
+});

@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Skiffbook',
+  slug: 'skiffbook-preview',
+  platforms: ['web'],
+  userInterfaceStyle: 'automatic',
+};

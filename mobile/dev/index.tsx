@@ -1,0 +1,14 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { App } from '@/App';
+import { browserAdapters } from './adapters/browserAdapters';
+import '../global.css';
+
+// End-to-end tests store the address of their own server.
+const serverUrl = localStorage.getItem('serverUrl') ?? `http://${location.hostname}:3000`;
+
+function PreviewApp(): ReactElement {
+  return <App adapters={browserAdapters} serverUrl={serverUrl} />;
+}
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,26 @@
+import { type ComponentType, createContext, useContext } from 'react';
+import type { StateStorage } from 'zustand/middleware';
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  title: string;
+  /** `2027-03-12` or `07:00`, according to `mode`. */
+  value: string;
+  onConfirm: (value: string) => void;
+  onDismiss: () => void;
+}
+
+/** The device-specific parts of the app. Each entry point passes its own set to `<App>`. */
+export interface Adapters {
+  secureStore: StateStorage;
+  /** Open while it is mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) throw new Error('useAdapters requires an AdaptersContext provider');
+  return adapters;
+}

@@ -1,0 +1,8 @@
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import type { Adapters } from '../Adapters';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+
+export const nativeAdapters: Adapters = {
+  secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
+  DateTimePicker: NativeDateTimePicker,
+};

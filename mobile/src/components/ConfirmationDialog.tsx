@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { answerConfirmation, useConfirmationStore } from '@/stores/confirmationStore';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** Renders the dialog that `requestConfirmation` opens. */
+export function ConfirmationDialog(): ReactElement | null {
+  const request = useConfirmationStore((state) => state.request);
+  if (!request) return null;
+
+  const { title, message, confirmLabel, cancelLabel, isDestructive = true } = request;
+  return (
+    <Modal
+      visible
+      onDismiss={() => answerConfirmation(false)}
+      overlayAccessibilityLabel="Close dialog"
+      contentContainerStyle={{ margin: 24, borderRadius: 24 }}
+    >
+      <View role="alertdialog" aria-label={title} className="gap-2 rounded-sheet bg-surface p-5">
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        <Text color="textMuted" className="mb-2">
+          {message}
+        </Text>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => answerConfirmation(true)}
+        />
+        <Button label={cancelLabel} variant="outline" onPress={() => answerConfirmation(false)} />
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Chip } from '../Chip';
+import { LinkButton } from '../LinkButton';
+import { Field } from './Field';
+import { TextBox } from './TextBox';
+import type { FieldBinding } from './useZodForm';
+
+interface TagsFieldProps<Input extends FieldValues, Output> extends FieldBinding<
+  Input,
+  Output,
+  string[]
+> {
+  label: string;
+  placeholder: string;
+}
+
+/** Appends the comma-separated entries of `text`, except blanks and case-insensitive repeats. */
+export function appendTags(tags: string[], text: string): string[] {
+  const candidates = [...tags, ...text.split(/[,;\n]/).map((entry) => entry.trim())];
+  const keys = candidates.map((tag) => tag.toLowerCase());
+  return candidates.filter((tag, index) => tag !== '' && keys.indexOf(tag.toLowerCase()) === index);
+}
+
+/** A list of short labels. The form's value includes text that is typed but not yet added. */
+export function TagsField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  placeholder,
+}: TagsFieldProps<Input, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const [tags, setTags] = useState<string[]>(value);
+  const [draft, setDraft] = useState('');
+
+  function updateTags(nextTags: string[], nextDraft: string): void {
+    setTags(nextTags);
+    setDraft(nextDraft);
+    onChange(appendTags(nextTags, nextDraft));
+  }
+
+  function addTags(text: string): void {
+    updateTags(appendTags(tags, text), '');
+  }
+
+  return (
+    <Field label={label} error={fieldState.error?.message}>
+      <TextBox
+        label={label}
+        icon="fish-outline"
+        placeholder={placeholder}
+        inputRef={ref}
+        value={draft}
+        isInvalid={fieldState.invalid}
+        autoCapitalize="words"
+        submitBehavior="submit"
+        onChangeText={(text) => (/[,;]\s*$/.test(text) ? addTags(text) : updateTags(tags, text))}
+        onSubmitEditing={() => addTags(draft)}
+        trailing={draft.trim() !== '' && <LinkButton label="Add" onPress={() => addTags(draft)} />}
+      />
+      {tags.length > 0 && (
+        <View className="flex-row flex-wrap gap-2 pt-0.5">
+          {tags.map((tag) => (
+            <Chip
+              key={tag}
+              label={tag}
+              accessibilityLabel={`Remove ${tag}`}
+              trailingIcon="close"
+              onPress={() =>
+                updateTags(
+                  tags.filter((other) => other !== tag),
+                  draft,
+                )
+              }
+            />
+          ))}
+        </View>
+      )}
+    </Field>
+  );
+}

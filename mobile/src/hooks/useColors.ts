@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+import { type Colors, LIGHT_COLORS } from '@/constants/tokens';
+
+export const ColorsContext = createContext(LIGHT_COLORS);
+
+/** The current theme's colours, for props that take no class name. */
+export function useColors(): Colors {
+  return useContext(ColorsContext);
+}

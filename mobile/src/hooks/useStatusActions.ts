@@ -1,0 +1,55 @@
+import { type StatusChange, useChangeBookingStatus } from '@/services/bookingService';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import type { Booking } from '@/types/models';
+import { reportOutcome } from '@/utils/feedback';
+import { formatDate } from '@/utils/formatTime';
+import { formatMoney } from '@/utils/money';
+import { useBusiness } from './useAccount';
+
+export interface StatusActions {
+  /** The change that is being saved. */
+  activeChange: StatusChange | undefined;
+  confirmBooking: () => Promise<unknown>;
+  cancelBooking: () => Promise<unknown>;
+  completeBooking: () => Promise<unknown>;
+  markNoShow: () => Promise<unknown>;
+}
+
+/** A booking's status changes, each with its confirmation and feedback. */
+export function useStatusActions(booking: Booking): StatusActions {
+  const business = useBusiness();
+  const { mutateAsync: changeStatus, isPending, variables } = useChangeBookingStatus(booking.id);
+
+  async function cancelBooking(): Promise<void> {
+    const verb = booking.status === 'pending' ? 'Decline' : 'Cancel';
+    const refundNote =
+      booking.amountPaid > 0
+        ? ` The ${formatMoney(booking.amountPaid, business)} paid isn’t refunded automatically.`
+        : '';
+    const isConfirmed = await requestConfirmation({
+      title: `${verb} this booking?`,
+      message: `${booking.guestName}’s time on ${formatDate(booking.localStart)} opens up again. This can’t be undone.${refundNote}`,
+      confirmLabel: `${verb} booking`,
+      cancelLabel: 'Keep booking',
+    });
+    if (isConfirmed) await reportOutcome(changeStatus('cancel'), 'Booking cancelled');
+  }
+
+  async function markNoShow(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Mark as a no-show?',
+      message: `${booking.guestName}’s booking is closed and any payments stay. This can’t be undone.`,
+      confirmLabel: 'Mark no-show',
+      cancelLabel: 'Go back',
+    });
+    if (isConfirmed) await reportOutcome(changeStatus('no-show'), 'Marked as a no-show');
+  }
+
+  return {
+    activeChange: isPending ? variables : undefined,
+    confirmBooking: () => reportOutcome(changeStatus('confirm'), 'Booking confirmed'),
+    cancelBooking,
+    completeBooking: () => reportOutcome(changeStatus('complete'), 'Trip completed'),
+    markNoShow,
+  };
+}

@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { type Colors, DARK_COLORS } from '@/constants/tokens';
+import { AccountContext } from '@/hooks/useAccount';
+import { useColors } from '@/hooks/useColors';
+import { LaunchScreen } from '@/screens/auth/LaunchScreen';
+import { renderSignedOutScreens } from '@/screens/auth/routes';
+import { useAccountQuery } from '@/services/accountService';
+import { useSessionStore } from '@/stores/sessionStore';
+import { LINKING } from './linking';
+import { renderSignedInScreens } from './renderSignedInScreens';
+import { Stack } from './Stack';
+
+function createNavigationTheme(colors: Colors): Theme {
+  const { primary, background, surface, text, border, dangerFill } = colors;
+  return {
+    ...DefaultTheme,
+    dark: colors === DARK_COLORS,
+    colors: { primary, background, card: surface, text, border, notification: dangerFill },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const { token, businessId } = useSessionStore();
+  const { data, error, refetch } = useAccountQuery();
+  const account = useMemo(() => {
+    if (!token || !data) return undefined;
+    return {
+      ...data,
+      membership: data.memberships.find((membership) => membership.businessId === businessId),
+    };
+  }, [token, data, businessId]);
+
+  if (token && !account) return <LaunchScreen error={error} onRetry={refetch} />;
+  return (
+    <AccountContext value={account}>
+      <NavigationContainer
+        linking={LINKING}
+        theme={createNavigationTheme(colors)}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {account ? renderSignedInScreens(account) : renderSignedOutScreens()}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}

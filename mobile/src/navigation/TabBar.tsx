@@ -1,0 +1,54 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { TabRoutes } from './types';
+
+const TAB_ICONS = { Home: 'home', Calendar: 'calendar', More: 'grid' } as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View
+      role="navigation"
+      className="-mx-px rounded-t-sheet border border-b-0 border-border bg-surface"
+      style={{ paddingBottom: Math.max(insets.bottom - 8, 8) }}
+    >
+      <View role="tablist" className="flex-row px-2 pt-2">
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const icon = TAB_ICONS[route.name as keyof TabRoutes];
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name, route.params)}
+              className="flex-1 items-center gap-0.5"
+            >
+              <View
+                className={`size-10 items-center justify-center rounded-full ${isSelected ? 'bg-primary' : 'bg-surfaceMuted'}`}
+              >
+                <Icon
+                  name={isSelected ? icon : `${icon}-outline`}
+                  size={22}
+                  color={isSelected ? 'onPrimary' : 'textMuted'}
+                />
+              </View>
+              <Text
+                variant={isSelected ? 'tag' : 'caption'}
+                color={isSelected ? 'link' : 'textMuted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
+              >
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { FormError } from '@/components/form/FormError';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { EMAIL_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { WelcomeScreen } from '@/components/screen/WelcomeScreen';
+import type { ScreenProps } from '@/navigation/types';
+import { useRequestPasswordReset } from '@/services/authService';
+import { emailSchema } from '@/utils/fieldSchemas';
+
+const schema = z.object({ email: emailSchema });
+
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: ScreenProps<'ForgotPassword'>): ReactElement {
+  const requestReset = useRequestPasswordReset();
+  const form = useZodForm({
+    schema,
+    defaultValues: { email: route.params.email },
+    onSubmit: async (values) => {
+      await requestReset.mutateAsync(values);
+      navigation.navigate('ResetPassword', values);
+    },
+  });
+  return (
+    <WelcomeScreen title="Forgot your password?" message="We’ll email you a code to set a new one.">
+      <TextField
+        control={form.control}
+        name="email"
+        label="Email"
+        placeholder="you@example.com"
+        autoComplete="email"
+        enterKeyHint="send"
+        onSubmitEditing={form.submitForm}
+        {...EMAIL_INPUT_PROPS}
+      />
+      <FormError form={form} />
+      <SubmitButton form={form} label="Send code" className="mt-2" />
+    </WelcomeScreen>
+  );
+}

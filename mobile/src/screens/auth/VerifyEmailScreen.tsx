@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { FormError } from '@/components/form/FormError';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { LinkButton } from '@/components/LinkButton';
+import { WelcomeScreen } from '@/components/screen/WelcomeScreen';
+import { useAccount } from '@/hooks/useAccount';
+import type { ScreenProps } from '@/navigation/types';
+import { useResendVerification, useVerifyEmail } from '@/services/authService';
+import { reportOutcome, showSuccess } from '@/utils/feedback';
+import { codeSchema } from '@/utils/fieldSchemas';
+import { CODE_INPUT_PROPS } from './codeInputProps';
+
+const schema = z.object({ code: codeSchema });
+
+export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): ReactElement {
+  const { user } = useAccount();
+  const resendCode = useResendVerification();
+  const verifyEmail = useVerifyEmail();
+  const form = useZodForm({
+    schema,
+    defaultValues: { code: '' },
+    onSubmit: async (values) => {
+      await verifyEmail.mutateAsync(values);
+      showSuccess('Email verified');
+      navigation.goBack();
+    },
+    fieldsByErrorCode: { INVALID_CODE: 'code' },
+  });
+  return (
+    <WelcomeScreen
+      title="Verify your email"
+      message={`Enter the code we sent to ${user.email}. A code works for 15 minutes.`}
+    >
+      <TextField
+        control={form.control}
+        name="code"
+        onSubmitEditing={form.submitForm}
+        {...CODE_INPUT_PROPS}
+      />
+      <FormError form={form} />
+      <SubmitButton form={form} label="Verify email" className="mt-2" />
+      <LinkButton
+        label="Send a new code"
+        onPress={() => reportOutcome(resendCode.mutateAsync(), 'New code sent')}
+      />
+    </WelcomeScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Pill } from '@/components/Pill';
+import { STATUS_PILLS } from '@/components/schedule/bookingPills';
+import { Text } from '@/components/Text';
+import { TripCover } from '@/components/trip/TripCover';
+import type { BookingDetail } from '@/types/models';
+import { formatCount, joinDetails } from '@/utils/formatText';
+import { formatDate, formatTimeRange } from '@/utils/formatTime';
+import { BookingMenu } from './BookingMenu';
+
+export function BookingHero({ booking }: { booking: BookingDetail }): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="pb-2.5">
+      <TripCover tripId={booking.tripId} style={{ height: insets.top + 156 }} />
+      <View
+        className="absolute inset-x-4 flex-row justify-between"
+        style={{ top: insets.top + 10 }}
+      >
+        <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+        <BookingMenu booking={booking} />
+      </View>
+      <Card className="mx-4 -mt-9 gap-0.5 px-4 py-3.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="heading" className="shrink">
+            {booking.tripTitle}
+          </Text>
+          <Pill {...STATUS_PILLS[booking.status]} />
+        </View>
+        <Text color="textMuted">
+          {joinDetails(
+            formatDate(booking.localStart),
+            formatTimeRange(booking),
+            formatCount(booking.partySize, 'guest'),
+          )}
+        </Text>
+      </Card>
+    </View>
+  );
+}

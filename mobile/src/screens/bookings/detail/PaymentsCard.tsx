@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { needsStatusDecision } from '@/components/schedule/StatusButtons';
+import { Text } from '@/components/Text';
+import { useBusiness } from '@/hooks/useAccount';
+import { useColors } from '@/hooks/useColors';
+import type { BookingDetail } from '@/types/models';
+import { type Currency, formatMoney } from '@/utils/money';
+import { PaymentRow } from './PaymentRow';
+
+function describeBalance(
+  { status, totalPrice, amountPaid }: BookingDetail,
+  currency: Currency,
+): string {
+  const balance = totalPrice - amountPaid;
+  if (balance < 0) return `${formatMoney(-balance, currency)} refund due`;
+  if (status === 'cancelled') return 'Nothing due';
+  return balance === 0 ? 'Paid in full' : `${formatMoney(balance, currency)} due`;
+}
+
+interface PaymentsCardProps {
+  booking: BookingDetail;
+  onRecordPayment: () => void;
+}
+
+export function PaymentsCard({ booking, onRecordPayment }: PaymentsCardProps): ReactElement {
+  const business = useBusiness();
+  const colors = useColors();
+  const { amountPaid, totalPrice, payments } = booking;
+  // Otherwise the footer has this button.
+  const hasRecordButton =
+    booking.allowedActions.includes('recordPayment') && needsStatusDecision(booking);
+  return (
+    <Card>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="section">{describeBalance(booking, business)}</Text>
+        <Text color="textMuted">{`${formatMoney(amountPaid, business)} of ${formatMoney(totalPrice, business)} paid`}</Text>
+      </View>
+      <View aria-hidden className="-mt-1 h-2">
+        <ProgressBar
+          animatedValue={amountPaid >= totalPrice ? 1 : amountPaid / totalPrice}
+          color={colors.successFill}
+          style={{ height: 8, borderRadius: 4 }}
+        />
+      </View>
+      {payments.length > 0 && (
+        <View className="-my-2.5">
+          {payments.map((payment) => (
+            <PaymentRow key={payment.id} payment={payment} />
+          ))}
+        </View>
+      )}
+      {hasRecordButton && (
+        <Button
+          isCompact
+          variant="tonal"
+          icon="cash-outline"
+          label="Record payment"
+          onPress={onRecordPayment}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Banner } from '@/components/Banner';
+import { Field } from '@/components/form/Field';
+import type { FieldBinding } from '@/components/form/useZodForm';
+import { useLocalNow } from '@/hooks/useLocalNow';
+import { useSchedule } from '@/services/calendarService';
+import { formatMonth, formatSpan } from '@/utils/formatTime';
+import { getDatePart, getTimePart, shiftDate } from '@/utils/localTime';
+import { findBlockingItem, listSuggestedTimes, type SlotCriteria } from '../slots';
+import { DateStrip } from './DateStrip';
+import { TimeChips } from './TimeChips';
+
+interface SlotFieldProps<Input extends FieldValues, Output> extends FieldBinding<
+  Input,
+  Output,
+  string
+> {
+  criteria: SlotCriteria;
+}
+
+/** Picks a booking's date and start time. */
+export function SlotField<Input extends FieldValues, Output>({
+  control,
+  name,
+  criteria,
+}: SlotFieldProps<Input, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const localStart: string = value;
+  const localNow = useLocalNow();
+  const date = getDatePart(localStart);
+  const time = getTimePart(localStart);
+  const { data: items = [] } = useSchedule(date, shiftDate(date, 1));
+  const blockingItem = time ? findBlockingItem(items, criteria, localStart) : undefined;
+
+  return (
+    <Field
+      label={formatMonth(date)}
+      hint={time && localStart < localNow ? 'This time is in the past.' : undefined}
+      error={fieldState.error?.message}
+      focusRef={ref}
+    >
+      <DateStrip
+        date={date}
+        today={getDatePart(localNow)}
+        onChange={(nextDate) => onChange(time ? `${nextDate}T${time}` : nextDate)}
+      />
+      <TimeChips
+        suggestedTimes={listSuggestedTimes(criteria)}
+        selectedTime={time}
+        isTaken={(candidate) => Boolean(findBlockingItem(items, criteria, `${date}T${candidate}`))}
+        onChange={(nextTime) => onChange(`${date}T${nextTime}`)}
+      />
+      {blockingItem && (
+        <Banner
+          tone="warning"
+          title={`Overlaps ${blockingItem.title}`}
+          message={formatSpan(blockingItem)}
+        />
+      )}
+    </Field>
+  );
+}

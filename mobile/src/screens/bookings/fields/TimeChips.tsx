@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useAdapters } from '@/adapters/Adapters';
+import { Chip } from '@/components/Chip';
+import { formatTime } from '@/utils/formatTime';
+
+interface TimeChipsProps {
+  suggestedTimes: string[];
+  /** Empty until a time is picked. */
+  selectedTime: string;
+  isTaken: (time: string) => boolean;
+  onChange: (time: string) => void;
+}
+
+export function TimeChips({
+  suggestedTimes,
+  selectedTime,
+  isTaken,
+  onChange,
+}: TimeChipsProps): ReactElement {
+  const { DateTimePicker } = useAdapters();
+  const { width, fontScale } = useWindowDimensions();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const times = [...new Set([...suggestedTimes, selectedTime])].filter(Boolean).sort();
+  const cellClassName = `p-[3px] ${width / fontScale < 360 ? 'w-1/3' : 'w-1/4'}`;
+  return (
+    <View className="-m-[3px] flex-row flex-wrap pt-1.5">
+      {times.map((time) => (
+        <View key={time} className={cellClassName}>
+          <Chip
+            label={formatTime(time)}
+            accessibilityLabel={isTaken(time) ? `${formatTime(time)}, taken` : undefined}
+            isSelected={time === selectedTime}
+            isStruckOut={isTaken(time)}
+            onPress={() => onChange(time)}
+            className="px-1"
+          />
+        </View>
+      ))}
+      <View className={cellClassName}>
+        <Chip
+          label="Other"
+          accessibilityLabel="Other time"
+          onPress={() => setIsPickerOpen(true)}
+          className="px-1"
+        />
+      </View>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="time"
+          title="Start time"
+          value={selectedTime || '08:00'}
+          onDismiss={() => setIsPickerOpen(false)}
+          onConfirm={(time) => {
+            setIsPickerOpen(false);
+            onChange(time);
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { EDITOR_OPTIONS, Stack } from '@/navigation/Stack';
+import type { Guest } from '@/types/models';
+import { BookingDetailScreen } from './BookingDetailScreen';
+import { EditBookingScreen } from './EditBookingScreen';
+import { QuickBookScreen } from './QuickBookScreen';
+
+export interface QuickBookParams {
+  /** A local date-time, or only a date. */
+  localStart?: string;
+  guest?: Guest;
+}
+
+export type BookingRoutes = {
+  QuickBook: QuickBookParams | undefined;
+  BookingDetail: { bookingId: string };
+  EditBooking: { bookingId: string; mode: 'edit' | 'reschedule' };
+};
+
+export function renderBookingScreens(): ReactElement {
+  return (
+    <>
+      <Stack.Screen name="QuickBook" component={QuickBookScreen} options={EDITOR_OPTIONS} />
+      <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="EditBooking" component={EditBookingScreen} options={EDITOR_OPTIONS} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import { ApiError } from './ApiError';
+
+const FALLBACK_MESSAGE = 'Something went wrong on our end. Try again in a moment.';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  NETWORK_ERROR: 'Can’t reach Skiffbook. Check your signal and try again.',
+  TIMEOUT: 'That took too long. Check your signal and try again.',
+  TOO_MANY_REQUESTS: 'That’s too many tries. Wait a while, then try again.',
+  VALIDATION_FAILED: 'Some of these details aren’t valid. Check them and try again.',
+  UNAUTHORIZED: 'You’ve been signed out. Sign in to continue.',
+  FORBIDDEN: 'Your role doesn’t allow that. Ask the business owner.',
+  MEMBERSHIP_REQUIRED: 'You’re no longer on this team.',
+  NOT_FOUND: 'This was removed, or you no longer have access to it.',
+  INVALID_CREDENTIALS: 'That email and password don’t match.',
+  EMAIL_TAKEN: 'That email already has an account. Sign in instead.',
+  INVALID_CODE: 'That code is wrong or has expired. Check it, or send a new one.',
+  SLUG_TAKEN: 'Another guide already has that address. Try a different one.',
+  UNKNOWN_TIME_ZONE: 'Choose your time zone from the list.',
+  BOOKING_CONFLICT: 'That time is taken. Pick another one.',
+  CAPACITY_EXCEEDED: 'That’s more guests than this trip takes.',
+  SKIPPED_LOCAL_TIME: 'The clocks go forward that night and skip this time. Pick another one.',
+  INVALID_TIME_RANGE: 'The end must be after the start.',
+  INVALID_ASSIGNEE: 'Someone on this trip can no longer work it. Assign another person.',
+  ACTION_NOT_ALLOWED: 'This booking has changed since you opened it.',
+  BALANCE_EXCEEDED: 'That’s more than the guest owes.',
+  REPLAY_MISMATCH: 'Your first try was saved after all. Check it before adding another.',
+  GUEST_EMAIL_TAKEN: 'Another guest already has that email.',
+};
+
+/** Returns what went wrong in the user's words. */
+export function describeError(error: unknown): string {
+  return (error instanceof ApiError && MESSAGES_BY_CODE[error.code]) || FALLBACK_MESSAGE;
+}

@@ -1,0 +1,32 @@
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Schemas, Trip } from '@/types/models';
+import { callApi } from './apiClient';
+import type { Mutation } from './queryClient';
+
+export function useTrips(): UseQueryResult<Trip[]> {
+  return useQuery({
+    queryKey: ['trips'],
+    queryFn: () => callApi((api) => api.GET('/api/v1/trips')),
+  });
+}
+
+export function useTrip(tripId: string | null): Trip | undefined {
+  return useTrips().data?.find((trip) => trip.id === tripId);
+}
+
+/** Updates the trip with `id`, or creates one. */
+export function useSaveTrip(id: string | undefined): Mutation<Schemas['CreateTripDto'], Trip> {
+  return useMutation({
+    mutationFn: (body) =>
+      id
+        ? callApi((api) => api.PATCH('/api/v1/trips/{id}', { params: { path: { id } }, body }))
+        : callApi((api) => api.POST('/api/v1/trips', { body })),
+  });
+}
+
+export function useRemoveTrip(): Mutation<string, Schemas['TripRemovalDto']> {
+  return useMutation({
+    mutationFn: (id) =>
+      callApi((api) => api.DELETE('/api/v1/trips/{id}', { params: { path: { id } } })),
+  });
+}

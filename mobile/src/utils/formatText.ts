@@ -1,0 +1,36 @@
+import { enUS } from 'date-fns/locale/en-US';
+
+/** `1 guest`, `4 guests` */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** `3rd trip` */
+export function formatTripNumber(tripNumber: number): string {
+  return `${enUS.localize.ordinalNumber(tripNumber)} trip`;
+}
+
+/** Joins the parts that are present: `Half-Day Inshore · 4 guests`. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? name;
+}
+
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.filter((_, index) => index === 0 || index === words.length - 1);
+  return outerWords.map((word) => [...word][0]?.toUpperCase()).join('');
+}
+
+/** Removes case, accents and apostrophes, and reduces separators to single spaces. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase()
+    .replace(/[\s_/.,-]+/g, ' ')
+    .trim();
+}

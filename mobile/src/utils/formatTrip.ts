@@ -1,0 +1,7 @@
+import type { Trip } from '@/types/models';
+import { formatCount, joinDetails } from './formatText';
+
+/** `4 hours · up to 4 guests` */
+export function formatTripFacts({ durationHours, capacity }: Trip): string {
+  return joinDetails(formatCount(durationHours, 'hour'), `up to ${formatCount(capacity, 'guest')}`);
+}

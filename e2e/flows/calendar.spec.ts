@@ -1,0 +1,72 @@
+import { callApi, createBookingFixture, createBusinessFixture } from '../support/api';
+import type { AppDriver } from '../support/AppDriver';
+import { expect, test } from '../support/fixtures';
+
+const LONG_PRESS = { delay: 800 };
+
+/** Opens Wednesday, 10 June 2099, which has a booking from 08:00 to 12:00. */
+async function openCalendar(app: AppDriver, view: string) {
+  const { owner, trip } = await createBusinessFixture();
+  await createBookingFixture(owner, trip, { localStart: '2099-06-10T08:00' });
+  await app.openAs(owner, `/calendar?view=${view}&date=2099-06-10`);
+}
+
+test('a long press on a day blocks several days', async ({ app }) => {
+  await openCalendar(app, 'month');
+
+  await app.findControl('radio', /^Monday, June 15/).click(LONG_PRESS);
+  await app.pressButton(/^Last day/);
+  await app.pickDateTime('2099-06-17');
+  await app.pressButton('Save block');
+
+  await expect(app.page.getByRole('radio', { name: /blocked/ })).toHaveCount(3);
+});
+
+test('a block over a booking shows the conflict badge', async ({ app }) => {
+  await openCalendar(app, 'month');
+
+  await app.pressButton('Block time');
+  await app.pressButton('Save block');
+
+  await expect(app.findControl('radio', /^Wednesday, June 10.*conflict/)).toBeVisible();
+});
+
+test('a block is removed from its editor', async ({ app }) => {
+  const { owner } = await createBusinessFixture();
+  await callApi(owner, 'POST', '/blocks', {
+    localStart: '2099-06-10T09:00',
+    localEnd: '2099-06-10T10:00',
+    reason: 'Dentist',
+  });
+  await app.openAs(owner, '/calendar?date=2099-06-10');
+  await app.pressButton(/Dentist/);
+
+  await app.pressButton('Remove block');
+  await app.answerDialog('Remove block');
+
+  await expect(app.findText('Nothing booked')).toBeVisible();
+});
+
+test('a tap on a free hour opens Quick Book at that time', async ({ app }) => {
+  await openCalendar(app, 'week');
+
+  await app.pressButton('Book Thursday, June 11 at 2:00 PM');
+
+  await expect(app.findControl('radio', '2:00 PM')).toBeChecked();
+});
+
+test('the list finds a booking by phone number', async ({ app }) => {
+  const { owner, trip } = await createBusinessFixture();
+  await createBookingFixture(owner, trip);
+  await createBookingFixture(owner, trip, {
+    localStart: '2099-06-10T08:00',
+    guest: { name: 'Lee Park' },
+  });
+  await app.openAs(owner, '/calendar?view=list');
+
+  await app.findField(/^Search/).fill('555-0142');
+
+  await expect(app.page.getByRole('button', { name: /Half-Day Inshore/ })).toHaveText([
+    /Dana Whitfield/,
+  ]);
+});

@@ -7,6 +7,9 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'nativewind',
   '@shopify/flash-list',
+  '@10play',
+  'supercluster',
+  'kdbush',
 ];
 
 function createProject(platform, testMatch) {

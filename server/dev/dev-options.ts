@@ -1,5 +1,6 @@
 import { loadConfig } from '../src/common/config/app-config.js';
 import type { AppOptions } from '../src/common/config/app-options.js';
+import { resolvePackagePath } from '../src/common/config/resolve-package-path.js';
 import { DEFAULT_DATABASE_URL } from './databases.js';
 import { getDevPorts } from './dev-ports.js';
 
@@ -11,6 +12,10 @@ export function createDevOptions(environment: NodeJS.ProcessEnv): AppOptions {
       DATABASE_URL: DEFAULT_DATABASE_URL,
       SMTP_URL: `smtp://127.0.0.1:${ports.mailSink}`,
       MAIL_FROM: 'bookings@skiffbook.test',
+      PUBLIC_URL: `http://localhost:${ports.api}`,
+      MEDIA_DIRECTORY: resolvePackagePath('.media/dev'),
+      INBOUND_MAIL_DOMAIN: 'reply.skiffbook.test',
+      INBOUND_SMTP_PORT: String(ports.inboundMail),
       ...environment,
     }),
     rateLimitMultiplier: 1000,

@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { resolvePackagePath } from '../src/common/config/resolve-package-path.js';
 import { exitWithStartupFailure } from '../src/common/errors/startup-error.js';
 import { dropDatabase, getSiblingDatabaseUrl } from './databases.js';
 import { startDevServer } from './start-dev-server.js';
@@ -6,7 +8,13 @@ import { startDevServer } from './start-dev-server.js';
 async function bootstrap(): Promise<void> {
   const databaseUrl = getSiblingDatabaseUrl('e2e');
   await dropDatabase(databaseUrl);
-  await startDevServer({ ...process.env, DATABASE_URL: databaseUrl });
+  const mediaDirectory = resolvePackagePath('.media/e2e');
+  await rm(mediaDirectory, { recursive: true, force: true });
+  await startDevServer({
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: mediaDirectory,
+  });
 }
 
 await bootstrap().catch(exitWithStartupFailure);

@@ -7,7 +7,7 @@ import { startDevServer } from './start-dev-server.js';
 async function bootstrap(): Promise<void> {
   const address = getLanAddress();
   const ports = getDevPorts(process.env);
-  await startDevServer(process.env);
+  await startDevServer({ PUBLIC_URL: `http://${address}:${ports.api}`, ...process.env });
 
   const logins = Object.entries(TEST_LOGINS).map(
     ([role, { email }]) => `  ${role.padEnd(17)}${email}`,
@@ -17,6 +17,7 @@ Skiffbook is running.
 
   Phone            exp://${address}:8081
   Browser preview  http://localhost:8082
+  Guest website    http://${address}:${ports.api}
   API              http://${address}:${ports.api}/api/v1
   Mail inbox       http://localhost:${ports.mailInbox}
 

@@ -1,5 +1,6 @@
 import { type ComponentType, createContext, useContext } from 'react';
 import type { StateStorage } from 'zustand/middleware';
+import type { MediaAdapters } from './MediaAdapters';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -11,10 +12,12 @@ export interface DateTimePickerProps {
 }
 
 /** The device-specific parts of the app. Each entry point passes its own set to `<App>`. */
-export interface Adapters {
+export interface Adapters extends MediaAdapters {
   secureStore: StateStorage;
   /** Open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Opens the share sheet, and resolves with whether the link was shared. */
+  shareLink: (title: string, url: string) => Promise<boolean>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

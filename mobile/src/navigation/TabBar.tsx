@@ -6,7 +6,13 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { TabRoutes } from './types';
 
-const TAB_ICONS = { Home: 'home', Calendar: 'calendar', More: 'grid' } as const;
+const TAB_ICONS = {
+  Home: 'home',
+  Calendar: 'calendar',
+  Inbox: 'chatbubbles',
+  Reports: 'fish',
+  More: 'grid',
+} as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (

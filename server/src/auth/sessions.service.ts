@@ -1,5 +1,6 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
+import { AccessEvents } from '../common/access/access-events.js';
 import type { Member, Session } from '../common/access/member.js';
 import { listPermissions } from '../common/access/permissions.js';
 import { ApiError } from '../common/errors/api-error.js';
@@ -14,7 +15,10 @@ interface Authentication {
 
 @Injectable()
 export class SessionsService {
-  constructor(private readonly sessionsRepository: SessionsRepository) {}
+  constructor(
+    private readonly accessEvents: AccessEvents,
+    private readonly sessionsRepository: SessionsRepository,
+  ) {}
 
   /** Returns the session's token. Only its hash is stored. */
   async createSession(userId: string): Promise<string> {
@@ -45,11 +49,13 @@ export class SessionsService {
     return { session, member: { userId, businessId, timeZone, role, permissions } };
   }
 
-  revokeSession(session: Session): Promise<void> {
-    return this.sessionsRepository.deleteSession(session.tokenHash);
+  async revokeSession({ tokenHash, userId }: Session): Promise<void> {
+    await this.sessionsRepository.deleteSession(tokenHash);
+    await this.accessEvents.changes.publishEvent({ userId });
   }
 
-  revokeUserSessions(userId: string): Promise<void> {
-    return this.sessionsRepository.deleteUserSessions(userId);
+  async revokeUserSessions(userId: string): Promise<void> {
+    await this.sessionsRepository.deleteUserSessions(userId);
+    await this.accessEvents.changes.publishEvent({ userId });
   }
 }

@@ -6,6 +6,7 @@ import { TripsService } from '../trips/trips.service.js';
 import { assertActionAllowed } from './booking-actions.js';
 import { type BookingRecord, listAssigneeIds } from './booking-record.js';
 import { BookingScheduler } from './booking-scheduler.js';
+import { BookingWriter } from './booking-writer.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { reviseTerms } from './calculate-terms.js';
 import type { UpdateBookingDto } from './dto/save-booking.dto.js';
@@ -28,6 +29,7 @@ export class BookingEditsService {
   constructor(
     private readonly database: Database,
     private readonly bookingsRepository: BookingsRepository,
+    private readonly bookingWriter: BookingWriter,
     private readonly localTimeService: LocalTimeService,
     private readonly scheduler: BookingScheduler,
     private readonly tripsService: TripsService,
@@ -46,7 +48,12 @@ export class BookingEditsService {
       await this.scheduler.scheduleBooking(member, {
         userIds: listRescheduledUserIds(current, revised),
         buildBooking: () => revised,
-        saveBooking: (booking) => this.bookingsRepository.updateBooking(booking),
+        saveBooking: (booking) =>
+          this.bookingWriter.writeBooking({
+            booking,
+            previous: current,
+            actorUserId: member.userId,
+          }),
       });
     });
   }

@@ -6,6 +6,7 @@ import type { PaymentDto, RecordPaymentDto } from '../payments/dto/payment.dto.j
 import { PaymentsService } from '../payments/payments.service.js';
 import { assertActionAllowed } from './booking-actions.js';
 import type { BookingRecord } from './booking-record.js';
+import { BookingWriter } from './booking-writer.js';
 import { BookingsRepository } from './bookings.repository.js';
 
 /** Keeps a booking's `amountPaid` and status in step with its payments. */
@@ -14,6 +15,7 @@ export class BookingPaymentsService {
   constructor(
     private readonly database: Database,
     private readonly bookingsRepository: BookingsRepository,
+    private readonly bookingWriter: BookingWriter,
     private readonly paymentsService: PaymentsService,
   ) {}
 
@@ -23,12 +25,16 @@ export class BookingPaymentsService {
       const replay = await this.paymentsService.findReplay(booking, request);
       if (replay) return replay;
       assertActionAllowed(member, booking, 'recordPayment');
-      return this.addPayment(booking, request);
+      return this.addPayment(booking, request, member.userId);
     });
   }
 
   /** The caller holds the booking's row lock. */
-  async addPayment(booking: BookingRecord, request: RecordPaymentDto): Promise<PaymentDto> {
+  async addPayment(
+    booking: BookingRecord,
+    request: RecordPaymentDto,
+    actorUserId: string | null,
+  ): Promise<PaymentDto> {
     const balance = booking.totalPrice - booking.amountPaid;
     if (request.amount > balance) {
       throw new BadRequestError(
@@ -41,7 +47,11 @@ export class BookingPaymentsService {
     const amountPaid = booking.amountPaid + payment.amount;
     const isConfirmedByDeposit = booking.status === 'pending' && amountPaid >= booking.depositDue;
     const status = isConfirmedByDeposit ? 'confirmed' : booking.status;
-    await this.bookingsRepository.updateBooking({ ...booking, amountPaid, status });
+    await this.bookingWriter.writeBooking({
+      booking: { ...booking, amountPaid, status },
+      previous: booking,
+      actorUserId,
+    });
     return payment;
   }
 }

@@ -19,6 +19,7 @@ type StatusFilter = ListBookingsQueryDto['status'];
 
 interface BookingContext extends Rates {
   capacity: number;
+  accessToken: string;
   assignedUserName: string;
   mateUserName: string | null;
   guestTripNumber: number;
@@ -81,7 +82,7 @@ export class BookingQueriesRepository {
 
   getBookingContext(member: Member, bookingId: string): Promise<BookingContext> {
     return this.database.queryRow(sql`
-      SELECT ${RATE_COLUMNS}, trip.capacity,
+      SELECT ${RATE_COLUMNS}, trip.capacity, booking.access_token AS "accessToken",
         assignee.display_name AS "assignedUserName", mate.display_name AS "mateUserName",
         1 + (
           SELECT count(*) FROM (

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Member } from '../common/access/member.js';
+import { PublicUrls } from '../common/config/public-urls.js';
 import { buildPage } from '../common/database/pagination.js';
 import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
 import { NotFoundError } from '../common/errors/api-error.js';
@@ -18,6 +19,7 @@ export class BookingQueriesService {
     private readonly queriesRepository: BookingQueriesRepository,
     private readonly conflictsService: ConflictsService,
     private readonly paymentsService: PaymentsService,
+    private readonly publicUrls: PublicUrls,
   ) {}
 
   async getBooking(member: Member, bookingId: string): Promise<BookingDto> {
@@ -40,6 +42,7 @@ export class BookingQueriesService {
       mateUserName: context.mateUserName,
       guestTripNumber: context.guestTripNumber,
       pricesByPartySize: listPricesByPartySize(context, maxPartySize),
+      guestPageUrl: this.publicUrls.buildBookingUrl(context.accessToken),
       payments,
       conflicts,
     };

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Member } from '../common/access/member.js';
+import type { Actor } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { BadRequestError, ConflictError } from '../common/errors/api-error.js';
 import { ConflictsService } from '../conflicts/conflicts.service.js';
@@ -39,29 +39,29 @@ export class BookingScheduler {
   ) {}
 
   /** For an update, the caller locks the booking row first, in the same transaction. */
-  scheduleBooking(member: Member, plan: SchedulePlan): Promise<BookingRecord> {
+  scheduleBooking(actor: Actor, plan: SchedulePlan): Promise<BookingRecord> {
     return this.database.runInTransaction(async () => {
       // Lock the user rows first: concurrent inserts deadlock on the exclusion constraint.
-      const members = await this.bookingsRepository.lockMembers(member.businessId, plan.userIds);
+      const members = await this.bookingsRepository.lockMembers(actor.businessId, plan.userIds);
       const replay = await plan.findReplay?.();
       if (replay) return replay;
 
       const booking = await plan.buildBooking();
       const userIds = listAssigneeIds(booking).filter((userId) => plan.userIds.includes(userId));
       for (const userId of userIds) assertAssignable(booking, userId, members);
-      await this.assertNoConflict(member, booking, userIds);
+      await this.assertNoConflict(actor, booking, userIds);
       await plan.saveBooking(booking);
       return booking;
     });
   }
 
   private async assertNoConflict(
-    member: Member,
+    actor: Actor,
     { id: bookingId, start, end }: BookingRecord,
     userIds: string[],
   ): Promise<void> {
     const query = { bookingId, userIds, start, end };
-    const conflicts = await this.conflictsService.findConflicts(member, query);
+    const conflicts = await this.conflictsService.findConflicts(actor, query);
     if (conflicts.length > 0) {
       throw new ConflictError(
         'BOOKING_CONFLICT',

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { assertActionAllowed } from './booking-actions.js';
+import { BookingWriter } from './booking-writer.js';
 import { BookingsRepository } from './bookings.repository.js';
 import type { BookingStatus } from './dto/booking.dto.js';
 
@@ -19,15 +20,17 @@ export class BookingStatusService {
   constructor(
     private readonly database: Database,
     private readonly bookingsRepository: BookingsRepository,
+    private readonly bookingWriter: BookingWriter,
   ) {}
 
   changeStatus(member: Member, bookingId: string, action: StatusAction): Promise<void> {
     return this.database.runInTransaction(async () => {
       const booking = await this.bookingsRepository.lockBooking(member, bookingId);
       assertActionAllowed(member, booking, action);
-      await this.bookingsRepository.updateBooking({
-        ...booking,
-        status: STATUS_AFTER_ACTION[action],
+      await this.bookingWriter.writeBooking({
+        booking: { ...booking, status: STATUS_AFTER_ACTION[action] },
+        previous: booking,
+        actorUserId: member.userId,
       });
     });
   }

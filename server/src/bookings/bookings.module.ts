@@ -11,6 +11,7 @@ import { BookingQueriesService } from './booking-queries.service.js';
 import { BookingScheduler } from './booking-scheduler.js';
 import { BookingStatusController } from './booking-status.controller.js';
 import { BookingStatusService } from './booking-status.service.js';
+import { BookingWriter } from './booking-writer.js';
 import { BookingsController } from './bookings.controller.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { QuickBookService } from './quick-book.service.js';
@@ -25,9 +26,10 @@ import { QuickBookService } from './quick-book.service.js';
     BookingQueriesService,
     BookingScheduler,
     BookingStatusService,
+    BookingWriter,
     BookingsRepository,
     QuickBookService,
   ],
-  exports: [BookingQueriesService],
+  exports: [BookingQueriesService, BookingScheduler, BookingWriter],
 })
 export class BookingsModule {}

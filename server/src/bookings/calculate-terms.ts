@@ -1,4 +1,6 @@
-import { addMilliseconds, addMinutes, differenceInMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { BadRequestError } from '../common/errors/api-error.js';
 import { calculatePrice } from '../trips/calculate-price.js';
 import type { TripDto } from '../trips/dto/trip.dto.js';

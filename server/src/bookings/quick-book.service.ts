@@ -8,6 +8,7 @@ import { TripsService } from '../trips/trips.service.js';
 import { BookingPaymentsService } from './booking-payments.service.js';
 import { type Assignees, type BookingRecord, listAssigneeIds } from './booking-record.js';
 import { BookingScheduler } from './booking-scheduler.js';
+import { BookingWriter } from './booking-writer.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { calculateTerms } from './calculate-terms.js';
 import type { CreateBookingDto } from './dto/save-booking.dto.js';
@@ -24,6 +25,7 @@ function getAssignees(member: Member, request: CreateBookingDto): Assignees {
 export class QuickBookService {
   constructor(
     private readonly bookingsRepository: BookingsRepository,
+    private readonly bookingWriter: BookingWriter,
     private readonly bookingPaymentsService: BookingPaymentsService,
     private readonly guestsService: GuestsService,
     private readonly localTimeService: LocalTimeService,
@@ -91,10 +93,10 @@ export class QuickBookService {
     booking: BookingRecord,
     { cashAmount }: CreateBookingDto,
   ): Promise<void> {
-    await this.bookingsRepository.insertBooking(booking);
+    await this.bookingWriter.writeBooking({ booking, actorUserId: booking.createdBy });
     if (cashAmount) {
       const payment = { id: randomUUID(), method: 'cash', amount: cashAmount } as const;
-      await this.bookingPaymentsService.addPayment(booking, payment);
+      await this.bookingPaymentsService.addPayment(booking, payment, booking.createdBy);
     }
   }
 }

@@ -4,7 +4,9 @@ import type { Role } from '../common/access/permissions.js';
 import { Database } from '../common/database/database.js';
 import type { BusinessDto, CreateBusinessDto } from './dto/business.dto.js';
 
-interface MemberBusinessRow extends BusinessDto {
+export type BusinessRow = Omit<BusinessDto, 'websiteUrl'>;
+
+interface MemberBusinessRow extends BusinessRow {
   membershipId: string;
   role: Role;
   canEditWebsite: boolean;
@@ -24,7 +26,7 @@ export class BusinessesRepository {
   insertBusiness(
     fields: CreateBusinessDto,
     currencyExponent: number,
-  ): Promise<BusinessDto | undefined> {
+  ): Promise<BusinessRow | undefined> {
     return this.database.queryOptionalRow(sql`
       INSERT INTO businesses AS business
         (name, slug, time_zone, currency, currency_exponent, home_waters)

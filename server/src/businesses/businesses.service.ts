@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { listPermissions } from '../common/access/permissions.js';
+import { PublicUrls } from '../common/config/public-urls.js';
 import { Database } from '../common/database/database.js';
 import { ConflictError } from '../common/errors/api-error.js';
-import { BusinessesRepository } from './businesses.repository.js';
+import { BusinessesRepository, type BusinessRow } from './businesses.repository.js';
 import { getCurrencyExponent, listCurrencies } from './currencies.js';
 import type { BusinessOptionsDto } from './dto/business-options.dto.js';
 import type { BusinessDto, CreateBusinessDto } from './dto/business.dto.js';
@@ -14,6 +15,7 @@ export class BusinessesService {
   constructor(
     private readonly database: Database,
     private readonly businessesRepository: BusinessesRepository,
+    private readonly publicUrls: PublicUrls,
     private readonly timeZonesService: TimeZonesService,
   ) {}
 
@@ -26,7 +28,7 @@ export class BusinessesService {
       );
       if (!business) throw new ConflictError('SLUG_TAKEN', `slug ${fields.slug} is in use`);
       await this.businessesRepository.insertOwnerMembership(business.id, userId);
-      return business;
+      return this.toBusinessDto(business);
     });
   }
 
@@ -40,11 +42,15 @@ export class BusinessesService {
       canEditWebsite,
       status: 'active',
       permissions: listPermissions(role, canEditWebsite),
-      business,
+      business: this.toBusinessDto(business),
     }));
   }
 
   async getBusinessOptions(): Promise<BusinessOptionsDto> {
     return { timeZones: await this.timeZonesService.listTimeZones(), currencies: listCurrencies() };
+  }
+
+  private toBusinessDto(row: BusinessRow): BusinessDto {
+    return { ...row, websiteUrl: this.publicUrls.buildWebsiteUrl(row.slug) };
   }
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
-import type { Member } from '../common/access/member.js';
+import type { Actor } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import type { ConflictDto } from './dto/conflict.dto.js';
 import { selectConflicts } from './select-conflicts.js';
@@ -17,11 +17,11 @@ export interface ConflictQuery {
 export class ConflictsRepository {
   constructor(private readonly database: Database) {}
 
-  async findConflicts(member: Member, query: ConflictQuery): Promise<ConflictDto[]> {
+  async findConflicts(actor: Actor, query: ConflictQuery): Promise<ConflictDto[]> {
     const rows = await this.database.queryRows<{ conflict: ConflictDto }>(sql`
-      ${selectConflicts(member, {
+      ${selectConflicts(actor, {
         bookingId: sql`${query.bookingId}::uuid`,
-        businessId: sql`${member.businessId}::uuid`,
+        businessId: sql`${actor.businessId}::uuid`,
         userIds: sql`${query.userIds}::uuid[]`,
         start: sql`${query.start}::timestamptz`,
         end: sql`${query.end}::timestamptz`,

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Member } from '../common/access/member.js';
+import type { Actor, Member } from '../common/access/member.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { ConflictAlertsRepository, type NewConflictAlert } from './conflict-alerts.repository.js';
 import { type ConflictQuery, ConflictsRepository } from './conflicts.repository.js';
@@ -12,8 +12,8 @@ export class ConflictsService {
     private readonly alertsRepository: ConflictAlertsRepository,
   ) {}
 
-  findConflicts(member: Member, query: ConflictQuery): Promise<ConflictDto[]> {
-    return this.conflictsRepository.findConflicts(member, query);
+  findConflicts(actor: Actor, query: ConflictQuery): Promise<ConflictDto[]> {
+    return this.conflictsRepository.findConflicts(actor, query);
   }
 
   /**

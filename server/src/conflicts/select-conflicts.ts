@@ -1,6 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
 import { matchVisibleBookings } from '../common/access/booking-visibility.js';
-import { hasPermission, type Member } from '../common/access/member.js';
+import { hasPermission, type Actor } from '../common/access/member.js';
 import type { SqlRange } from '../common/time/date-range.js';
 import { selectOccupiedTimes } from './select-occupied-times.js';
 
@@ -33,15 +33,15 @@ export function selectOverlaps(subject: ConflictSubject): Sql {
 }
 
 /**
- * Selects the overlaps of a booking as `member` may see them. Columns: start_at, end_at, and
- * conflict (a ConflictDto as JSON). What the member may not see becomes an anonymous busy time.
+ * Selects the overlaps of a booking as `actor` may see them. Columns: start_at, end_at, and
+ * conflict (a ConflictDto as JSON). What the actor may not see becomes an anonymous busy time.
  */
-export function selectConflicts(member: Member, subject: ConflictSubject): Sql {
-  const isOwn = sql`overlap.user_id = ${member.userId}`;
-  const isVisibleBlock = sql`overlap.kind = 'block' AND overlap.business_id = ${member.businessId}
-    AND (${hasPermission(member, 'viewAllBookings')} OR ${isOwn})`;
+export function selectConflicts(actor: Actor, subject: ConflictSubject): Sql {
+  const isOwn = sql`overlap.user_id = ${actor.userId}`;
+  const isVisibleBlock = sql`overlap.kind = 'block' AND overlap.business_id = ${actor.businessId}
+    AND (${hasPermission(actor, 'viewAllBookings')} OR ${isOwn})`;
   const formatLocalTime = (column: Sql): Sql =>
-    sql`to_char(${column} AT TIME ZONE ${member.timeZone}, 'YYYY-MM-DD"T"HH24:MI')`;
+    sql`to_char(${column} AT TIME ZONE ${actor.timeZone}, 'YYYY-MM-DD"T"HH24:MI')`;
 
   return sql`
     SELECT overlap.start_at, overlap.end_at, json_build_object(
@@ -58,6 +58,6 @@ export function selectConflicts(member: Member, subject: ConflictSubject): Sql {
     ) AS conflict
     FROM (${selectOverlaps(subject)}) overlap
     LEFT JOIN bookings booking
-      ON overlap.kind = 'booking' AND booking.id = overlap.id AND ${matchVisibleBookings(member)}
+      ON overlap.kind = 'booking' AND booking.id = overlap.id AND ${matchVisibleBookings(actor)}
     LEFT JOIN guests guest ON guest.id = booking.guest_id`;
 }

@@ -2,7 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { Member } from '../common/access/member.js';
 import type { SearchPageQueryDto } from '../common/dto/page-query.dto.js';
 import { ConflictError, NotFoundError } from '../common/errors/api-error.js';
-import type { BookingGuestDto, GuestDto, GuestPageDto, UpdateGuestDto } from './dto/guest.dto.js';
+import type {
+  BookingGuestDto,
+  GuestContactDto,
+  GuestDto,
+  GuestPageDto,
+  UpdateGuestDto,
+} from './dto/guest.dto.js';
 import { GuestsRepository, type StoredGuest } from './guests.repository.js';
 
 @Injectable()
@@ -31,6 +37,11 @@ export class GuestsService {
     return this.getGuest(member, id);
   }
 
+  /** Matches a guest by email or creates one. Stored details are never overwritten. */
+  findOrCreateGuest(businessId: string, contact: GuestContactDto): Promise<StoredGuest> {
+    return this.guestsRepository.findOrInsertGuest(businessId, contact);
+  }
+
   /**
    * Returns the guest of a booking that a member entered. Entered contact details update the
    * guest; blank ones erase nothing, and the stored name is kept.
@@ -39,7 +50,7 @@ export class GuestsService {
     const changes = { phone: contact.phone ?? undefined, email: contact.email ?? undefined };
     if (contact.id) return this.updateGuest(member, contact.id, changes);
 
-    const guest = await this.guestsRepository.findOrInsertGuest(member.businessId, contact);
+    const guest = await this.findOrCreateGuest(member.businessId, contact);
     const hasNewPhone = changes.phone !== undefined && changes.phone !== guest.phone;
     return hasNewPhone ? this.updateGuest(member, guest.id, { phone: changes.phone }) : guest;
   }

@@ -1,4 +1,7 @@
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { ConsoleLogger } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { afterAll, vi } from 'vitest';
@@ -27,9 +30,12 @@ export async function createTestApp(overrides: TestAppOverrides = {}) {
   const databaseUrl = getSiblingDatabaseUrl(`test_${randomBytes(6).toString('hex')}`);
   await createDatabaseIfAbsent(databaseUrl, TEMPLATE_DATABASE_URL);
   const mailSink = await startMailSink();
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'skiffbook-media-'));
   const options = createDevOptions({
     DATABASE_URL: databaseUrl,
     SMTP_URL: mailSink.url,
+    MEDIA_DIRECTORY: mediaDirectory,
+    INBOUND_SMTP_PORT: '0',
     ...overrides.environment,
   });
   const nestApp = await createApp(
@@ -42,6 +48,7 @@ export async function createTestApp(overrides: TestAppOverrides = {}) {
     await nestApp.close();
     await mailSink.close();
     await dropDatabase(databaseUrl);
+    await rm(mediaDirectory, { recursive: true });
   });
 
   const url = await nestApp.getUrl();
@@ -54,6 +61,7 @@ export async function createTestApp(overrides: TestAppOverrides = {}) {
   return {
     url,
     nestApp,
+    config: options.config,
     database,
     mailSink,
     anonymousApi: createApiClient(url),

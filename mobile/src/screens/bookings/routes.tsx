@@ -17,6 +17,8 @@ export type BookingRoutes = {
   EditBooking: { bookingId: string; mode: 'edit' | 'reschedule' };
 };
 
+export const BOOKING_LINKS = { QuickBook: 'quick-book', BookingDetail: 'bookings/:bookingId' };
+
 export function renderBookingScreens(): ReactElement {
   return (
     <>

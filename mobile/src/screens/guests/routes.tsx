@@ -10,6 +10,8 @@ export type GuestRoutes = {
   GuestEditor: { guestId: string };
 };
 
+export const GUEST_LINKS = { Guests: 'guests', GuestDetail: 'guests/:guestId' };
+
 export function renderGuestScreens(): ReactElement {
   return (
     <>

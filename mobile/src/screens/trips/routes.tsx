@@ -8,6 +8,8 @@ export type TripRoutes = {
   TripEditor: { tripId: string } | undefined;
 };
 
+export const TRIP_LINKS = { Trips: 'trips' };
+
 export function renderTripScreens(): ReactElement {
   return (
     <>

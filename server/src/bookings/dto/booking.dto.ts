@@ -62,6 +62,8 @@ export class BookingDetailDto extends BookingDto {
   guestTripNumber: number;
   /** Prices at the rates stored on the booking. */
   pricesByPartySize: PartyPriceDto[];
+  /** The guest's private booking page. */
+  guestPageUrl: string;
   payments: PaymentDto[];
   conflicts: ConflictDto[];
 }

@@ -41,6 +41,7 @@ export class BusinessDto {
   currencyExponent: number;
   homeWaters: string;
   instantBook: boolean;
+  websiteUrl: string;
   paymentAccountId: string | null;
   createdAt: string;
 }

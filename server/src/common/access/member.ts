@@ -7,17 +7,22 @@ export interface Session {
   tokenHash: Buffer;
 }
 
-/** The signed-in user, acting in the business that the `X-Business-Id` header selects. */
-export interface Member {
-  userId: string;
+/** Whoever acts in a business. A guest or a job has no `userId` and no permissions. */
+export interface Actor {
+  userId: string | null;
   businessId: string;
   timeZone: string;
-  role: Role;
   permissions: Permission[];
 }
 
-export function hasPermission(member: Member, permission: Permission): boolean {
-  return member.permissions.includes(permission);
+/** The signed-in user, acting in the business that the `X-Business-Id` header selects. */
+export interface Member extends Actor {
+  userId: string;
+  role: Role;
+}
+
+export function hasPermission(actor: Actor, permission: Permission): boolean {
+  return actor.permissions.includes(permission);
 }
 
 export function assertPermission(member: Member, permission: Permission): void {

@@ -1,13 +1,34 @@
+import { applyDecorators } from '@nestjs/common';
 import { Expose, plainToInstance, Type } from 'class-transformer';
-import { IsInt, IsNotEmpty, Matches, Max, Min, validateSync } from 'class-validator';
+import {
+  IsFQDN,
+  IsInt,
+  IsNotEmpty,
+  Matches,
+  Max,
+  Min,
+  ValidateIf,
+  validateSync,
+} from 'class-validator';
 import { StartupError } from '../errors/startup-error.js';
+
+function IsPortNumber(variableName: string): PropertyDecorator {
+  const message = `${variableName} must be a number from 0 to 65535`;
+  return applyDecorators(
+    Type(() => Number),
+    Min(0, { message }),
+    Max(65535, { message }),
+  );
+}
+
+function usesGoogle(config: AppConfig): boolean {
+  return Boolean(config.googleClientId);
+}
 
 /** Settings that an operator provides as environment variables. */
 export class AppConfig {
   @Expose({ name: 'PORT' })
-  @Type(() => Number)
-  @Min(0, { message: 'PORT must be a number from 0 to 65535' })
-  @Max(65535, { message: 'PORT must be a number from 0 to 65535' })
+  @IsPortNumber('PORT')
   port: number = 3000;
 
   @Expose({ name: 'DATABASE_URL' })
@@ -15,6 +36,17 @@ export class AppConfig {
     message: 'DATABASE_URL must be set, such as postgres://user:password@localhost:5432/skiffbook',
   })
   databaseUrl: string;
+
+  /** The origin at which guests reach the server. Links in pages and emails start with it. */
+  @Expose({ name: 'PUBLIC_URL' })
+  @Matches(/^https?:\/\/[^\s/]+\/?$/, {
+    message: 'PUBLIC_URL must be set, such as https://skiffbook.example.com',
+  })
+  publicUrl: string;
+
+  @Expose({ name: 'MEDIA_DIRECTORY' })
+  @IsNotEmpty({ message: 'MEDIA_DIRECTORY must be set, such as /var/lib/skiffbook/media' })
+  mediaDirectory: string;
 
   @Expose({ name: 'SMTP_URL' })
   @Matches(/^smtps?:\/\//, {
@@ -25,6 +57,32 @@ export class AppConfig {
   @Expose({ name: 'MAIL_FROM' })
   @IsNotEmpty({ message: 'MAIL_FROM must be set, such as bookings@example.com' })
   mailFrom: string;
+
+  /** The domain of reply addresses. Its MX record leads to `inboundSmtpPort`. */
+  @Expose({ name: 'INBOUND_MAIL_DOMAIN' })
+  @IsFQDN({}, { message: 'INBOUND_MAIL_DOMAIN must be set, such as reply.example.com' })
+  inboundMailDomain: string;
+
+  @Expose({ name: 'INBOUND_SMTP_PORT' })
+  @IsPortNumber('INBOUND_SMTP_PORT')
+  inboundSmtpPort: number = 2525;
+
+  /** Without it, the app offers iCal feeds only. */
+  @Expose({ name: 'GOOGLE_CLIENT_ID' })
+  googleClientId?: string;
+
+  @Expose({ name: 'GOOGLE_CLIENT_SECRET' })
+  @ValidateIf(usesGoogle)
+  @IsNotEmpty({ message: 'GOOGLE_CLIENT_SECRET must be set with GOOGLE_CLIENT_ID' })
+  googleClientSecret?: string;
+
+  /** Encrypts stored Google tokens. */
+  @Expose({ name: 'TOKEN_ENCRYPTION_KEY' })
+  @ValidateIf(usesGoogle)
+  @Matches(/^[0-9a-f]{64}$/i, {
+    message: 'TOKEN_ENCRYPTION_KEY must be set with GOOGLE_CLIENT_ID, to 64 hexadecimal digits',
+  })
+  tokenEncryptionKey?: string;
 
   @Expose({ name: 'TRUSTED_PROXY_COUNT' })
   @Type(() => Number)

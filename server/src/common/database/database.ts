@@ -10,17 +10,19 @@ const POOL_SIZE = 10;
 
 interface Transaction {
   client: pg.PoolClient;
+  commitCallbacks: (() => void)[];
 }
 
 /** Runs parameterised SQL. A query made inside `runInTransaction` joins that transaction. */
 @Injectable()
 export class Database implements OnApplicationShutdown {
+  private readonly logger = new Logger(Database.name);
   private readonly pool: pg.Pool;
   private readonly transactionStorage = new AsyncLocalStorage<Transaction>();
   private readonly statementNames = new Map<string, string>();
 
   constructor(config: AppConfig) {
-    this.pool = createPool(config.databaseUrl, POOL_SIZE, new Logger(Database.name));
+    this.pool = createPool(config.databaseUrl, POOL_SIZE, this.logger);
   }
 
   async queryRows<Row extends pg.QueryResultRow>(statement: Sql): Promise<Row[]> {
@@ -48,10 +50,12 @@ export class Database implements OnApplicationShutdown {
     if (this.transactionStorage.getStore()) return work();
 
     const client = await this.pool.connect();
+    const transaction: Transaction = { client, commitCallbacks: [] };
     try {
       await client.query('BEGIN');
-      const result = await this.transactionStorage.run({ client }, work);
+      const result = await this.transactionStorage.run(transaction, work);
       await client.query('COMMIT');
+      for (const callback of transaction.commitCallbacks) callback();
       return result;
     } catch (error) {
       await client.query('ROLLBACK');
@@ -59,6 +63,18 @@ export class Database implements OnApplicationShutdown {
     } finally {
       client.release();
     }
+  }
+
+  /** Starts `work` once the current transaction commits, or now without one. A failure is logged. */
+  runAfterCommit(work: () => unknown): void {
+    const startWork = (): void => {
+      Promise.resolve()
+        .then(work)
+        .catch((error: unknown) => this.logger.warn(`Work after commit failed: ${String(error)}`));
+    };
+    const transaction = this.transactionStorage.getStore();
+    if (transaction) transaction.commitCallbacks.push(startWork);
+    else startWork();
   }
 
   async onApplicationShutdown(): Promise<void> {

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import sql, { type Sql } from 'sql-template-tag';
 import type { DateRangeQueryDto } from '../dto/date-range-query.dto.js';
 import { BadRequestError } from '../errors/api-error.js';

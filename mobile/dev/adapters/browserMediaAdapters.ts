@@ -1,0 +1,3 @@
+import type { MediaAdapters } from '@/adapters/MediaAdapters';
+
+export const browserMediaAdapters: MediaAdapters = {};

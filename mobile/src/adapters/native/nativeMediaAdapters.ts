@@ -1,0 +1,3 @@
+import type { MediaAdapters } from '../MediaAdapters';
+
+export const nativeMediaAdapters: MediaAdapters = {};

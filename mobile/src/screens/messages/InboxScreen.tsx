@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+
+export function InboxScreen(): ReactElement {
+  return <Screen header={<ScreenHeader kind="tab" title="Inbox" />} />;
+}

@@ -1,0 +1,4 @@
+/** `1 guest`, `4 guests` */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}

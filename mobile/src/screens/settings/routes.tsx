@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-export type SettingsRoutes = Record<never, never>;
+export type SettingsRoutes = { Settings: undefined };
 
 export const SETTINGS_LINKS = {};
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-export type TeamRoutes = Record<never, never>;
+export type TeamRoutes = { Team: undefined };
 
 export const TEAM_LINKS = {};
 

@@ -14,6 +14,8 @@ import { BookingStatusService } from './booking-status.service.js';
 import { BookingWriter } from './booking-writer.js';
 import { BookingsController } from './bookings.controller.js';
 import { BookingsRepository } from './bookings.repository.js';
+import { GuestBookingsRepository } from './guest-view/guest-bookings.repository.js';
+import { GuestBookingsService } from './guest-view/guest-bookings.service.js';
 import { QuickBookService } from './quick-book.service.js';
 
 @Module({
@@ -28,8 +30,10 @@ import { QuickBookService } from './quick-book.service.js';
     BookingStatusService,
     BookingWriter,
     BookingsRepository,
+    GuestBookingsRepository,
+    GuestBookingsService,
     QuickBookService,
   ],
-  exports: [BookingQueriesService, BookingScheduler, BookingWriter],
+  exports: [BookingQueriesService, BookingScheduler, BookingWriter, GuestBookingsService],
 })
 export class BookingsModule {}

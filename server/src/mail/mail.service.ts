@@ -3,6 +3,10 @@ import { createTransport, type Transporter } from 'nodemailer';
 import { AppConfig } from '../common/config/app-config.js';
 import type { Email } from './email.js';
 
+function collapseWhitespace(headerValue: string): string {
+  return headerValue.replace(/\s+/g, ' ').trim();
+}
+
 /** The SMTP transport. Only job handlers call it; a request enqueues a job. */
 @Injectable()
 export class MailService implements OnApplicationShutdown {
@@ -17,10 +21,13 @@ export class MailService implements OnApplicationShutdown {
     });
   }
 
-  async sendEmail({ senderName, ...email }: Email): Promise<void> {
+  async sendEmail({ senderName, subject, replyTo, ...email }: Email): Promise<void> {
+    const name = collapseWhitespace(senderName);
     await this.transporter.sendMail({
       ...email,
-      from: { name: senderName, address: this.config.mailFrom },
+      subject: collapseWhitespace(subject),
+      from: { name, address: this.config.mailFrom },
+      replyTo: replyTo && { name, address: replyTo },
     });
   }
 

@@ -1,0 +1,43 @@
+import type { Currency } from '../../common/format/format-money.js';
+import type { Assignees } from '../booking-record.js';
+import type { BookingSource, BookingStatus } from '../dto/booking.dto.js';
+
+export interface GuestBookingBusiness extends Currency {
+  name: string;
+  slug: string;
+  timeZone: string;
+  contactPhone: string | null;
+  contactEmail: string | null;
+  cancellationPolicy: string | null;
+}
+
+/** A booking as emails and the guest's booking page show it. It holds none of the guide's notes. */
+export interface GuestBooking extends Assignees {
+  id: string;
+  businessId: string;
+  business: GuestBookingBusiness;
+  tripId: string;
+  tripTitle: string;
+  meetingPoint: string | null;
+  guestInstructions: string | null;
+  guideName: string;
+  guestId: string;
+  /** For a public booking, the name and phone are the submitted ones, never the stored Guest's. */
+  guestName: string;
+  guestPhone: string | null;
+  /** The stored address, for delivery. A guest page must not show it. */
+  guestEmail: string | null;
+  start: string;
+  end: string;
+  localStart: string;
+  localEnd: string;
+  partySize: number;
+  totalPrice: number;
+  depositDue: number;
+  amountPaid: number;
+  source: BookingSource;
+  status: BookingStatus;
+  accessToken: string;
+  /** The absolute address of the guest's booking page. */
+  url: string;
+}

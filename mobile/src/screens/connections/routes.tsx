@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-export type ConnectionRoutes = Record<never, never>;
+export type ConnectionRoutes = { CalendarConnections: undefined };
 
 export const CONNECTION_LINKS = {};
 

@@ -1,0 +1,39 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../../common/database/database.js';
+import { JobQueue } from '../../common/jobs/job-queue.js';
+import { SYNC_SOURCE_JOB } from './sync-job.js';
+import { type SourceKey, SyncScheduleRepository } from './sync-schedule.repository.js';
+
+/** Queues one job per enabled source, so that a slow feed delays no other. */
+@Injectable()
+export class SyncScheduler {
+  constructor(
+    private readonly database: Database,
+    private readonly jobQueue: JobQueue,
+    private readonly scheduleRepository: SyncScheduleRepository,
+  ) {}
+
+  async enqueueSource(sourceId: string): Promise<void> {
+    await this.enqueueSyncs(await this.scheduleRepository.claimSource(sourceId));
+  }
+
+  async enqueueUserSources(userId: string): Promise<void> {
+    await this.enqueueSyncs(await this.scheduleRepository.claimUserSources(userId));
+  }
+
+  /** Each source is due 15 minutes after its own last attempt, which spreads the polls. */
+  async enqueueDueSources(): Promise<void> {
+    await this.enqueueSyncs(await this.scheduleRepository.claimDueSources());
+  }
+
+  /** Syncs, in the background, the members' sources that were not tried in the last two minutes. */
+  refreshBusinessSources(businessId: string): void {
+    this.database.runAfterCommit(async () => {
+      await this.enqueueSyncs(await this.scheduleRepository.claimStaleBusinessSources(businessId));
+    });
+  }
+
+  private async enqueueSyncs(sources: SourceKey[]): Promise<void> {
+    for (const source of sources) await this.jobQueue.enqueueJob(SYNC_SOURCE_JOB, source);
+  }
+}

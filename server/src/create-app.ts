@@ -1,11 +1,17 @@
 import type { LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import compression from 'compression';
 import { AppModule } from './app.module.js';
 import type { AppOptions } from './common/config/app-options.js';
 import { runMigrations } from './common/database/run-migrations.js';
 import { ApiErrorFilter } from './common/errors/api-error.filter.js';
 import { createValidationPipe } from './common/validation/create-validation-pipe.js';
+import { serveStaticAssets } from './site/assets/static-assets.js';
+import { createSecurityHeaders } from './site/http/create-security-headers.js';
+import { renderErrorPage } from './site/layout/error-page.js';
+
+const BODY_LIMIT = '1mb';
 
 /** Migrates the database and builds the application that every entry point runs. */
 export async function createApp(
@@ -19,9 +25,12 @@ export async function createApp(
   });
   app.set('trust proxy', options.config.trustedProxyCount);
   app.set('etag', false);
-  app.useSecurityHeaders();
-  app.useBodyParser('json', { limit: '1mb' });
+  app.useSecurityHeaders(createSecurityHeaders(options));
+  app.use(compression());
+  serveStaticAssets(app);
+  app.useBodyParser('json', { limit: BODY_LIMIT });
+  app.useBodyParser('urlencoded', { limit: BODY_LIMIT, extended: false });
   app.useGlobalPipes(createValidationPipe());
-  app.useGlobalFilters(new ApiErrorFilter());
+  app.useGlobalFilters(new ApiErrorFilter(renderErrorPage));
   return app;
 }

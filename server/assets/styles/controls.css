@@ -1,0 +1,107 @@
+@layer components {
+  .button {
+    display: inline-flex;
+    align-items: center;
+    justify-content: center;
+    gap: 8px;
+    min-height: 52px;
+    padding: 8px 22px;
+    border: 1px solid transparent;
+    border-radius: var(--radius-control);
+    background: var(--primary);
+    color: var(--on-primary);
+    font-weight: 600;
+    line-height: 1.3;
+    text-align: center;
+    text-decoration: none;
+    overflow-wrap: anywhere;
+    cursor: pointer;
+  }
+
+  .button:hover {
+    filter: brightness(0.95);
+  }
+
+  .button:active {
+    filter: brightness(0.88);
+  }
+
+  .button-secondary {
+    border-color: var(--input-border);
+    background: var(--surface);
+    color: var(--text);
+  }
+
+  .button-small {
+    min-height: 44px;
+    padding-inline: 18px;
+    font-size: 0.875rem;
+  }
+
+  .button-wide {
+    width: 100%;
+  }
+
+  .text-link {
+    display: inline-flex;
+    align-items: center;
+    gap: 6px;
+    width: fit-content;
+    min-height: 44px;
+    font-size: 0.9375rem;
+    font-weight: 600;
+    text-decoration: none;
+  }
+
+  .text-link:hover {
+    text-decoration: underline;
+  }
+
+  .field {
+    display: grid;
+    align-content: start;
+    gap: 6px;
+  }
+
+  .field-label {
+    font-size: 0.875rem;
+    font-weight: 600;
+  }
+
+  .field-label .caption {
+    font-weight: 400;
+  }
+
+  .field-error {
+    color: var(--danger);
+    font-size: 0.875rem;
+  }
+
+  .input {
+    width: 100%;
+    min-height: 52px;
+    padding: 12px 14px;
+    border: 1px solid var(--input-border);
+    border-radius: var(--radius-control);
+    background: var(--surface);
+    color: var(--text);
+  }
+
+  textarea.input {
+    resize: vertical;
+  }
+
+  .input::placeholder {
+    color: var(--text-muted);
+  }
+
+  .input:focus-visible {
+    outline-width: 2px;
+    outline-offset: -1px;
+  }
+
+  .input[aria-invalid='true'] {
+    border-color: var(--danger);
+    outline-color: var(--danger);
+  }
+}

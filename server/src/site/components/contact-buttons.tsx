@@ -1,0 +1,32 @@
+import { callOutline, mailOutline } from 'ionicons/icons';
+import type { VNode } from 'preact';
+import type { Guide } from '../guides/guide.js';
+import { Icon } from './icon.js';
+
+/** Drops separators, and a trailing note such as "ext. 2", which a phone would dial as digits. */
+function buildPhoneUrl(phone: string): string {
+  const number = /\+?\d[^a-z]*/i.exec(phone)?.[0] ?? '';
+  return `tel:${number.replace(/[^\d+]/g, '')}`;
+}
+
+/** Renders nothing for a guide without public contact details. */
+export function ContactButtons({ guide }: { guide: Guide }): VNode | null {
+  const { contactPhone, contactEmail } = guide;
+  if (!contactPhone && !contactEmail) return null;
+  return (
+    <div class="cluster">
+      {contactPhone && (
+        <a class="button button-secondary" href={buildPhoneUrl(contactPhone)}>
+          <Icon icon={callOutline} />
+          {contactPhone}
+        </a>
+      )}
+      {contactEmail && (
+        <a class="button button-secondary" href={`mailto:${contactEmail}`}>
+          <Icon icon={mailOutline} />
+          {contactEmail}
+        </a>
+      )}
+    </div>
+  );
+}

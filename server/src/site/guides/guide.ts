@@ -1,0 +1,23 @@
+import type { Currency } from '../../common/format/format-money.js';
+
+/** What the public may know of a business. */
+export interface Guide extends Currency {
+  /** The id of the business. */
+  id: string;
+  name: string;
+  slug: string;
+  /** `/guides/<slug>` */
+  path: string;
+  /** The absolute form of `path`. */
+  url: string;
+  timeZone: string;
+  /** The current date in `timeZone`. */
+  today: string;
+  homeWaters: string;
+  instantBook: boolean;
+  contactPhone: string | null;
+  contactEmail: string | null;
+  cancellationPolicy: string | null;
+  hasGallery: boolean;
+  hasReviews: boolean;
+}

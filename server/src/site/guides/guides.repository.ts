@@ -1,0 +1,31 @@
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../common/database/database.js';
+import type { Guide } from './guide.js';
+
+export type GuideRow = Omit<Guide, 'path' | 'url'>;
+
+const GUIDE_COLUMNS = sql`
+  business.id, business.name, business.slug, business.time_zone AS "timeZone",
+  (now() AT TIME ZONE business.time_zone)::date AS today,
+  business.currency, business.currency_exponent AS "currencyExponent",
+  business.home_waters AS "homeWaters", business.instant_book AS "instantBook",
+  business.contact_phone AS "contactPhone", business.contact_email AS "contactEmail",
+  business.cancellation_policy AS "cancellationPolicy",
+  EXISTS (SELECT FROM photos WHERE business_id = business.id AND in_gallery) AS "hasGallery",
+  EXISTS (SELECT FROM reviews WHERE business_id = business.id) AS "hasReviews"`;
+
+@Injectable()
+export class GuidesRepository {
+  constructor(private readonly database: Database) {}
+
+  findGuideBySlug(slug: string): Promise<GuideRow | undefined> {
+    return this.database.queryOptionalRow(sql`
+      SELECT ${GUIDE_COLUMNS} FROM businesses business WHERE business.slug = ${slug}`);
+  }
+
+  getGuideById(businessId: string): Promise<GuideRow> {
+    return this.database.queryRow(sql`
+      SELECT ${GUIDE_COLUMNS} FROM businesses business WHERE business.id = ${businessId}`);
+  }
+}

@@ -1,0 +1,47 @@
+import type { VNode } from 'preact';
+import type { Guide } from '../guides/guide.js';
+
+type GuideSection = 'Trips' | 'Reports' | 'Gallery' | 'Reviews';
+
+export interface GuideHeaderProps {
+  guide: Guide;
+  /** The link to mark as current. */
+  section?: GuideSection;
+  /** The page starts with a `Hero`, over which the header is drawn. */
+  hasHero?: boolean;
+}
+
+/** A section without content has no link. */
+function listLinks(guide: Guide): { label: GuideSection; href: string }[] {
+  const links = [
+    { label: 'Trips', href: `${guide.path}#trips`, isShown: true },
+    { label: 'Reports', href: `${guide.path}/reports`, isShown: true },
+    { label: 'Gallery', href: `${guide.path}/gallery`, isShown: guide.hasGallery },
+    { label: 'Reviews', href: `${guide.path}/reviews`, isShown: guide.hasReviews },
+  ] as const;
+  return links.filter((link) => link.isShown);
+}
+
+export function GuideHeader({ guide, section, hasHero }: GuideHeaderProps): VNode {
+  return (
+    <header class={hasHero ? 'site-header site-header-overlay' : 'site-header'}>
+      <div class="container site-header-row">
+        <a class="brand" href={guide.path}>
+          <span>{guide.name}</span>
+        </a>
+        <nav class="site-nav" aria-label="Website">
+          {listLinks(guide).map(({ label, href }) => (
+            <a href={href} aria-current={label === section ? 'true' : undefined}>
+              {label}
+            </a>
+          ))}
+        </nav>
+        {section !== 'Trips' && (
+          <a class="button button-small" href={`${guide.path}#trips`}>
+            Book a trip
+          </a>
+        )}
+      </div>
+    </header>
+  );
+}

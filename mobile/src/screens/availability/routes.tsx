@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-export type AvailabilityRoutes = Record<never, never>;
+export type AvailabilityRoutes = { Availability: undefined };
 
 export const AVAILABILITY_LINKS = {};
 

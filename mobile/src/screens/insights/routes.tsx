@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-export type InsightsRoutes = Record<never, never>;
+export type InsightsRoutes = { Insights: undefined };
 
 export const INSIGHTS_LINKS = {};
 

@@ -1,3 +1,4 @@
+import { MemberHoursDto } from '../../availability/dto/slot.dto.js';
 import { BlockDto } from '../../blocks/dto/block.dto.js';
 import { BookingDto } from '../../bookings/dto/booking.dto.js';
 
@@ -19,4 +20,6 @@ export class CalendarDto {
   bookings: BookingDto[];
   blocks: BlockDto[];
   busyTimes: BusyTimeDto[];
+  /** One entry per member who takes public bookings. Empty until the business has hours. */
+  hours: MemberHoursDto[];
 }

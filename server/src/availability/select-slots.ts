@@ -1,0 +1,81 @@
+import sql, { type Sql } from 'sql-template-tag';
+import { selectOccupiedTimes } from '../conflicts/select-occupied-times.js';
+import { selectCandidates, selectOpenWindows, type SqlDateRange } from './select-open-windows.js';
+
+const BUFFER = sql`make_interval(mins => business.buffer_minutes)`;
+const EARLIEST_START = sql`(now() + make_interval(hours => business.min_notice_hours))`;
+
+/** The first date outside the notice period, for the table alias `business`. */
+export const FIRST_BOOKABLE_DATE = sql`(${EARLIEST_START} AT TIME ZONE business.time_zone)::date`;
+const LAST_BOOKABLE_DATE = sql`
+  (now() AT TIME ZONE business.time_zone)::date + business.max_advance_days`;
+
+/** The candidate's occupied time as one multirange, with the buffer around each booking. */
+const OCCUPIED_RANGES = sql`
+  SELECT coalesce(range_agg(CASE kind
+    WHEN 'booking' THEN tstzrange(start_at - ${BUFFER}, end_at + ${BUFFER})
+    ELSE tstzrange(start_at, end_at)
+  END), '{}') AS ranges
+  FROM (${selectOccupiedTimes({
+    userId: sql`candidate.user_id`,
+    businessId: sql`business.id`,
+    start: sql`(terms.start_date::timestamp AT TIME ZONE business.time_zone - ${BUFFER})`,
+    // `greatest` keeps the bounds in order when no requested date is bookable.
+    end: sql`((greatest(terms.start_date, terms.end_date) + 1)::timestamp
+      AT TIME ZONE business.time_zone + ${BUFFER})`,
+  })}) occupied_time`;
+
+/** The trip's departure times inside `open_window`, or every hour from its start. */
+const DEPARTURES = sql`
+  SELECT open_window.date + departure_time AS local_start
+  FROM unnest(terms.departure_times) AS departure_time
+  WHERE terms.departure_times <> '{}' AND departure_time >= open_window.start_time
+  UNION ALL
+  SELECT generate_series(
+    open_window.date + open_window.start_time, open_window.date + open_window.end_time, '1 hour'
+  )
+  WHERE terms.departure_times = '{}'`;
+
+/**
+ * The single definition of a bookable time, for the table aliases `trip` and `business`. It both
+ * offers slots and validates requests. There is one row per slot and member who is free for it.
+ * `OFFSET 0` stops PostgreSQL from inlining a subquery, which would repeat its zone conversions.
+ *
+ * Columns: local_start, start_at, user_id, hours_user_id, created_at.
+ */
+export function selectSlots({ startDate, endDate }: SqlDateRange): Sql {
+  return sql`
+    SELECT departure.local_start, departure.start_at,
+      candidate.user_id, candidate.hours_user_id, candidate.created_at
+    FROM (
+      SELECT greatest(${startDate}, ${FIRST_BOOKABLE_DATE}) AS start_date,
+        least(${endDate}, ${LAST_BOOKABLE_DATE}) AS end_date,
+        ${EARLIEST_START} AS earliest_start,
+        make_interval(mins => round(trip.duration_hours * 60)::integer) AS duration,
+        trip.departure_times::time[] AS departure_times
+      OFFSET 0
+    ) terms
+    CROSS JOIN LATERAL (
+      SELECT candidate.*, (${OCCUPIED_RANGES}) AS occupied_ranges
+      FROM (${selectCandidates(sql`business.id`)}) candidate
+      OFFSET 0
+    ) candidate
+    CROSS JOIN LATERAL (
+      SELECT *, (date + end_time) AT TIME ZONE business.time_zone - terms.duration AS latest_start
+      FROM (${selectOpenWindows({
+        startDate: sql`terms.start_date`,
+        endDate: sql`terms.end_date`,
+      })}) open_window
+      OFFSET 0
+    ) open_window
+    CROSS JOIN LATERAL (
+      SELECT local_start, local_start AT TIME ZONE business.time_zone AS start_at
+      FROM (${DEPARTURES}) departure
+      OFFSET 0
+    ) departure
+    WHERE departure.start_at BETWEEN terms.earliest_start AND open_window.latest_start
+      AND NOT candidate.occupied_ranges
+        && tstzrange(departure.start_at, departure.start_at + terms.duration)
+      -- A local time that daylight saving skips does not survive the round trip.
+      AND departure.start_at AT TIME ZONE business.time_zone = departure.local_start`;
+}

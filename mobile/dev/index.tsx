@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { App } from '@/App';
 import { browserAdapters } from './adapters/browserAdapters';
@@ -11,4 +12,6 @@ function PreviewApp(): ReactElement {
   return <App adapters={browserAdapters} serverUrl={serverUrl} />;
 }
 
+// In a browser, Google's consent ends in a popup, which hands its result to the opener.
+maybeCompleteAuthSession();
 registerRootComponent(PreviewApp);

@@ -25,6 +25,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+jest.mock('socket.io-client', () => ({
+  io: () => ({ on: jest.fn(), disconnect: jest.fn(), connect: jest.fn() }),
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUUID() }));
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `skiffbook://${path.replace(/^\//, '')}`,

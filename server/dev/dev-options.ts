@@ -1,3 +1,4 @@
+import { DEFAULT_CALENDAR_OPTIONS } from '../src/calendar-sources/calendar-options.js';
 import { loadConfig } from '../src/common/config/app-config.js';
 import type { AppOptions } from '../src/common/config/app-options.js';
 import { resolvePackagePath } from '../src/common/config/resolve-package-path.js';
@@ -19,5 +20,7 @@ export function createDevOptions(environment: NodeJS.ProcessEnv): AppOptions {
       ...environment,
     }),
     rateLimitMultiplier: 1000,
+    allowsFraming: true,
+    calendars: DEFAULT_CALENDAR_OPTIONS,
   };
 }

@@ -1,4 +1,5 @@
 import type { Adapters } from '@/adapters/Adapters';
+import { createFakePush } from '../fakePush';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserMediaAdapters } from './browserMediaAdapters';
 import { shareLinkInDialog } from './shareLinkInDialog';
@@ -6,6 +7,7 @@ import { shareLinkInDialog } from './shareLinkInDialog';
 export const browserAdapters: Adapters = {
   secureStore: localStorage,
   DateTimePicker: BrowserDateTimePicker,
+  push: createFakePush(),
   shareLink: shareLinkInDialog,
   ...browserMediaAdapters,
 };

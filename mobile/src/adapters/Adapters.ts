@@ -1,6 +1,7 @@
 import { type ComponentType, createContext, useContext } from 'react';
 import type { StateStorage } from 'zustand/middleware';
 import type { MediaAdapters } from './MediaAdapters';
+import type { PushGateway } from './PushGateway';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -14,6 +15,7 @@ export interface DateTimePickerProps {
 /** The device-specific parts of the app. Each entry point passes its own set to `<App>`. */
 export interface Adapters extends MediaAdapters {
   secureStore: StateStorage;
+  push: PushGateway;
   /** Open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Opens the share sheet, and resolves with whether the link was shared. */

@@ -8,8 +8,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { Adapters } from '@/adapters/Adapters';
 import { setServerUrl } from '@/services/apiClient';
+import { restoreCache, watchCache } from '@/services/offline/persistedCache';
+import { watchWriteQueue } from '@/services/offline/watchWriteQueue';
 import { watchConnectivity } from '@/services/watchConnectivity';
 import { restoreSession } from '@/stores/sessionStore';
+import { restoreWriteQueue } from '@/stores/writeQueueStore';
 
 const FONTS = {
   Poppins_400Regular,
@@ -21,16 +24,23 @@ const FONTS = {
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Loads fonts and the stored session behind the splash screen. Returns true when both are done. */
+async function restoreDeviceState({ secureStore }: Adapters): Promise<void> {
+  await restoreSession(secureStore);
+  // An unreadable cache must not stop the app: its data is loaded again.
+  await Promise.all([restoreWriteQueue(), restoreCache().catch(() => undefined)]);
+}
+
+/** Loads fonts and the stored state behind the splash screen. Returns true when both are done. */
 export function useStartup(adapters: Adapters, serverUrl: string): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const [isSessionRestored, setIsSessionRestored] = useState(false);
-  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  const [isStateRestored, setIsStateRestored] = useState(false);
+  const isReady = isStateRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
     setServerUrl(serverUrl);
-    void restoreSession(adapters.secureStore).then(() => setIsSessionRestored(true));
-    return watchConnectivity(serverUrl);
+    void restoreDeviceState(adapters).then(() => setIsStateRestored(true));
+    const cleanups = [watchConnectivity(serverUrl), watchCache(), watchWriteQueue()];
+    return (): void => cleanups.forEach((cleanup) => cleanup());
   }, [adapters, serverUrl]);
 
   useEffect(() => {

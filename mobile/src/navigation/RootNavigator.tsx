@@ -7,6 +7,7 @@ import { LaunchScreen } from '@/screens/auth/LaunchScreen';
 import { renderSignedOutScreens } from '@/screens/auth/routes';
 import { useAccountQuery } from '@/services/accountService';
 import { useSessionStore } from '@/stores/sessionStore';
+import { BackgroundSync } from './BackgroundSync';
 import { LINKING } from './linking';
 import { renderSignedInScreens } from './renderSignedInScreens';
 import { Stack } from './Stack';
@@ -35,6 +36,7 @@ export function RootNavigator(): ReactElement {
   if (token && !account) return <LaunchScreen error={error} onRetry={refetch} />;
   return (
     <AccountContext value={account}>
+      {account?.membership && <BackgroundSync key={businessId} />}
       <NavigationContainer
         linking={LINKING}
         theme={createNavigationTheme(colors)}

@@ -17,3 +17,15 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
+
+/** Whether the status means that no response came from the API itself. */
+export function isUnreachableStatus(statusCode: number): boolean {
+  return [0, 502, 503, 504].includes(statusCode);
+}
+
+/** Whether the same request can be expected to succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (isUnreachableStatus(error.statusCode) || error.statusCode === 429)
+  );
+}

@@ -1,8 +1,9 @@
 import createClient, { type Client } from 'openapi-fetch';
+import { useConnectivityStore } from '@/stores/connectivityStore';
 import { endSession, useSessionStore } from '@/stores/sessionStore';
 import type { paths } from '@/types/api';
 import type { Schemas } from '@/types/models';
-import { ApiError } from './ApiError';
+import { ApiError, isUnreachableStatus } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -21,6 +22,11 @@ export function setServerUrl(url: string): void {
   serverUrl = url;
 }
 
+/** `path` starts with a slash. */
+export function buildServerUrl(path: string): string {
+  return serverUrl + path;
+}
+
 /** Sends one request as the current session. Returns its data, or throws an ApiError. */
 export async function callApi<Data>(
   sendRequest: SendRequest<Data>,
@@ -29,10 +35,11 @@ export async function callApi<Data>(
   const { token, businessId } = useSessionStore.getState();
   const headers = { Authorization: token && `Bearer ${token}`, 'X-Business-Id': businessId };
   const { data, error, response } = await sendWithTimeout(sendRequest, headers, timeoutMs);
+  useConnectivityStore.setState({ isServerReachable: !isUnreachableStatus(response.status) });
   if (response.ok) return data as Data;
 
   const apiError = new ApiError({
-    code: 'UNEXPECTED_RESPONSE',
+    code: isUnreachableStatus(response.status) ? 'NETWORK_ERROR' : 'UNEXPECTED_RESPONSE',
     message: `Request failed with status ${response.status}`,
     ...(typeof error === 'object' && error),
     statusCode: response.status,
@@ -54,6 +61,7 @@ async function sendWithTimeout<Data>(
       createClient({ baseUrl: serverUrl, headers, signal: controller.signal }),
     );
   } catch (cause) {
+    useConnectivityStore.setState({ isServerReachable: false });
     // Expo's fetch reports an abort as a generic FetchError, so the signal identifies a timeout.
     const code = controller.signal.aborted ? 'TIMEOUT' : 'NETWORK_ERROR';
     throw new ApiError({ statusCode: 0, code, message: String(cause) });

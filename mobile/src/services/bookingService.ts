@@ -1,9 +1,11 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueuedBooking, type Write } from '@/stores/writeQueueStore';
 import type { operations } from '@/types/api';
 import type { Booking, BookingDetail, Conflict, Schemas } from '@/types/models';
 import { callApi } from './apiClient';
 import { hasErrorCode } from './ApiError';
-import type { Mutation } from './queryClient';
+import { sendOrQueueWrite, type WriteOutcome } from './offline/sendWrite';
+import type { Mutation, QueryDefinition } from './queryClient';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type BookingFilter = Pick<
@@ -19,17 +21,21 @@ export function useBookings(filter: BookingFilter): PagedQuery<Booking> {
   );
 }
 
-export function useBooking(id: string): UseQueryResult<BookingDetail> {
-  return useQuery({
+export function getBookingQuery(id: string): QueryDefinition<BookingDetail> {
+  return {
     queryKey: ['booking', id],
     queryFn: () => callApi((api) => api.GET('/api/v1/bookings/{id}', { params: { path: { id } } })),
-  });
+  };
 }
 
-export function useCreateBooking(): Mutation<Schemas['CreateBookingDto'], Booking> {
-  return useMutation({
-    mutationFn: (body) => callApi((api) => api.POST('/api/v1/bookings', { body })),
-  });
+export function useBooking(id: string): UseQueryResult<BookingDetail> {
+  const isQueued = useQueuedBooking(id) !== undefined;
+  return useQuery({ ...getBookingQuery(id), enabled: !isQueued });
+}
+
+/** Saves a new booking or a payment, through the queue when there is no signal. */
+export function useQueueableWrite(): Mutation<Write, WriteOutcome> {
+  return useMutation({ mutationFn: sendOrQueueWrite });
 }
 
 export function useUpdateBooking(id: string): Mutation<Schemas['UpdateBookingDto'], Booking> {
@@ -43,15 +49,6 @@ export function useChangeBookingStatus(id: string): Mutation<StatusChange> {
   return useMutation({
     mutationFn: (change) =>
       callApi((api) => api.POST(`/api/v1/bookings/{id}/${change}`, { params: { path: { id } } })),
-  });
-}
-
-export function useRecordPayment(id: string): Mutation<Schemas['RecordPaymentDto']> {
-  return useMutation({
-    mutationFn: (body) =>
-      callApi((api) =>
-        api.POST('/api/v1/bookings/{id}/payments', { params: { path: { id } }, body }),
-      ),
   });
 }
 

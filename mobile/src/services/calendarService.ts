@@ -1,34 +1,49 @@
 import { useMutation, useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import type { QueryState } from '@/components/query/QueryView';
-import type { Schemas } from '@/types/models';
+import { useQueuedBookingPreviews } from '@/stores/writeQueueStore';
+import type { Booking, Schemas } from '@/types/models';
 import { getMonthDates, listMonths } from '@/utils/localTime';
 import { listScheduleItems, type ScheduleItem } from '@/utils/scheduleItems';
 import { callApi } from './apiClient';
-import type { Mutation } from './queryClient';
+import type { Mutation, QueryDefinition } from './queryClient';
 
 type Calendar = Schemas['CalendarDto'];
 
-function fetchCalendarMonth(month: string): Promise<Calendar> {
-  return callApi((api) => api.GET('/api/v1/calendar', { params: { query: getMonthDates(month) } }));
+export function getCalendarMonthQuery(month: string): QueryDefinition<Calendar> {
+  return {
+    queryKey: ['calendar', month],
+    queryFn: () =>
+      callApi((api) => api.GET('/api/v1/calendar', { params: { query: getMonthDates(month) } })),
+  };
 }
 
-function combineMonths(results: UseQueryResult<Calendar>[]): QueryState<ScheduleItem[]> {
+function combineMonths(
+  results: UseQueryResult<Calendar>[],
+  queuedBookings: Booking[],
+): QueryState<ScheduleItem[]> {
   const calendars = results.flatMap((result) => result.data ?? []);
+  const queue = { bookings: queuedBookings, blocks: [], busyTimes: [] };
   return {
-    data: calendars.length === results.length ? listScheduleItems(calendars) : undefined,
+    data:
+      calendars.length === results.length ? listScheduleItems([queue, ...calendars]) : undefined,
     error: results.find((result) => result.error)?.error ?? null,
     refetch: () => Promise.all(results.map((result) => result.refetch())),
   };
 }
 
-/** Loads the whole months that cover the dates, so that every view shares one cache entry a month. */
+/**
+ * Loads the whole months that cover the dates, so that every view shares one cache entry a month.
+ * The result includes queued bookings.
+ */
 export function useSchedule(startDate: string, endDate: string): QueryState<ScheduleItem[]> {
+  const queuedBookings = useQueuedBookingPreviews();
   return useQueries({
-    queries: listMonths(startDate, endDate).map((month) => ({
-      queryKey: ['calendar', month],
-      queryFn: (): Promise<Calendar> => fetchCalendarMonth(month),
-    })),
-    combine: combineMonths,
+    queries: listMonths(startDate, endDate).map(getCalendarMonthQuery),
+    combine: useCallback(
+      (results: UseQueryResult<Calendar>[]) => combineMonths(results, queuedBookings),
+      [queuedBookings],
+    ),
   });
 }
 

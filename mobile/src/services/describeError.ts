@@ -3,7 +3,7 @@ import { ApiError } from './ApiError';
 const FALLBACK_MESSAGE = 'Something went wrong on our end. Try again in a moment.';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
-  NETWORK_ERROR: 'Can’t reach Skiffbook. Check your signal and try again.',
+  NETWORK_ERROR: 'This needs a signal. Try again when you’re connected.',
   TIMEOUT: 'That took too long. Check your signal and try again.',
   TOO_MANY_REQUESTS: 'That’s too many tries. Wait a while, then try again.',
   VALIDATION_FAILED: 'Some of these details aren’t valid. Check them and try again.',
@@ -25,9 +25,21 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   BALANCE_EXCEEDED: 'That’s more than the guest owes.',
   REPLAY_MISMATCH: 'Your first try was saved after all. Check it before adding another.',
   GUEST_EMAIL_TAKEN: 'Another guest already has that email.',
+  GUEST_WITHOUT_EMAIL: 'This guest has no email address. Add one, or send a text.',
+  INVALID_FEED_URL: 'That doesn’t look like a calendar link. It starts with https:// or webcal://.',
+  FEED_ALREADY_CONNECTED: 'You’ve already added this calendar link.',
+  TOO_MANY_FEEDS: 'You can add up to 50 calendar links. Remove one first.',
+  GOOGLE_AUTHORIZATION_EXPIRED: 'That Google sign-in expired. Try connecting again.',
+  GOOGLE_SCOPES_MISSING:
+    'Skiffbook needs both calendar permissions. Connect again and check both boxes.',
+  GOOGLE_UNAVAILABLE: 'Google Calendar isn’t answering. Try again in a moment.',
 };
+
+export function describeErrorCode(code: string): string {
+  return MESSAGES_BY_CODE[code] ?? FALLBACK_MESSAGE;
+}
 
 /** Returns what went wrong in the user's words. */
 export function describeError(error: unknown): string {
-  return (error instanceof ApiError && MESSAGES_BY_CODE[error.code]) || FALLBACK_MESSAGE;
+  return error instanceof ApiError ? describeErrorCode(error.code) : FALLBACK_MESSAGE;
 }

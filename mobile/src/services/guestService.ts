@@ -4,8 +4,11 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useIsOffline } from '@/stores/connectivityStore';
 import type { Guest, Schemas } from '@/types/models';
 import { callApi } from './apiClient';
+import { searchCachedGuests } from './offline/cachedBookings';
 import type { Mutation } from './queryClient';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
@@ -19,15 +22,20 @@ export function useGuests(search: string): PagedQuery<Guest> {
 }
 
 export function useGuestSuggestions(search: string): Guest[] {
+  const isOffline = useIsOffline();
   const isEnabled = search.length >= MIN_SUGGESTION_SEARCH_LENGTH;
   const query = { search, limit: SUGGESTION_COUNT };
   const { data } = useQuery({
     queryKey: ['guestSuggestions', search],
     queryFn: () => callApi((api) => api.GET('/api/v1/guests', { params: { query } })),
-    enabled: isEnabled,
+    enabled: isEnabled && !isOffline,
     placeholderData: keepPreviousData,
   });
-  return isEnabled && data ? data.items : [];
+  const cachedGuests = useMemo(
+    () => (isOffline ? searchCachedGuests(search).slice(0, SUGGESTION_COUNT) : undefined),
+    [isOffline, search],
+  );
+  return isEnabled ? (cachedGuests ?? data?.items ?? []) : [];
 }
 
 export function useGuest(id: string): UseQueryResult<Guest> {

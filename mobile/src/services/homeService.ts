@@ -1,12 +1,17 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '@/types/models';
 import { callApi } from './apiClient';
-import type { Mutation } from './queryClient';
+import type { Mutation, QueryDefinition } from './queryClient';
 
 export type Home = Schemas['HomeDto'];
 
+export const HOME_QUERY: QueryDefinition<Home> = {
+  queryKey: ['home'],
+  queryFn: () => callApi((api) => api.GET('/api/v1/home')),
+};
+
 export function useHome(): UseQueryResult<Home> {
-  return useQuery({ queryKey: ['home'], queryFn: () => callApi((api) => api.GET('/api/v1/home')) });
+  return useQuery(HOME_QUERY);
 }
 
 export function useDismissConflictAlert(): Mutation<string> {

@@ -2,19 +2,28 @@ import {
   MutationCache,
   QueryCache,
   QueryClient,
+  type QueryKey,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { isOffline } from '@/stores/connectivityStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { hasErrorCode } from './ApiError';
 
 export type Mutation<Variables, Data = unknown> = UseMutationResult<Data, Error, Variables>;
+
+/** Options that a hook and the offline prefetch share. */
+export interface QueryDefinition<Data> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<Data>;
+}
 
 export const ACCOUNT_QUERY_KEY = ['account'];
 
 const MAX_REFETCH_WAIT_MS = 1500;
 
 /** Refetches what is on screen. The wait is capped, so that a weak signal cannot stall a save. */
-function refreshQueries(): Promise<void> {
+export function refreshQueries(): Promise<void> {
+  if (isOffline()) return queryClient.invalidateQueries({ refetchType: 'none' });
   return new Promise((resolve) => {
     const timer = setTimeout(resolve, MAX_REFETCH_WAIT_MS);
     void queryClient.invalidateQueries().then(() => {
@@ -28,9 +37,10 @@ export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      refetchOnReconnect: true,
+      refetchOnReconnect: 'always',
       staleTime: 30_000,
-      retry: (retryCount, error): boolean => retryCount < 1 && hasErrorCode(error, 'NETWORK_ERROR'),
+      // A request without a response takes the app offline, and reconnecting refetches it.
+      retry: false,
     },
     mutations: { networkMode: 'always' },
   },
@@ -54,5 +64,7 @@ useSessionStore.subscribe((session, previous) => {
     queryClient.removeQueries({
       predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_QUERY_KEY[0],
     });
+    // Loading the account again stores it with the offline data of the new business.
+    void queryClient.refetchQueries({ queryKey: ACCOUNT_QUERY_KEY }, { cancelRefetch: false });
   }
 });

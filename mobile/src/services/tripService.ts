@@ -1,13 +1,15 @@
 import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas, Trip } from '@/types/models';
 import { callApi } from './apiClient';
-import type { Mutation } from './queryClient';
+import type { Mutation, QueryDefinition } from './queryClient';
+
+export const TRIPS_QUERY: QueryDefinition<Trip[]> = {
+  queryKey: ['trips'],
+  queryFn: () => callApi((api) => api.GET('/api/v1/trips')),
+};
 
 export function useTrips(): UseQueryResult<Trip[]> {
-  return useQuery({
-    queryKey: ['trips'],
-    queryFn: () => callApi((api) => api.GET('/api/v1/trips')),
-  });
+  return useQuery(TRIPS_QUERY);
 }
 
 export function useTrip(tripId: string | null): Trip | undefined {

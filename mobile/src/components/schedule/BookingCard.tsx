@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useBusiness } from '@/hooks/useAccount';
+import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
 import { formatCount, joinDetails } from '@/utils/formatText';
 import { formatShortDate, formatTime, formatTimeRange } from '@/utils/formatTime';
-import { CONFLICT_PILL, getBookingPill } from './bookingPills';
+import { CONFLICT_PILL, getBookingPill, SYNC_PILLS } from './bookingPills';
 import { ScheduleCard } from './ScheduleCard';
 
 interface BookingCardProps {
@@ -21,6 +22,8 @@ export function BookingCard({
 }: BookingCardProps): ReactElement {
   const navigation = useNavigation();
   const business = useBusiness();
+  const queuedBooking = useQueuedBooking(booking.id);
+  const savedPill = hasConflict ? CONFLICT_PILL : getBookingPill(booking, business);
   const { localStart } = booking;
   return (
     <ScheduleCard
@@ -33,7 +36,7 @@ export function BookingCard({
       }
       title={booking.guestName}
       subtitle={joinDetails(booking.tripTitle, formatCount(booking.partySize, 'guest'))}
-      pill={hasConflict ? CONFLICT_PILL : getBookingPill(booking, business)}
+      pill={queuedBooking ? SYNC_PILLS[queuedBooking.status] : savedPill}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />
   );

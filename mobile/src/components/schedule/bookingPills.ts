@@ -10,6 +10,11 @@ export const STATUS_PILLS: Record<Booking['status'], PillProps> = {
   no_show: { label: 'No-show', tone: 'danger' },
 };
 
+export const SYNC_PILLS: Record<'pending' | 'failed', PillProps> = {
+  pending: { label: 'Pending sync', tone: 'warning' },
+  failed: { label: 'Failed', tone: 'danger', icon: 'alert-circle' },
+};
+
 export const CONFLICT_PILL: PillProps = { label: 'Conflict', tone: 'danger', icon: 'alert-circle' };
 
 /** In a list, a confirmed booking shows its balance instead of its status. */

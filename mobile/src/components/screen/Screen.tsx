@@ -5,6 +5,7 @@ import { type PropsWithChildren, type ReactElement, type ReactNode, useContext }
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { OfflineBanner } from '../offline/OfflineBanner';
 
 interface ScreenProps extends PropsWithChildren {
   /** Stays fixed below the status bar. Without it, the content draws artwork behind that bar. */
@@ -27,6 +28,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
     >
       {isFocused && <StatusBar style={header ? 'auto' : 'light'} />}
       {header}
+      {header ? <OfflineBanner isCompact /> : null}
       <View className="flex-1">{children}</View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -9,6 +9,8 @@ export interface QuickBookParams {
   /** A local date-time, or only a date. */
   localStart?: string;
   guest?: Guest;
+  /** Fills the form from a queued booking that the server refused. */
+  failedBookingId?: string;
 }
 
 export type BookingRoutes = {

@@ -1,3 +1,4 @@
+import type { Trip } from '@/types/models';
 import {
   areOverlapping,
   convertHourToTime,
@@ -23,6 +24,10 @@ export const SEARCH_RADIUS_DAYS = 14;
 
 const ALTERNATIVE_COUNT = 3;
 const HOURLY_TIMES = Array.from({ length: 11 }, (_, index) => convertHourToTime(6 + index));
+
+export function getDurationMinutes({ durationHours }: Trip): number {
+  return Math.round(durationHours * 60);
+}
 
 export function listSuggestedTimes({ departureTimes }: SlotCriteria): string[] {
   return departureTimes.length > 0 ? departureTimes : HOURLY_TIMES;

@@ -17,7 +17,9 @@ import { AppConfig } from '../config/app-config.js';
 import { createPool } from '../database/create-pool.js';
 import type { JobAttempt, JobDefinition } from './job-definition.js';
 
-const CONCURRENCY = 5;
+// Jobs mostly wait on other servers, and hold no connection of this pool while they do.
+const CONCURRENCY = 20;
+const POOL_SIZE = 4;
 
 /** Runs queued and scheduled jobs. Handlers register themselves in `onModuleInit`. */
 @Injectable()
@@ -29,7 +31,7 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   private runner?: Runner;
 
   constructor(config: AppConfig) {
-    this.pool = createPool(config.databaseUrl, CONCURRENCY, this.logger);
+    this.pool = createPool(config.databaseUrl, POOL_SIZE, this.logger);
   }
 
   /** A handler that rejects is retried, so it must be safe to run twice. */

@@ -17,7 +17,7 @@ import { localStartSchema } from '../fields/fieldRules';
 import { PartySizeField } from '../fields/PartySizeField';
 import { SlotField } from '../fields/SlotField';
 import { TripField } from '../fields/TripField';
-import type { SlotCriteria } from '../slots';
+import { getDurationMinutes, type SlotCriteria } from '../slots';
 import { useBookingConflict } from '../useBookingConflict';
 import { ConflictSheet } from './ConflictSheet';
 import { PriceSummary } from './PriceSummary';
@@ -41,7 +41,7 @@ function getTerms(
     prices: (newTrip ?? booking).pricesByPartySize,
     criteria: {
       departureTimes: trip?.departureTimes ?? [],
-      durationMinutes: newTrip ? Math.round(newTrip.durationHours * 60) : countMinutes(booking),
+      durationMinutes: newTrip ? getDurationMinutes(newTrip) : countMinutes(booking),
       userIds: listAssigneeIds(booking),
       excludedBookingId: booking.id,
     },

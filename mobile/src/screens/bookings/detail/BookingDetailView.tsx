@@ -2,31 +2,45 @@ import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { ListCard } from '@/components/ListCard';
 import { NotesCard } from '@/components/NotesCard';
+import { OfflineBanner } from '@/components/offline/OfflineBanner';
+import { QueuedWriteCard } from '@/components/offline/QueuedWriteCard';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
-import type { BookingDetail } from '@/types/models';
+import { useQueuedBooking, useQueuedPayments } from '@/stores/writeQueueStore';
+import type { Booking, BookingDetail } from '@/types/models';
 import { describeOverlap } from '@/utils/describeConflict';
 import { formatSpan } from '@/utils/formatTime';
-import { BookingFooter } from './BookingFooter';
+import { BalanceCard } from './BalanceCard';
+import { BookingFooter, hasFooterActions } from './BookingFooter';
 import { BookingHero } from './BookingHero';
 import { CrewRow } from './CrewRow';
 import { GuestCard } from './GuestCard';
 import { PaymentsCard } from './PaymentsCard';
+import { QueuedBookingCard } from './QueuedBookingCard';
 import { RecordPaymentSheet } from './RecordPaymentSheet';
 
-export function BookingDetailView({ booking }: { booking: BookingDetail }): ReactElement {
+interface BookingDetailViewProps {
+  booking: Booking;
+  /** Absent for a queued booking, and for one that is cached only as part of the calendar. */
+  detail: BookingDetail | undefined;
+}
+
+export function BookingDetailView({ booking, detail }: BookingDetailViewProps): ReactElement {
+  const queuedBooking = useQueuedBooking(booking.id);
+  const queuedPayments = useQueuedPayments(booking.id);
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(false);
   const openPaymentSheet = (): void => setIsPaymentSheetOpen(true);
   return (
     <Screen
       footer={
-        booking.allowedActions.length > 0 && (
+        hasFooterActions(booking) && (
           <BookingFooter booking={booking} onRecordPayment={openPaymentSheet} />
         )
       }
     >
       <ScrollBody hero={<BookingHero booking={booking} />}>
-        {booking.conflicts.map((conflict, index) => (
+        {queuedBooking ? <QueuedBookingCard write={queuedBooking} /> : <OfflineBanner />}
+        {detail?.conflicts.map((conflict, index) => (
           <Banner
             key={index}
             tone="danger"
@@ -34,12 +48,21 @@ export function BookingDetailView({ booking }: { booking: BookingDetail }): Reac
             message={formatSpan(conflict)}
           />
         ))}
-        <GuestCard booking={booking} />
-        <PaymentsCard booking={booking} onRecordPayment={openPaymentSheet} />
+        <GuestCard booking={booking} tripNumber={detail?.guestTripNumber} />
+        {detail ? (
+          <PaymentsCard booking={detail} onRecordPayment={openPaymentSheet} />
+        ) : (
+          <BalanceCard booking={booking} />
+        )}
+        {queuedPayments.map((write) => (
+          <QueuedWriteCard key={write.id} write={write} />
+        ))}
         {booking.notes ? <NotesCard notes={booking.notes} /> : null}
-        <ListCard>
-          <CrewRow booking={booking} />
-        </ListCard>
+        {detail && (
+          <ListCard>
+            <CrewRow booking={detail} />
+          </ListCard>
+        )}
       </ScrollBody>
       {isPaymentSheetOpen && (
         <RecordPaymentSheet booking={booking} onClose={() => setIsPaymentSheetOpen(false)} />

@@ -10,6 +10,15 @@ interface BookingFooterProps {
   onRecordPayment: () => void;
 }
 
+export function hasFooterActions(booking: Booking): boolean {
+  const { allowedActions } = booking;
+  return (
+    needsStatusDecision(booking) ||
+    allowedActions.includes('edit') ||
+    allowedActions.includes('recordPayment')
+  );
+}
+
 export function BookingFooter({ booking, onRecordPayment }: BookingFooterProps): ReactElement {
   const navigation = useNavigation();
   if (needsStatusDecision(booking)) return <StatusButtons booking={booking} />;

@@ -5,17 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Pill } from '@/components/Pill';
-import { STATUS_PILLS } from '@/components/schedule/bookingPills';
+import { STATUS_PILLS, SYNC_PILLS } from '@/components/schedule/bookingPills';
 import { Text } from '@/components/Text';
 import { TripCover } from '@/components/trip/TripCover';
-import type { BookingDetail } from '@/types/models';
+import { useQueuedBooking } from '@/stores/writeQueueStore';
+import type { Booking } from '@/types/models';
 import { formatCount, joinDetails } from '@/utils/formatText';
 import { formatDate, formatTimeRange } from '@/utils/formatTime';
 import { BookingMenu } from './BookingMenu';
 
-export function BookingHero({ booking }: { booking: BookingDetail }): ReactElement {
+export function BookingHero({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const queuedBooking = useQueuedBooking(booking.id);
   return (
     <View className="pb-2.5">
       <TripCover tripId={booking.tripId} style={{ height: insets.top + 156 }} />
@@ -31,7 +33,9 @@ export function BookingHero({ booking }: { booking: BookingDetail }): ReactEleme
           <Text role="heading" variant="heading" className="shrink">
             {booking.tripTitle}
           </Text>
-          <Pill {...STATUS_PILLS[booking.status]} />
+          <Pill
+            {...(queuedBooking ? SYNC_PILLS[queuedBooking.status] : STATUS_PILLS[booking.status])}
+          />
         </View>
         <Text color="textMuted">
           {joinDetails(

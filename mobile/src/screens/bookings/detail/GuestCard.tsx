@@ -5,17 +5,24 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ContactButtons } from '@/components/guest/ContactButtons';
 import { ListRow } from '@/components/ListRow';
-import type { BookingDetail } from '@/types/models';
+import type { Booking } from '@/types/models';
 import { formatTripNumber, joinDetails } from '@/utils/formatText';
 
-const SOURCE_LABELS: Record<BookingDetail['source'], string> = {
+const SOURCE_LABELS: Record<Booking['source'], string> = {
   app_quick: 'Booked in the app',
   public_site: 'Booked on your website',
   external: 'Booked on another site',
 };
 
-export function GuestCard({ booking }: { booking: BookingDetail }): ReactElement {
+interface GuestCardProps {
+  booking: Booking;
+  /** Absent while the booking's details are not loaded. */
+  tripNumber: number | undefined;
+}
+
+export function GuestCard({ booking, tripNumber }: GuestCardProps): ReactElement {
   const navigation = useNavigation();
+  const openGuest = (): void => navigation.navigate('GuestDetail', { guestId: booking.guestId });
   return (
     <Card>
       <View className="-my-2.5">
@@ -23,10 +30,10 @@ export function GuestCard({ booking }: { booking: BookingDetail }): ReactElement
           title={booking.guestName}
           subtitle={joinDetails(
             SOURCE_LABELS[booking.source],
-            formatTripNumber(booking.guestTripNumber),
+            tripNumber !== undefined && formatTripNumber(tripNumber),
           )}
           leading={<Avatar name={booking.guestName} />}
-          onPress={() => navigation.navigate('GuestDetail', { guestId: booking.guestId })}
+          onPress={booking.guestId ? openGuest : undefined}
         />
       </View>
       <ContactButtons phone={booking.guestPhone} email={booking.guestEmail} />

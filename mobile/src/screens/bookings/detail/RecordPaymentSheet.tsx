@@ -7,7 +7,8 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Sheet } from '@/components/Sheet';
 import { useBusiness } from '@/hooks/useAccount';
-import { useRecordPayment } from '@/services/bookingService';
+import { useQueueableWrite } from '@/services/bookingService';
+import { useQueuedPayments } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
 import { showSuccess } from '@/utils/feedback';
 import { formatMoney, formatMoneyInput } from '@/utils/money';
@@ -26,10 +27,14 @@ interface RecordPaymentSheetProps {
 
 export function RecordPaymentSheet({ booking, onClose }: RecordPaymentSheetProps): ReactElement {
   const business = useBusiness();
-  const recordPayment = useRecordPayment(booking.id);
+  const saveWrite = useQueueableWrite();
+  const queuedAmount = useQueuedPayments(booking.id)
+    .filter((write) => write.status === 'pending')
+    .reduce((sum, write) => sum + write.request.amount, 0);
+  const amountPaid = booking.amountPaid + queuedAmount;
   // One id for every attempt, so that a retry cannot record the payment twice.
   const [paymentId] = useState(randomUUID);
-  const balance = booking.totalPrice - booking.amountPaid;
+  const balance = Math.max(0, booking.totalPrice - amountPaid);
   const form = useZodForm({
     schema: z.object({
       amount: createReceivedAmountSchema(balance, business),
@@ -37,7 +42,12 @@ export function RecordPaymentSheet({ booking, onClose }: RecordPaymentSheetProps
     }),
     defaultValues: { amount: formatMoneyInput(balance, business), method: 'cash' },
     onSubmit: async (values) => {
-      await recordPayment.mutateAsync({ id: paymentId, ...values });
+      await saveWrite.mutateAsync({
+        kind: 'payment',
+        bookingId: booking.id,
+        guestName: booking.guestName,
+        request: { id: paymentId, paidAt: new Date().toISOString(), ...values },
+      });
       onClose();
       showSuccess(`${formatMoney(values.amount, business)} recorded`);
     },
@@ -52,7 +62,7 @@ export function RecordPaymentSheet({ booking, onClose }: RecordPaymentSheetProps
       <AmountField
         control={form.control}
         name="amount"
-        depositAmount={booking.depositDue - booking.amountPaid}
+        depositAmount={booking.depositDue - amountPaid}
         fullAmount={balance}
         onPickAmount={(text) => form.setValue('amount', text, { shouldValidate: true })}
       />

@@ -13,12 +13,14 @@ import { GuestRow } from '@/components/guest/GuestRow';
 import { ListCard } from '@/components/ListCard';
 import { Pill } from '@/components/Pill';
 import { useGuestSuggestions } from '@/services/guestService';
+import { useIsOffline } from '@/stores/connectivityStore';
 import type { Guest } from '@/types/models';
 import { formatTripNumber } from '@/utils/formatText';
 import { getGuestValues, type QuickBookFieldsProps } from './quickBookValues';
 
 export function GuestFields({ form }: QuickBookFieldsProps): ReactElement {
   const { control } = form;
+  const isOffline = useIsOffline();
   const [name, repeatGuest] = useWatch({ control, name: ['guest.name', 'repeatGuest'] });
   const [search] = useDebounce(name.trim(), SEARCH_DELAY_MS);
   const suggestions = useGuestSuggestions(repeatGuest ? '' : search);
@@ -49,7 +51,14 @@ export function GuestFields({ form }: QuickBookFieldsProps): ReactElement {
         onChangeText={deselectGuest}
         trailing={
           repeatGuest && (
-            <Pill tone="accent" label={formatTripNumber(repeatGuest.bookingCount + 1)} />
+            <Pill
+              tone="accent"
+              label={
+                repeatGuest.bookingCount && !isOffline
+                  ? formatTripNumber(repeatGuest.bookingCount + 1)
+                  : 'Saved guest'
+              }
+            />
           )
         }
         {...NAME_INPUT_PROPS}

@@ -6,21 +6,31 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useMembership } from '@/hooks/useAccount';
 import { useLocalNow } from '@/hooks/useLocalNow';
-import { useCreateBooking } from '@/services/bookingService';
+import { useQueueableWrite } from '@/services/bookingService';
+import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Trip } from '@/types/models';
 import { showSuccess } from '@/utils/feedback';
 import { getDatePart } from '@/utils/localTime';
+import { listAssigneeIds } from '@/utils/scheduleItems';
 import { ConflictSheet } from '../components/ConflictSheet';
 import { PriceSummary } from '../components/PriceSummary';
 import { PartySizeField } from '../fields/PartySizeField';
 import { SlotField } from '../fields/SlotField';
 import { TripField } from '../fields/TripField';
 import type { QuickBookParams } from '../routes';
+import { getDurationMinutes } from '../slots';
 import { useBookingConflict } from '../useBookingConflict';
+import { buildBookingPreview } from './buildBookingPreview';
 import { GuestFields } from './GuestFields';
 import { OptionalFields } from './OptionalFields';
 import { PaymentFields } from './PaymentFields';
-import { buildBookingRequest, createQuickBookSchema, getGuestValues } from './quickBookValues';
+import {
+  buildBookingRequest,
+  createQuickBookSchema,
+  getNewBookingValues,
+  getQueuedBookingValues,
+  type QuickBookValues,
+} from './quickBookValues';
 
 interface QuickBookFormProps {
   trips: Trip[];
@@ -32,41 +42,39 @@ export function QuickBookForm({ trips, defaultTrip, params }: QuickBookFormProps
   const navigation = useNavigation();
   const { business, userId } = useMembership();
   const localNow = useLocalNow();
-  const createBooking = useCreateBooking();
+  const saveWrite = useQueueableWrite();
+  const failedBooking = useQueuedBooking(params.failedBookingId);
   const { refusedSlot, catchConflict, clearConflict } = useBookingConflict();
   // One id for every attempt, so that a retry cannot create a second booking.
-  const [bookingId] = useState(randomUUID);
+  const [bookingId] = useState(() => params.failedBookingId ?? randomUUID());
+
+  const findTrip = (tripId: string): Trip => trips.find(({ id }) => id === tripId) ?? defaultTrip;
+
+  async function bookTrip(values: QuickBookValues): Promise<void> {
+    const request = buildBookingRequest(bookingId, values, business);
+    const preview = buildBookingPreview(request, findTrip(values.tripId), userId);
+    const outcome = await saveWrite.mutateAsync({ kind: 'booking', request, preview });
+    showSuccess(outcome === 'sent' ? 'Trip booked' : 'Saved to send later');
+    navigation.dispatch(StackActions.replace('BookingDetail', { bookingId }));
+  }
 
   const form = useZodForm({
     schema: createQuickBookSchema(trips, business),
-    defaultValues: {
-      tripId: defaultTrip.id,
-      localStart: params.localStart ?? getDatePart(localNow),
-      guest: getGuestValues(params.guest),
-      repeatGuest: params.guest ?? null,
-      partySize: Math.min(2, defaultTrip.capacity),
-      paymentChoice: 'none',
-      cashAmount: '',
-      notes: '',
-      isExternal: false,
-    },
-    onSubmit: (values) =>
-      catchConflict(values.localStart, async () => {
-        await createBooking.mutateAsync(buildBookingRequest(bookingId, values, business));
-        showSuccess('Trip booked');
-        navigation.dispatch(StackActions.replace('BookingDetail', { bookingId }));
-      }),
+    defaultValues: failedBooking
+      ? getQueuedBookingValues(failedBooking, business)
+      : getNewBookingValues(params, defaultTrip, userId, getDatePart(localNow)),
+    onSubmit: (values) => catchConflict(values.localStart, () => bookTrip(values)),
     fieldsByErrorCode: { SKIPPED_LOCAL_TIME: 'localStart', GUEST_EMAIL_TAKEN: 'guest.email' },
   });
   const { control } = form;
 
-  const [tripId, partySize] = useWatch({ control, name: ['tripId', 'partySize'] });
-  const trip = trips.find(({ id }) => id === tripId) ?? defaultTrip;
+  const [tripId, partySize, crew] = useWatch({ control, name: ['tripId', 'partySize', 'crew'] });
+  const trip = findTrip(tripId);
   const price = trip.pricesByPartySize[partySize - 1];
   const criteria = {
     departureTimes: trip.departureTimes,
-    durationMinutes: Math.round(trip.durationHours * 60),
-    userIds: [userId],
+    durationMinutes: getDurationMinutes(trip),
+    userIds: listAssigneeIds(crew),
     excludedBookingId: bookingId,
   };
 

@@ -1,19 +1,22 @@
 import { z } from 'zod';
 import type { ZodForm } from '@/components/form/useZodForm';
+import type { QueuedWriteOfKind } from '@/stores/writeQueueStore';
 import type { Guest, Schemas, Trip } from '@/types/models';
 import { createTextSchema, guestContactSchema } from '@/utils/fieldSchemas';
-import { type Currency, parseMoney } from '@/utils/money';
+import { type Currency, formatMoneyInput, parseMoney } from '@/utils/money';
 import { createReceivedAmountSchema } from '../fields/createReceivedAmountSchema';
 import { findCapacityError, localStartSchema } from '../fields/fieldRules';
+import type { QuickBookParams } from '../routes';
 
 const fieldsSchema = z.object({
   tripId: z.string(),
   localStart: localStartSchema,
   guest: guestContactSchema,
   /** The stored guest that was picked from the suggestions. */
-  repeatGuest: z.custom<Guest>().nullable(),
+  repeatGuest: z.custom<Pick<Guest, 'id'> & Partial<Guest>>().nullable(),
   partySize: z.number(),
-  paymentChoice: z.enum(['cash', 'none']),
+  crew: z.object({ assignedUserId: z.string(), mateUserId: z.string().nullable() }),
+  paymentChoice: z.enum(['card_link', 'cash', 'none']),
   cashAmount: z.string(),
   notes: createTextSchema(5000),
   isExternal: z.boolean(),
@@ -52,8 +55,47 @@ export function createQuickBookSchema(
   });
 }
 
-export function getGuestValues(guest: Guest | undefined): QuickBookValues['guest'] {
+export function getGuestValues(guest: Partial<Guest> | undefined): QuickBookValues['guest'] {
   return { name: guest?.name ?? '', phone: guest?.phone ?? '', email: guest?.email ?? '' };
+}
+
+export function getNewBookingValues(
+  params: QuickBookParams,
+  trip: Trip,
+  userId: string,
+  today: string,
+): QuickBookValues {
+  return {
+    tripId: trip.id,
+    localStart: params.localStart ?? today,
+    guest: getGuestValues(params.guest),
+    repeatGuest: params.guest ?? null,
+    partySize: Math.min(2, trip.capacity),
+    crew: { assignedUserId: userId, mateUserId: null },
+    paymentChoice: 'none',
+    cashAmount: '',
+    notes: '',
+    isExternal: false,
+  };
+}
+
+export function getQueuedBookingValues(
+  { request, preview }: QueuedWriteOfKind<'booking'>,
+  currency: Currency,
+): QuickBookValues {
+  const { guest } = request;
+  return {
+    tripId: request.tripId,
+    localStart: request.localStart,
+    guest: getGuestValues(guest),
+    repeatGuest: guest.id ? { ...guest, id: guest.id } : null,
+    partySize: request.partySize,
+    crew: { assignedUserId: preview.assignedUserId, mateUserId: preview.mateUserId },
+    paymentChoice: request.paymentChoice,
+    cashAmount: request.cashAmount ? formatMoneyInput(request.cashAmount, currency) : '',
+    notes: request.notes ?? '',
+    isExternal: request.source === 'external',
+  };
 }
 
 export function buildBookingRequest(
@@ -69,6 +111,7 @@ export function buildBookingRequest(
     partySize,
     paymentChoice,
     notes,
+    ...values.crew,
     guest: { ...values.guest, id: values.repeatGuest?.id },
     cashAmount: paymentChoice === 'cash' ? parseMoney(values.cashAmount, currency) : undefined,
     source: values.isExternal ? 'external' : 'app_quick',

@@ -1,0 +1,6 @@
+export interface TextFile {
+  /** With its extension, from which iOS infers the type. */
+  fileName: string;
+  mimeType: string;
+  content: string;
+}

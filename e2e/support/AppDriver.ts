@@ -1,7 +1,22 @@
 import type { Page } from '@playwright/test';
 import { type Account, getSeedAccount } from './api';
+import { SERVER_URL } from './environment';
 
 type Name = string | RegExp;
+
+function overrideNetworkState() {
+  Object.defineProperty(navigator, 'onLine', {
+    configurable: true,
+    get: () => sessionStorage.getItem('networkState') !== 'offline',
+  });
+}
+
+function setNetworkState(state: string) {
+  sessionStorage.setItem('networkState', state);
+  (navigator as Navigator & { connection: EventTarget }).connection.dispatchEvent(
+    new Event('change'),
+  );
+}
 
 /** Operates the app as a user does. Locators skip the hidden screens lower in the stack. */
 export class AppDriver {
@@ -84,6 +99,26 @@ export class AppDriver {
     return this.page.route(`**/api/v1/${glob}`, (route) =>
       route.fulfill({ status: 500, json: {} }),
     );
+  }
+
+  /** Resolves when the calendar is stored for a year ahead. */
+  async waitForOfflineData() {
+    await this.page.waitForFunction(
+      () => Object.keys(localStorage).filter((key) => key.includes('["calendar"')).length >= 14,
+    );
+  }
+
+  /** Cuts the app off from the server, also across a restart. The preview's own files still load. */
+  async goOffline() {
+    await this.page.route(`${SERVER_URL}/**`, (route) => route.abort());
+    await this.page.addInitScript(overrideNetworkState);
+    await this.page.evaluate(overrideNetworkState);
+    await this.page.evaluate(setNetworkState, 'offline');
+  }
+
+  async goOnline() {
+    await this.page.unroute(`${SERVER_URL}/**`);
+    await this.page.evaluate(setNetworkState, 'online');
   }
 
   /** Makes the API routes that match `glob` never answer. */

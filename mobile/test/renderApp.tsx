@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render } from '@testing-library/react-native';
 import { setItemAsync } from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { nativeAdapters } from '@/adapters/native/nativeAdapters';
 import { App } from '@/App';
 import { queryClient } from '@/services/queryClient';
+import { useConnectivityStore } from '@/stores/connectivityStore';
 import { ACCOUNT, TRIP } from './fixtures';
 import { stubApi, type StubRoutes } from './stubApi';
 
@@ -17,11 +19,15 @@ interface RenderOptions {
 const DEFAULT_ROUTES = {
   'GET /account': ACCOUNT,
   'GET /trips': [TRIP],
-  'GET /calendar': { bookings: [], blocks: [], busyTimes: [] },
+  'GET /calendar': { bookings: [], blocks: [], busyTimes: [], hours: [] },
 };
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => queryClient.clear());
+afterEach(async () => {
+  queryClient.clear();
+  useConnectivityStore.setState(useConnectivityStore.getInitialState());
+  await AsyncStorage.clear();
+});
 
 /** Mounts the whole app with its native adapters, against a stubbed API. */
 export async function renderApp({ path = '', routes, isSignedIn = true }: RenderOptions = {}) {

@@ -2,6 +2,7 @@ import type { Adapters } from '@/adapters/Adapters';
 import { createFakePush } from '../fakePush';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserMediaAdapters } from './browserMediaAdapters';
+import { downloadTextFile } from './downloadTextFile';
 import { shareLinkInDialog } from './shareLinkInDialog';
 
 export const browserAdapters: Adapters = {
@@ -9,5 +10,6 @@ export const browserAdapters: Adapters = {
   DateTimePicker: BrowserDateTimePicker,
   push: createFakePush(),
   shareLink: shareLinkInDialog,
+  shareTextFile: downloadTextFile,
   ...browserMediaAdapters,
 };

@@ -2,6 +2,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 import type { StateStorage } from 'zustand/middleware';
 import type { MediaAdapters } from './MediaAdapters';
 import type { PushGateway } from './PushGateway';
+import type { TextFile } from './TextFile';
 
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
@@ -20,6 +21,8 @@ export interface Adapters extends MediaAdapters {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Opens the share sheet, and resolves with whether the link was shared. */
   shareLink: (title: string, url: string) => Promise<boolean>;
+  /** Opens the share sheet with a file. */
+  shareTextFile: (file: TextFile) => Promise<void>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

@@ -25,6 +25,7 @@ export const LIGHT_COLORS = {
   successFill: '#10B981',
   warningFill: '#F59E0B',
   dangerFill: '#DC2626',
+  accentFill: '#8B5CF6',
   neutralFill: '#94A3B8',
   wave: '#00C6FF',
   onPrimaryTint: 'rgba(255, 255, 255, 0.18)',

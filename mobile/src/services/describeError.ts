@@ -33,6 +33,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   GOOGLE_SCOPES_MISSING:
     'Skiffbook needs both calendar permissions. Connect again and check both boxes.',
   GOOGLE_UNAVAILABLE: 'Google Calendar isn’t answering. Try again in a moment.',
+  OVERLAPPING_WINDOWS: 'Those hours overlap. Change or remove one of them.',
+  INVALID_DATE_RANGE: 'The last day can’t be before the first.',
+  DATE_STAYS_CLOSED: 'The whole business is closed that day, so it stays closed.',
 };
 
 export function describeErrorCode(code: string): string {

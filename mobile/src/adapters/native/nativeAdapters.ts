@@ -4,11 +4,13 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeMediaAdapters } from './nativeMediaAdapters';
 import { nullPushGateway } from './nullPushGateway';
 import { shareLink } from './shareLink';
+import { shareTextFile } from './shareTextFile';
 
 export const nativeAdapters: Adapters = {
   secureStore: { getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync },
   DateTimePicker: NativeDateTimePicker,
   push: nullPushGateway,
   shareLink,
+  shareTextFile,
   ...nativeMediaAdapters,
 };

@@ -17,7 +17,7 @@ async function pickElena() {
 
 it('marks a departure time that overlaps a booking as taken', async () => {
   await openQuickBook({
-    'GET /calendar': { bookings: [buildBooking()], blocks: [], busyTimes: [] },
+    'GET /calendar': { bookings: [buildBooking()], blocks: [], busyTimes: [], hours: [] },
   });
 
   expect(await screen.findByRole('radio', { name: '7:00 AM, taken' })).toBeVisible();

@@ -1,0 +1,36 @@
+import { getRelativeDate } from '../support/api';
+import type { AppDriver } from '../support/AppDriver';
+import { defineScreen } from '../support/defineScreen';
+
+/** Lee Park has this time, so the server refuses the booking and the seed data stays as it is. */
+async function queueTakenTime(app: AppDriver) {
+  await app.openAsSeedOwner(`/quick-book?localStart=${getRelativeDate(1)}T07:00`);
+  await app.waitForOfflineData();
+  await app.goOffline();
+  await app.fillFields({ Guest: 'Nora Quinn', Phone: '(239) 555-0117' });
+  await app.pressButton('Book trip');
+  await app.findText('Saved on this phone').waitFor();
+}
+
+defineScreen('offline-booking', queueTakenTime);
+
+defineScreen('offline-home', async (app) => {
+  await queueTakenTime(app);
+  await app.page.goto('/');
+  await app.findText('Waiting to send').waitFor();
+});
+
+defineScreen('offline-failed-booking', async (app) => {
+  await queueTakenTime(app);
+  await app.pressButton('Back');
+  await app.goOnline();
+  await app.findText('Couldn’t be sent').waitFor();
+});
+
+defineScreen('offline-uncached', async (app) => {
+  await app.openAsSeedOwner('/more');
+  await app.waitForOfflineData();
+  await app.goOffline();
+  await app.pressButton('Guests');
+  await app.findButton('Retry').waitFor();
+});

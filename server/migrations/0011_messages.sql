@@ -50,6 +50,8 @@ CREATE TABLE unread_messages (
 );
 CREATE INDEX ON unread_messages (business_id, user_id, guest_id);
 
+CREATE INDEX ON users USING hash (push_token);
+
 -- Required by the socket.io adapter, for payloads that exceed the limit of NOTIFY.
 CREATE TABLE socket_io_attachments (
   id bigserial PRIMARY KEY,

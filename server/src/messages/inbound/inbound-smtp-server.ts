@@ -1,0 +1,94 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import {
+  Injectable,
+  Logger,
+  type OnApplicationBootstrap,
+  type OnModuleDestroy,
+} from '@nestjs/common';
+import { SMTPServer, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
+import { AppConfig } from '../../common/config/app-config.js';
+import { StartupError } from '../../common/errors/startup-error.js';
+import { InboundMailService } from './inbound-mail.service.js';
+import { parseReply } from './parse-reply.js';
+import { SmtpError } from './smtp-error.js';
+
+const MAX_EMAIL_MEGABYTES = 25;
+
+async function readSource(stream: SMTPServerDataStream): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  // SMTP allows no response before the end of the data, so the excess is read and discarded.
+  for await (const chunk of stream) if (!stream.sizeExceeded) chunks.push(chunk as Buffer);
+  if (stream.sizeExceeded) {
+    throw new SmtpError(552, `Message exceeds the limit of ${MAX_EMAIL_MEGABYTES} MB`);
+  }
+  return Buffer.concat(chunks);
+}
+
+/** Receives guests' replies. It accepts reply addresses only, so it cannot relay. */
+@Injectable()
+export class InboundSmtpServer implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly logger = new Logger(InboundSmtpServer.name);
+  private readonly smtpServer: SMTPServer;
+
+  constructor(
+    private readonly config: AppConfig,
+    private readonly inboundMail: InboundMailService,
+  ) {
+    this.smtpServer = new SMTPServer({
+      name: config.inboundMailDomain,
+      size: MAX_EMAIL_MEGABYTES * 1024 * 1024,
+      maxClients: 50,
+      closeTimeout: 5000,
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onRcptTo: ({ address }, _session, callback): void =>
+        this.sendResponse(inboundMail.resolveRecipient(address), callback),
+      onData: (stream, { envelope }, callback): void =>
+        this.sendResponse(this.receiveEmail(stream, envelope), callback),
+    });
+    this.smtpServer.on('error', (error) => this.logger.warn(error.message));
+  }
+
+  /** The bound port, which the system chooses when `inboundSmtpPort` is 0. */
+  getPort(): number {
+    return (this.smtpServer.server.address() as AddressInfo).port;
+  }
+
+  async onApplicationBootstrap(): Promise<void> {
+    const port = this.config.inboundSmtpPort;
+    await once(this.smtpServer.listen(port), 'listening').catch((error: Error) => {
+      throw new StartupError(`Cannot listen on INBOUND_SMTP_PORT ${port}: ${error.message}`);
+    });
+  }
+
+  onModuleDestroy(): Promise<void> {
+    return new Promise((resolve) => this.smtpServer.close(resolve));
+  }
+
+  private async receiveEmail(
+    stream: SMTPServerDataStream,
+    { mailFrom, rcptTo }: SMTPServerEnvelope,
+  ): Promise<void> {
+    const source = await readSource(stream);
+    // Bounces and vacation notices have an empty envelope sender.
+    if (!mailFrom || mailFrom.address === '') return;
+
+    const reply = await parseReply(source).catch((error: Error) => {
+      throw new SmtpError(554, error.message);
+    });
+    if (!reply) return;
+    for (const { address } of rcptTo) await this.inboundMail.storeReply(address, reply);
+  }
+
+  private sendResponse(work: Promise<unknown>, callback: (error?: Error) => void): void {
+    work.then(
+      () => callback(),
+      (error: Error) => {
+        if (error instanceof SmtpError) return callback(error);
+        this.logger.warn(error.stack);
+        callback(new SmtpError(451, 'Temporary failure, try again later'));
+      },
+    );
+  }
+}

@@ -8,6 +8,7 @@ import { matchBookingsInRange } from '../conflicts/select-occupied-times.js';
 export interface HomeSummary {
   today: string;
   hasTrips: boolean;
+  hasHours: boolean;
   revenueLast7Days: number | null;
   pendingCount: number;
   weekBookingCount: number;
@@ -15,6 +16,8 @@ export interface HomeSummary {
   nextIds: string[];
   pendingIds: string[];
   finishedIds: string[];
+  unstaffedIds: string[];
+  overdueDepositIds: string[];
 }
 
 @Injectable()
@@ -26,10 +29,13 @@ export class HomeRepository {
     const getMidnight = (dayOffset: number): Sql =>
       sql`((${today} + ${dayOffset}::integer)::timestamp AT TIME ZONE ${member.timeZone})`;
     const fromBookings = sql`FROM bookings booking WHERE ${matchVisibleBookings(member)}`;
+    const fromUpcomingBookings = sql`${fromBookings}
+      AND status IN ('pending', 'confirmed') AND start_at > now()`;
 
     return this.database.queryRow(sql`
       SELECT ${today} AS today,
         EXISTS (SELECT FROM trips WHERE business_id = ${member.businessId}) AS "hasTrips",
+        EXISTS (SELECT FROM availability_rules WHERE business_id = ${member.businessId}) AS "hasHours",
         CASE WHEN ${hasPermission(member, 'viewInsights')} THEN (
           SELECT coalesce(sum(amount), 0) FROM payments
           WHERE business_id = ${member.businessId} AND status = 'paid'
@@ -54,6 +60,21 @@ export class HomeRepository {
         ARRAY(
           SELECT id ${fromBookings} AND status = 'confirmed' AND start_at < now() AND end_at <= now()
           ORDER BY start_at DESC LIMIT 5
-        ) AS "finishedIds"`);
+        ) AS "finishedIds",
+        ARRAY(
+          SELECT id ${fromUpcomingBookings} AND ${hasPermission(member, 'manageAllBookings')}
+            AND NOT array_remove(ARRAY[assigned_user_id, mate_user_id], NULL) <@ ARRAY(
+              SELECT user_id FROM memberships
+              WHERE business_id = ${member.businessId} AND status = 'active'
+            )
+          ORDER BY start_at LIMIT 10
+        ) AS "unstaffedIds",
+        ARRAY(
+          SELECT id ${fromUpcomingBookings} AND amount_paid < deposit_due AND (
+            SELECT min(created_at) FROM payments
+            WHERE booking_id = booking.id AND method = 'card_link'
+          ) < now() - interval '72 hours'
+          ORDER BY start_at LIMIT 10
+        ) AS "overdueDepositIds"`);
   }
 }

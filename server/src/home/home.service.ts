@@ -19,8 +19,23 @@ export class HomeService {
       this.homeRepository.getSummary(member),
       this.conflictsService.listAlerts(member),
     ]);
-    const { todayIds, nextIds, pendingIds, finishedIds, ...figures } = summary;
-    const bookingIds = [...todayIds, ...nextIds, ...pendingIds, ...finishedIds];
+    const {
+      todayIds,
+      nextIds,
+      pendingIds,
+      finishedIds,
+      unstaffedIds,
+      overdueDepositIds,
+      ...figures
+    } = summary;
+    const bookingIds = [
+      todayIds,
+      nextIds,
+      pendingIds,
+      finishedIds,
+      unstaffedIds,
+      overdueDepositIds,
+    ].flat();
     const bookings = await this.bookingQueriesService.listBookingsById(member, bookingIds);
     const filterBookings = (ids: string[]): BookingDto[] =>
       bookings.filter((booking) => ids.includes(booking.id));
@@ -30,6 +45,8 @@ export class HomeService {
       nextBookings: filterBookings(nextIds),
       pendingBookings: filterBookings(pendingIds),
       finishedBookings: filterBookings(finishedIds),
+      unstaffedBookings: filterBookings(unstaffedIds),
+      overdueDepositBookings: filterBookings(overdueDepositIds),
       conflictAlerts,
     };
   }

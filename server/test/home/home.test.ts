@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import {
   createMemberFixture,
@@ -67,6 +68,31 @@ it.each([
     expect((await getHome(owner)).revenueLast7Days).toBe(expectedRevenue);
   },
 );
+
+it('lists the future bookings of a revoked guide for the owner', async () => {
+  const { owner, trip } = await createBusinessFixture(app);
+  const guide = await createMemberFixture(app, owner, 'guide');
+  const { id } = await createBookingFixture(guide, trip);
+
+  await app.database.executeStatement(sql`
+    UPDATE memberships SET status = 'revoked' WHERE user_id = ${guide.userId}`);
+
+  expect((await getHome(owner)).unstaffedBookings).toMatchObject([{ id }]);
+});
+
+it.each([
+  [71, 0],
+  [73, 1],
+])('flags a deposit requested %i hours ago %i times', async (hourCount, expectedCount) => {
+  const { owner, trip } = await createBusinessFixture(app);
+  const { id } = await createBookingFixture(owner, trip, { paymentChoice: 'card_link' });
+
+  await app.database.executeStatement(sql`
+    UPDATE payments SET created_at = now() - make_interval(hours => ${hourCount})
+    WHERE booking_id = ${id}`);
+
+  expect((await getHome(owner)).overdueDepositBookings).toHaveLength(expectedCount);
+});
 
 it('hides revenue from a guide', async () => {
   const guide = await createMemberFixture(app, await createOwnerFixture(app), 'guide');

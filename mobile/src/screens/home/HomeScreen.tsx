@@ -3,7 +3,6 @@ import { FloatingButton } from '@/components/FloatingButton';
 import { QueryView } from '@/components/query/QueryView';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
-import { NoTripsState } from '@/components/trip/NoTripsState';
 import { useQuickBookAction } from '@/hooks/useQuickBookAction';
 import { useHome } from '@/services/homeService';
 import { HomeHeader } from './components/HomeHeader';
@@ -16,7 +15,7 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <ScrollBody hero={<HomeHeader />} hasFloatingButton>
         <QueryView query={homeQuery} subject="your day" skeletonHeights={[70, 88, 88, 130]}>
-          {(home) => (home.hasTrips ? <HomeSections home={home} /> : <NoTripsState />)}
+          {(home) => <HomeSections home={home} />}
         </QueryView>
       </ScrollBody>
       {quickBookAction && homeQuery.data?.hasTrips && <FloatingButton {...quickBookAction} />}

@@ -5,6 +5,7 @@ export class HomeDto {
   /** The current date in the business time zone. */
   today: string;
   hasTrips: boolean;
+  hasHours: boolean;
   /** Paid today and in the six days before. Null without the permission `viewInsights`. */
   revenueLast7Days: number | null;
   pendingCount: number;
@@ -17,5 +18,9 @@ export class HomeDto {
   pendingBookings: BookingDto[];
   /** The latest five confirmed bookings that have ended. */
   finishedBookings: BookingDto[];
+  /** The next ten bookings whose guide or mate has left the business. Only the owner gets them. */
+  unstaffedBookings: BookingDto[];
+  /** The next ten bookings whose deposit was requested over 72 hours ago and is still unpaid. */
+  overdueDepositBookings: BookingDto[];
   conflictAlerts: ConflictAlertDto[];
 }

@@ -7,14 +7,14 @@ import { UsersService } from '../../src/users/users.service.js';
 import { SEED_TIME_ZONE, type SeedContext } from './seed-context.js';
 import { TEST_LOGINS, TEST_PASSWORD } from './test-logins.js';
 
-async function createVerifiedUser(
+export async function createVerifiedUser(
   app: INestApplicationContext,
   login: keyof typeof TEST_LOGINS,
 ): Promise<string> {
   const usersService = app.get(UsersService);
   const { email, displayName } = TEST_LOGINS[login];
   const user = await usersService.createUser(email, TEST_PASSWORD, displayName);
-  await usersService.markEmailVerified(user.id);
+  await usersService.markEmailVerified(user.id, email);
   return user.id;
 }
 

@@ -19,6 +19,6 @@ import { SessionsService } from './sessions.service.js';
     SessionsService,
     { provide: APP_GUARD, useClass: AccessGuard },
   ],
-  exports: [SessionsService],
+  exports: [AuthService, SessionsService],
 })
 export class AuthModule {}

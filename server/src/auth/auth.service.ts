@@ -18,6 +18,11 @@ class InvalidCodeError extends BadRequestError {
   }
 }
 
+/** The hash includes the recipient, so that a code is invalid after a change of email. */
+function hashCode(email: string, code: string): Buffer {
+  return hashToken(`${email}:${code}`);
+}
+
 @Injectable()
 export class AuthService {
   constructor(
@@ -55,8 +60,9 @@ export class AuthService {
   }
 
   async verifyEmail(userId: string, code: string): Promise<void> {
-    await this.redeemCode(userId, 'verify_email', code);
-    await this.usersService.markEmailVerified(userId);
+    const { email } = await this.usersService.getUser(userId);
+    await this.redeemCode(userId, 'verify_email', hashCode(email, code));
+    await this.usersService.markEmailVerified(userId, email);
   }
 
   /** Succeeds for an unknown email too, so that the response does not reveal registration. */
@@ -69,10 +75,10 @@ export class AuthService {
     const userId = await this.usersService.findUserIdByEmail(email);
     if (!userId) throw new InvalidCodeError();
     // Outside the transaction: a rollback would not count a failed attempt.
-    await this.redeemCode(userId, 'reset_password', code);
+    await this.redeemCode(userId, 'reset_password', hashCode(email, code));
     return this.database.runInTransaction(async () => {
       await this.usersService.setPassword(userId, password);
-      await this.usersService.markEmailVerified(userId);
+      await this.usersService.markEmailVerified(userId, email);
       await this.sessionsService.revokeUserSessions(userId);
       return this.startSession(userId);
     });
@@ -86,14 +92,14 @@ export class AuthService {
   private sendCode(userId: string, email: string, purpose: CodePurpose): Promise<void> {
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     return this.database.runInTransaction(async () => {
-      await this.emailCodesRepository.replaceCode(userId, purpose, hashToken(code));
+      await this.emailCodesRepository.replaceCode(userId, purpose, hashCode(email, code));
       const content = buildCodeEmail(purpose, code);
       await this.jobQueue.enqueueJob(SEND_EMAIL_JOB, renderEmail(email, content));
     });
   }
 
-  private async redeemCode(userId: string, purpose: CodePurpose, code: string): Promise<void> {
-    const isMatch = await this.emailCodesRepository.attemptCode(userId, purpose, hashToken(code));
+  private async redeemCode(userId: string, purpose: CodePurpose, codeHash: Buffer): Promise<void> {
+    const isMatch = await this.emailCodesRepository.attemptCode(userId, purpose, codeHash);
     if (!isMatch) throw new InvalidCodeError();
   }
 }

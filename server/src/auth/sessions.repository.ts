@@ -51,4 +51,9 @@ export class SessionsRepository {
   async deleteUserSessions(userId: string): Promise<void> {
     await this.database.executeStatement(sql`DELETE FROM sessions WHERE user_id = ${userId}`);
   }
+
+  async deleteOtherSessions(userId: string, tokenHash: Buffer): Promise<void> {
+    await this.database.executeStatement(sql`
+      DELETE FROM sessions WHERE user_id = ${userId} AND token_hash <> ${tokenHash}`);
+  }
 }

@@ -58,4 +58,9 @@ export class SessionsService {
     await this.sessionsRepository.deleteUserSessions(userId);
     await this.accessEvents.changes.publishEvent({ userId });
   }
+
+  async revokeOtherSessions({ userId, tokenHash }: Session): Promise<void> {
+    await this.sessionsRepository.deleteOtherSessions(userId, tokenHash);
+    await this.accessEvents.changes.publishEvent({ userId });
+  }
 }

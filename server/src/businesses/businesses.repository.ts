@@ -16,7 +16,9 @@ const BUSINESS_COLUMNS = sql`
   business.id, business.name, business.slug, business.time_zone AS "timeZone", business.currency,
   business.currency_exponent AS "currencyExponent", business.home_waters AS "homeWaters",
   business.instant_book AS "instantBook", business.payment_account_id AS "paymentAccountId",
-  business.created_at AS "createdAt"`;
+  business.contact_phone AS "contactPhone", business.contact_email AS "contactEmail",
+  business.cancellation_policy AS "cancellationPolicy", business.created_at AS "createdAt",
+  EXISTS (SELECT FROM bookings WHERE business_id = business.id) AS "isCurrencyFixed"`;
 
 @Injectable()
 export class BusinessesRepository {
@@ -40,6 +42,36 @@ export class BusinessesRepository {
     await this.database.executeStatement(sql`
       INSERT INTO memberships (business_id, user_id, role, can_edit_website)
       VALUES (${businessId}, ${userId}, 'owner', true)`);
+  }
+
+  /** `FOR UPDATE` also blocks the insert of any row that refers to the business. */
+  async lockBusiness(businessId: string): Promise<BusinessRow | undefined> {
+    await this.database.executeStatement(sql`
+      SELECT FROM businesses WHERE id = ${businessId} FOR UPDATE`);
+    // A separate statement, so that it sees a booking that committed during the wait for the lock.
+    return this.database.queryOptionalRow(sql`
+      SELECT ${BUSINESS_COLUMNS} FROM businesses business WHERE business.id = ${businessId}`);
+  }
+
+  /** Returns undefined when another business has the slug. */
+  updateBusiness(row: BusinessRow): Promise<BusinessRow | undefined> {
+    return this.database.queryOptionalRow(sql`
+      UPDATE businesses business
+      SET name = ${row.name}, slug = ${row.slug}, time_zone = ${row.timeZone},
+        currency = ${row.currency}, currency_exponent = ${row.currencyExponent},
+        home_waters = ${row.homeWaters}, contact_phone = ${row.contactPhone},
+        contact_email = ${row.contactEmail}, cancellation_policy = ${row.cancellationPolicy}
+      WHERE business.id = ${row.id}
+        AND NOT EXISTS (SELECT FROM businesses WHERE slug = ${row.slug} AND id <> ${row.id})
+      RETURNING ${BUSINESS_COLUMNS}`);
+  }
+
+  async deleteBusiness(businessId: string): Promise<void> {
+    await this.database.runInTransaction(async () => {
+      // The cascade can reach a trip or guest before the bookings that refer to it.
+      await this.database.executeStatement(sql`SET CONSTRAINTS ALL DEFERRED`);
+      await this.database.executeStatement(sql`DELETE FROM businesses WHERE id = ${businessId}`);
+    });
   }
 
   listMemberBusinesses(userId: string): Promise<MemberBusinessRow[]> {

@@ -2,13 +2,19 @@ import { Injectable } from '@nestjs/common';
 import { listPermissions } from '../common/access/permissions.js';
 import { PublicUrls } from '../common/config/public-urls.js';
 import { Database } from '../common/database/database.js';
-import { ConflictError } from '../common/errors/api-error.js';
+import { ConflictError, NotFoundError } from '../common/errors/api-error.js';
 import { BusinessesRepository, type BusinessRow } from './businesses.repository.js';
 import { getCurrencyExponent, listCurrencies } from './currencies.js';
 import type { BusinessOptionsDto } from './dto/business-options.dto.js';
-import type { BusinessDto, CreateBusinessDto } from './dto/business.dto.js';
+import type { BusinessDto, CreateBusinessDto, UpdateBusinessDto } from './dto/business.dto.js';
 import type { MembershipDto } from './dto/membership.dto.js';
 import { TimeZonesService } from './time-zones.service.js';
+
+class SlugTakenError extends ConflictError {
+  constructor(slug: string) {
+    super('SLUG_TAKEN', `slug ${slug} is in use`);
+  }
+}
 
 @Injectable()
 export class BusinessesService {
@@ -26,10 +32,38 @@ export class BusinessesService {
         { ...fields, timeZone },
         getCurrencyExponent(fields.currency),
       );
-      if (!business) throw new ConflictError('SLUG_TAKEN', `slug ${fields.slug} is in use`);
+      if (!business) throw new SlugTakenError(fields.slug);
       await this.businessesRepository.insertOwnerMembership(business.id, userId);
       return this.toBusinessDto(business);
     });
+  }
+
+  async lockBusiness(businessId: string): Promise<BusinessRow> {
+    const business = await this.businessesRepository.lockBusiness(businessId);
+    if (!business) throw new NotFoundError('Business', businessId);
+    return business;
+  }
+
+  /** `current` comes from `lockBusiness`, in the same transaction. */
+  async updateBusiness(current: BusinessRow, changes: UpdateBusinessDto): Promise<BusinessDto> {
+    const revised = { ...current, ...changes };
+    revised.timeZone = await this.timeZonesService.resolveTimeZone(revised.timeZone);
+    if (revised.currency !== current.currency) {
+      if (current.isCurrencyFixed) {
+        throw new ConflictError(
+          'CURRENCY_FIXED',
+          `currency is fixed at ${current.currency} because a booking exists`,
+        );
+      }
+      revised.currencyExponent = getCurrencyExponent(revised.currency);
+    }
+    const business = await this.businessesRepository.updateBusiness(revised);
+    if (!business) throw new SlugTakenError(revised.slug);
+    return this.toBusinessDto(business);
+  }
+
+  deleteBusiness(businessId: string): Promise<void> {
+    return this.businessesRepository.deleteBusiness(businessId);
   }
 
   async listMemberships(userId: string): Promise<MembershipDto[]> {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../common/database/database.js';
+import { matchPendingInvites } from '../team/match-pending-invites.js';
 import type { UserDto } from './dto/user.dto.js';
 
 export interface NewUser {
@@ -37,16 +38,47 @@ export class UsersRepository {
 
   findCredentials(email: string): Promise<Credentials | undefined> {
     return this.database.queryOptionalRow(sql`
-      SELECT id AS "userId", password_hash AS "passwordHash" FROM users WHERE email = ${email}`);
+      SELECT id AS "userId", password_hash AS "passwordHash" FROM users
+      WHERE email = ${email} AND deleted_at IS NULL`);
   }
 
-  async markEmailVerified(userId: string): Promise<void> {
+  async hasPendingInvite(userId: string): Promise<boolean> {
+    const rowCount = await this.database.executeStatement(sql`
+      SELECT FROM users JOIN invites invite ON ${matchPendingInvites(sql`users.email`)}
+      WHERE users.id = ${userId} LIMIT 1`);
+    return rowCount > 0;
+  }
+
+  /** Does nothing if the user's email is no longer `email`. */
+  async markEmailVerified(userId: string, email: string): Promise<void> {
     await this.database.executeStatement(sql`
-      UPDATE users SET email_verified = true WHERE id = ${userId}`);
+      UPDATE users SET email_verified = true WHERE id = ${userId} AND email = ${email}`);
   }
 
   async updatePasswordHash(userId: string, passwordHash: string): Promise<void> {
     await this.database.executeStatement(sql`
       UPDATE users SET password_hash = ${passwordHash} WHERE id = ${userId}`);
+  }
+
+  updateDisplayName(userId: string, displayName: string): Promise<UserDto> {
+    return this.database.queryRow(sql`
+      UPDATE users SET display_name = ${displayName} WHERE id = ${userId}
+      RETURNING ${USER_COLUMNS}`);
+  }
+
+  /** Returns undefined when another user has the email. */
+  updateEmail(userId: string, email: string): Promise<UserDto | undefined> {
+    return this.database.queryOptionalRow(sql`
+      UPDATE users SET email = ${email}, email_verified = email_verified AND email = ${email}
+      WHERE id = ${userId} AND NOT EXISTS (SELECT FROM users WHERE email = ${email} AND id <> ${userId})
+      RETURNING ${USER_COLUMNS}`);
+  }
+
+  async anonymizeUser(userId: string): Promise<void> {
+    await this.database.executeStatement(sql`
+      UPDATE users
+      SET email = gen_random_uuid() || '@deleted.invalid', display_name = 'Former member',
+        password_hash = '', email_verified = false, push_token = NULL, deleted_at = now()
+      WHERE id = ${userId}`);
   }
 }

@@ -1,10 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
 import { BusinessesService } from '../businesses/businesses.service.js';
-import { ConflictError } from '../common/errors/api-error.js';
+import { BadRequestError, ConflictError } from '../common/errors/api-error.js';
 import { generateToken } from '../common/security/tokens.js';
 import type { AccountDto, UserDto } from './dto/user.dto.js';
 import { UsersRepository } from './users.repository.js';
+
+class EmailTakenError extends ConflictError {
+  constructor() {
+    super('EMAIL_TAKEN', 'email is already registered');
+  }
+}
 
 @Injectable()
 export class UsersService {
@@ -19,7 +25,7 @@ export class UsersService {
   async createUser(email: string, password: string, displayName: string): Promise<UserDto> {
     const passwordHash = await hash(password);
     const user = await this.usersRepository.insertUser({ email, displayName, passwordHash });
-    if (!user) throw new ConflictError('EMAIL_TAKEN', 'email is already registered');
+    if (!user) throw new EmailTakenError();
     return user;
   }
 
@@ -28,11 +34,12 @@ export class UsersService {
   }
 
   async getAccount(userId: string): Promise<AccountDto> {
-    const [user, memberships] = await Promise.all([
+    const [user, memberships, hasPendingInvite] = await Promise.all([
       this.usersRepository.getUser(userId),
       this.businessesService.listMemberships(userId),
+      this.usersRepository.hasPendingInvite(userId),
     ]);
-    return { user, memberships };
+    return { user, memberships, hasPendingInvite };
   }
 
   async findUserIdByEmail(email: string): Promise<string | undefined> {
@@ -45,11 +52,34 @@ export class UsersService {
     return (await verify(passwordHash, password)) ? credentials?.userId : undefined;
   }
 
-  markEmailVerified(userId: string): Promise<void> {
-    return this.usersRepository.markEmailVerified(userId);
+  /** Throws a 400, because a 401 tells clients that the session has ended. */
+  async assertPassword(userId: string, password: string): Promise<void> {
+    const { email } = await this.getUser(userId);
+    if ((await this.findUserIdByCredentials(email, password)) !== userId) {
+      throw new BadRequestError('WRONG_PASSWORD', 'password does not match the account');
+    }
+  }
+
+  markEmailVerified(userId: string, email: string): Promise<void> {
+    return this.usersRepository.markEmailVerified(userId, email);
   }
 
   async setPassword(userId: string, password: string): Promise<void> {
     await this.usersRepository.updatePasswordHash(userId, await hash(password));
+  }
+
+  setDisplayName(userId: string, displayName: string): Promise<UserDto> {
+    return this.usersRepository.updateDisplayName(userId, displayName);
+  }
+
+  async setEmail(userId: string, email: string): Promise<UserDto> {
+    const user = await this.usersRepository.updateEmail(userId, email);
+    if (!user) throw new EmailTakenError();
+    return user;
+  }
+
+  /** Removes the personal data and frees the email. The row stays for the records that refer to it. */
+  anonymizeUser(userId: string): Promise<void> {
+    return this.usersRepository.anonymizeUser(userId);
   }
 }

@@ -1,6 +1,7 @@
+import { PartialType } from '@nestjs/swagger';
 import { Transform } from 'class-transformer';
 import { IsISO4217CurrencyCode, Length, Matches } from 'class-validator';
-import { IsText } from '../../common/validation/value-validators.js';
+import { IsEmailAddress, IsNullable, IsText } from '../../common/validation/value-validators.js';
 
 export class CreateBusinessDto {
   @IsText({ maxLength: 100 })
@@ -31,6 +32,22 @@ export class CreateBusinessDto {
   homeWaters: string;
 }
 
+export class UpdateBusinessDto extends PartialType(CreateBusinessDto, {
+  skipNullProperties: false,
+}) {
+  @IsNullable()
+  @IsText({ maxLength: 40 })
+  contactPhone?: string | null;
+
+  @IsNullable()
+  @IsEmailAddress()
+  contactEmail?: string | null;
+
+  @IsNullable()
+  @IsText({ maxLength: 2000, multiline: true })
+  cancellationPolicy?: string | null;
+}
+
 export class BusinessDto {
   id: string;
   name: string;
@@ -39,7 +56,13 @@ export class BusinessDto {
   currency: string;
   /** Count of decimal digits in a major unit: 2 for USD, 0 for JPY. */
   currencyExponent: number;
+  /** True once a booking exists. */
+  isCurrencyFixed: boolean;
   homeWaters: string;
+  /** Shown to guests, like `contactEmail` and `cancellationPolicy`. */
+  contactPhone: string | null;
+  contactEmail: string | null;
+  cancellationPolicy: string | null;
   instantBook: boolean;
   websiteUrl: string;
   paymentAccountId: string | null;

@@ -13,4 +13,6 @@ export class AccountDto {
   user: UserDto;
   /** Active memberships, oldest first. */
   memberships: MembershipDto[];
+  /** True for an unverified email too, so that the app can ask for the code. */
+  hasPendingInvite: boolean;
 }

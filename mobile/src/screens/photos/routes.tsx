@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-export type PhotoRoutes = Record<never, never>;
+export type PhotoRoutes = { Photos: undefined };
 
 export const PHOTO_LINKS = {};
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-export type WebsiteRoutes = Record<never, never>;
+export type WebsiteRoutes = { WebsiteEditor: undefined };
 
 export const WEBSITE_LINKS = {};
 

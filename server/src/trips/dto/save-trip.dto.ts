@@ -3,12 +3,14 @@ import { ArrayMaxSize, IsArray, IsBoolean, IsIn, IsNumber, Max, Min } from 'clas
 import { IsTimeOfDay } from '../../common/validation/time-validators.js';
 import {
   IsAmount,
+  IsId,
   IsIntInRange,
   IsNullable,
   IsOmittable,
   IsTagList,
   IsText,
 } from '../../common/validation/value-validators.js';
+import { IsPhotoIdList } from '../../photos/dto/is-photo-id-list.js';
 import { COVER_SCENES, type CoverScene } from './trip.dto.js';
 
 export class CreateTripDto {
@@ -58,6 +60,16 @@ export class CreateTripDto {
   @IsOmittable()
   @IsIn(COVER_SCENES)
   coverScene?: CoverScene;
+
+  /** Without it, the first of `photoIds` is shown as the cover. */
+  @IsNullable()
+  @IsId()
+  coverPhotoId?: string | null;
+
+  /** The photos on the trip's page, in order. */
+  @IsOmittable()
+  @IsPhotoIdList(12)
+  photoIds?: string[];
 }
 
 export class UpdateTripDto extends PartialType(CreateTripDto, { skipNullProperties: false }) {}

@@ -1,3 +1,5 @@
+import { PhotoImageDto } from '../../photos/dto/photo.dto.js';
+
 export const COVER_SCENES = ['sunrise', 'redfish', 'offshore', 'dusk', 'river'] as const;
 export type CoverScene = (typeof COVER_SCENES)[number];
 
@@ -27,6 +29,9 @@ export class TripDto {
   guestInstructions: string | null;
   /** The illustration shown while the trip has no photo. */
   coverScene: CoverScene;
+  coverPhotoId: string | null;
+  /** The photos on the trip's page. The first is the cover. */
+  photos: PhotoImageDto[];
   pricesByPartySize: PartyPriceDto[];
 }
 

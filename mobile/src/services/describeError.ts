@@ -36,6 +36,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   OVERLAPPING_WINDOWS: 'Those hours overlap. Change or remove one of them.',
   INVALID_DATE_RANGE: 'The last day can’t be before the first.',
   DATE_STAYS_CLOSED: 'The whole business is closed that day, so it stays closed.',
+  REPORT_TITLE_REQUIRED: 'Give your report a title.',
+  REPORT_BODY_REQUIRED: 'Write a few words about the day.',
+  REPORT_BODY_TOO_LARGE: 'This report is too long. Shorten it, or split it in two.',
+  REPORT_BODY_TOO_DEEP: 'This report has too many lists inside lists. Simplify them.',
 };
 
 export function describeErrorCode(code: string): string {

@@ -6,6 +6,7 @@ ALTER TABLE calendar_sources
   ADD COLUMN last_attempt_at timestamptz(3) NOT NULL DEFAULT now(),
   -- The last_attempt_at of the newest sync that has ended. The two differ while one is under way.
   ADD COLUMN finished_attempt_at timestamptz(3),
+  ADD COLUMN busy_time_count integer NOT NULL DEFAULT 0,
   ADD COLUMN failing_since timestamptz(3),
   ADD COLUMN has_failure_alert boolean NOT NULL DEFAULT false,
   ADD UNIQUE (user_id, external_calendar_id);

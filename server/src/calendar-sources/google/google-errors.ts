@@ -17,6 +17,10 @@ export function isTemporaryError({ response }: GoogleError): boolean {
   );
 }
 
+export function isAlreadyRevokedError(error: unknown): boolean {
+  return (error as GoogleError).response?.data?.error === 'invalid_token';
+}
+
 /** The client's own errors hold the request with its tokens, so they must not reach a log. */
 export function convertGoogleError(error: unknown): SyncError {
   if (error instanceof SyncError) return error;

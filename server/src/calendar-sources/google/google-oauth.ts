@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { AppOptions } from '../../common/config/app-options.js';
 import { PublicUrls } from '../../common/config/public-urls.js';
 import { SyncError } from '../sync-error.js';
-import { convertGoogleError } from './google-errors.js';
+import { convertGoogleError, isAlreadyRevokedError } from './google-errors.js';
 import { decryptToken, encryptToken } from './token-cipher.js';
 
 export type OAuthClient = InstanceType<typeof auth.OAuth2>;
@@ -74,7 +74,7 @@ export class GoogleOAuth {
     try {
       await this.createClient().revokeToken(refreshToken);
     } catch (error) {
-      throw convertGoogleError(error);
+      if (!isAlreadyRevokedError(error)) throw convertGoogleError(error);
     }
   }
 

@@ -39,6 +39,7 @@ function parseProperty(line: string): Property {
 
 function unfoldLines(text: string): string[] {
   return text
+    .replaceAll('\0', '')
     .replace(/\r*\n|\r+/g, '\n')
     .replace(/\n[ \t]/g, '')
     .split('\n')

@@ -30,6 +30,8 @@ export interface FeedEvent extends EventTraits {
   overridesFuture: boolean;
 }
 
+// The UID is stored with every occurrence.
+const MAX_UID_LENGTH = 255;
 const NO_DURATION: Duration = { dayCount: 0, exactMs: 0 };
 const ONE_DAY: Duration = { dayCount: 1, exactMs: 0 };
 
@@ -68,7 +70,7 @@ function readEvent(event: Component, ownerAddress: string, readTime: TimeReader)
   const isEmpty = duration.dayCount === 0 && duration.exactMs === 0;
   return [
     {
-      uid: findProperty(event, 'uid')?.value ?? '',
+      uid: findProperty(event, 'uid')?.value.slice(-MAX_UID_LENGTH).toWellFormed() ?? '',
       sequence: Number(findProperty(event, 'sequence')?.value) || 0,
       allDay: start.isDate,
       isCancelled,

@@ -33,7 +33,7 @@ export class SyncScheduler {
     });
   }
 
-  private async enqueueSyncs(sources: SourceKey[]): Promise<void> {
-    for (const source of sources) await this.jobQueue.enqueueJob(SYNC_SOURCE_JOB, source);
+  private enqueueSyncs(sources: SourceKey[]): Promise<void> {
+    return this.jobQueue.enqueueJobs(SYNC_SOURCE_JOB, sources);
   }
 }

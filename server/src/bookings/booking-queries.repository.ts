@@ -33,6 +33,10 @@ function matchStatusFilter(status: NonNullable<StatusFilter>): Sql {
     AND ${matchBookingsInRange({ start: sql`now()`, end: sql`'infinity'` })}`;
 }
 
+function matchAssignee(userId: string): Sql {
+  return sql`${userId}::uuid IN (booking.assigned_user_id, booking.mate_user_id)`;
+}
+
 function matchBookingSearch(search: string): Sql {
   const searchText = sql`(SELECT normalize_search_text(${search}))`;
   return sql`(
@@ -54,10 +58,11 @@ export class BookingQueriesRepository {
 
   /** Returns the rows for `buildPage`. */
   listBookings(member: Member, query: ListBookingsQueryDto): Promise<BookingDto[]> {
-    const { status, guestId, search } = query;
+    const { status, guestId, assigneeUserId, search } = query;
     const clauses = sql`
       ${status ? sql`AND ${matchStatusFilter(status)}` : empty}
       ${guestId ? sql`AND booking.guest_id = ${guestId}` : empty}
+      ${assigneeUserId ? sql`AND ${matchAssignee(assigneeUserId)}` : empty}
       ${search ? sql`AND ${matchBookingSearch(search)}` : empty}
       ${buildPageClauses(query, {
         sortColumn: sql`booking.start_at`,

@@ -34,6 +34,12 @@ import { QuickBookService } from './quick-book.service.js';
     GuestBookingsService,
     QuickBookService,
   ],
-  exports: [BookingQueriesService, BookingScheduler, BookingWriter, GuestBookingsService],
+  exports: [
+    BookingQueriesService,
+    BookingScheduler,
+    BookingWriter,
+    BookingsRepository,
+    GuestBookingsService,
+  ],
 })
 export class BookingsModule {}

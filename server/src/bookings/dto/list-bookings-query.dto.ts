@@ -15,4 +15,9 @@ export class ListBookingsQueryDto extends SearchPageQueryDto {
   @IsOmittable()
   @IsId()
   guestId?: string;
+
+  /** Only the bookings that this member works, as guide or mate. */
+  @IsOmittable()
+  @IsId()
+  assigneeUserId?: string;
 }

@@ -6,7 +6,7 @@ import { AppConfig } from '../config/app-config.js';
 import { createPool } from './create-pool.js';
 import { rowTypes } from './row-types.js';
 
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 
 interface Transaction {
   client: pg.PoolClient;

@@ -50,6 +50,7 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   }
 
   async onApplicationBootstrap(): Promise<void> {
+    this.registerSchedule('unlock_abandoned_jobs', '* * * * *', () => this.unlockAbandonedJobs());
     this.runner = await run({
       pgPool: this.pool,
       concurrency: CONCURRENCY,
@@ -65,5 +66,14 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   async onModuleDestroy(): Promise<void> {
     await this.runner?.stop();
     await this.pool.end();
+  }
+
+  /** Releases the jobs of a killed process, which would otherwise stay locked for four hours. */
+  private async unlockAbandonedJobs(): Promise<void> {
+    await this.pool.query(`
+      SELECT graphile_worker.force_unlock_workers(ARRAY(
+        SELECT locked_by FROM graphile_worker.jobs
+        GROUP BY locked_by HAVING max(locked_at) < now() - interval '2 minutes'
+      ))`);
   }
 }

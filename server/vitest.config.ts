@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['{src,test}/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
     setupFiles: 'reflect-metadata',
+    execArgv: ['--import', new URL('test/support/register-worker-loader.js', import.meta.url).href],
     // Each worker opens up to 20 connections; PostgreSQL allows 100 by default.
     maxWorkers: 3,
     testTimeout: 60_000,

@@ -7,6 +7,7 @@ export const PREVIEW_PORT = SERVER_PORT + 10;
 
 export const SERVER_URL = `http://localhost:${SERVER_PORT}`;
 export const MAIL_INBOX_URL = `http://127.0.0.1:${SERVER_PORT + 1}`;
+export const CALENDAR_SERVER_URL = `http://127.0.0.1:${SERVER_PORT + 4}`;
 export const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 
 export function findChromium() {

@@ -1,7 +1,10 @@
-import { DEFAULT_CALENDAR_OPTIONS } from '../src/calendar-sources/calendar-options.js';
 import { loadConfig } from '../src/common/config/app-config.js';
 import type { AppOptions } from '../src/common/config/app-options.js';
 import { resolvePackagePath } from '../src/common/config/resolve-package-path.js';
+import {
+  createDevCalendarOptions,
+  DEV_GOOGLE_SETTINGS,
+} from './calendar-server/dev-calendar-options.js';
 import { DEFAULT_DATABASE_URL } from './databases.js';
 import { getDevPorts } from './dev-ports.js';
 
@@ -17,10 +20,11 @@ export function createDevOptions(environment: NodeJS.ProcessEnv): AppOptions {
       MEDIA_DIRECTORY: resolvePackagePath('.media/dev'),
       INBOUND_MAIL_DOMAIN: 'reply.skiffbook.test',
       INBOUND_SMTP_PORT: String(ports.inboundMail),
+      ...DEV_GOOGLE_SETTINGS,
       ...environment,
     }),
     rateLimitMultiplier: 1000,
     allowsFraming: true,
-    calendars: DEFAULT_CALENDAR_OPTIONS,
+    calendars: createDevCalendarOptions(ports.calendarServer),
   };
 }

@@ -1,6 +1,7 @@
 import { ConsoleLogger } from '@nestjs/common';
 import { MailDev } from 'maildev';
 import { createApp } from '../src/create-app.js';
+import { startCalendarServer } from './calendar-server/start-calendar-server.js';
 import { createDatabaseIfAbsent } from './databases.js';
 import { createDevOptions } from './dev-options.js';
 import { getDevPorts } from './dev-ports.js';
@@ -20,6 +21,7 @@ export async function startDevServer(environment: NodeJS.ProcessEnv): Promise<vo
     hideExtensions: ['STARTTLS'],
     silent: true,
   }).start();
+  await startCalendarServer(ports.calendarServer);
 
   const app = await createApp(options, new ConsoleLogger({ logLevels: ['warn'] }));
   // The browser preview is served from another origin.

@@ -12,7 +12,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   MEMBERSHIP_REQUIRED: 'You’re no longer on this team.',
   NOT_FOUND: 'This was removed, or you no longer have access to it.',
   INVALID_CREDENTIALS: 'That email and password don’t match.',
-  EMAIL_TAKEN: 'That email already has an account. Sign in instead.',
+  EMAIL_TAKEN: 'That email already has an account.',
   INVALID_CODE: 'That code is wrong or has expired. Check it, or send a new one.',
   SLUG_TAKEN: 'Another guide already has that address. Try a different one.',
   UNKNOWN_TIME_ZONE: 'Choose your time zone from the list.',
@@ -40,6 +40,12 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   REPORT_BODY_REQUIRED: 'Write a few words about the day.',
   REPORT_BODY_TOO_LARGE: 'This report is too long. Shorten it, or split it in two.',
   REPORT_BODY_TOO_DEEP: 'This report has too many lists inside lists. Simplify them.',
+  WRONG_PASSWORD: 'That isn’t your current password.',
+  ALREADY_MEMBER: 'That person is already on your team.',
+  EMAIL_NOT_VERIFIED: 'Verify your email first. You can do that in Settings.',
+  INVITE_NOT_PENDING: 'This invite has expired or was withdrawn. Ask the owner for a new one.',
+  OWNER_REQUIRED: 'A business needs an owner. Transfer it or delete it first.',
+  CURRENCY_FIXED: 'The currency can’t change once you have a booking.',
 };
 
 export function describeErrorCode(code: string): string {

@@ -62,6 +62,11 @@ export class BlocksRepository {
       RETURNING ${listBlockColumns(member)}`);
   }
 
+  async deleteMemberBlocks(businessId: string, userId: string): Promise<void> {
+    await this.database.executeStatement(sql`
+      DELETE FROM blocks WHERE business_id = ${businessId} AND user_id = ${userId}`);
+  }
+
   async deleteBlock(businessId: string, blockId: string): Promise<void> {
     await this.database.executeStatement(sql`
       DELETE FROM blocks WHERE id = ${blockId} AND business_id = ${businessId}`);

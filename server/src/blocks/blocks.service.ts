@@ -62,6 +62,11 @@ export class BlocksService {
     await this.blocksRepository.deleteBlock(member.businessId, blockId);
   }
 
+  /** Otherwise a former member's blocks would keep blocking them in their other businesses. */
+  removeMemberBlocks(businessId: string, userId: string): Promise<void> {
+    return this.blocksRepository.deleteMemberBlocks(businessId, userId);
+  }
+
   private async getEditableBlock(member: Member, blockId: string): Promise<BlockRow> {
     const row = await this.blocksRepository.findBlock(member, blockId);
     if (!row) throw new NotFoundError('Block', blockId);

@@ -31,6 +31,8 @@ export class HomeRepository {
     const fromBookings = sql`FROM bookings booking WHERE ${matchVisibleBookings(member)}`;
     const fromUpcomingBookings = sql`${fromBookings}
       AND status IN ('pending', 'confirmed') AND start_at > now()`;
+    const selectMemberIds = sql`
+      SELECT user_id FROM memberships WHERE business_id = ${member.businessId} AND status = 'active'`;
 
     return this.database.queryRow(sql`
       SELECT ${today} AS today,
@@ -63,9 +65,9 @@ export class HomeRepository {
         ) AS "finishedIds",
         ARRAY(
           SELECT id ${fromUpcomingBookings} AND ${hasPermission(member, 'manageAllBookings')}
-            AND NOT array_remove(ARRAY[assigned_user_id, mate_user_id], NULL) <@ ARRAY(
-              SELECT user_id FROM memberships
-              WHERE business_id = ${member.businessId} AND status = 'active'
+            AND (
+              assigned_user_id <> ALL (ARRAY(${selectMemberIds} AND role <> 'mate'))
+              OR mate_user_id <> ALL (ARRAY(${selectMemberIds}))
             )
           ORDER BY start_at LIMIT 10
         ) AS "unstaffedIds",

@@ -7,6 +7,7 @@ import type { AppOptions } from './common/config/app-options.js';
 import { runMigrations } from './common/database/run-migrations.js';
 import { ApiErrorFilter } from './common/errors/api-error.filter.js';
 import { createValidationPipe } from './common/validation/create-validation-pipe.js';
+import { serveMedia } from './photos/serve-media.js';
 import { serveStaticAssets } from './site/assets/static-assets.js';
 import { createSecurityHeaders } from './site/http/create-security-headers.js';
 import { renderErrorPage } from './site/layout/error-page.js';
@@ -22,12 +23,15 @@ export async function createApp(
   const app = await NestFactory.create<NestExpressApplication>(AppModule.register(options), {
     logger,
     bodyParser: false,
+    // A payment notification's signature covers the exact bytes of its body.
+    rawBody: true,
   });
   app.set('trust proxy', options.config.trustedProxyCount);
   app.set('etag', false);
   app.useSecurityHeaders(createSecurityHeaders(options));
   app.use(compression());
   serveStaticAssets(app);
+  serveMedia(app, options.config.mediaDirectory);
   app.useBodyParser('json', { limit: BODY_LIMIT });
   app.useBodyParser('urlencoded', { limit: BODY_LIMIT, extended: false });
   app.useGlobalPipes(createValidationPipe());

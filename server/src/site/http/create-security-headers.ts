@@ -2,7 +2,10 @@ import type { SecurityHeadersOptions } from '@nestjs/common';
 import type { AppOptions } from '../../common/config/app-options.js';
 
 /** Pages run no script and have no inline style, and the policy permits neither. */
-export function createSecurityHeaders({ config }: AppOptions): SecurityHeadersOptions {
+export function createSecurityHeaders({
+  config,
+  allowsFraming,
+}: AppOptions): SecurityHeadersOptions {
   const { origin, protocol } = new URL(config.publicUrl);
   const isHttps = protocol === 'https:';
   return {
@@ -16,11 +19,11 @@ export function createSecurityHeaders({ config }: AppOptions): SecurityHeadersOp
         imgSrc: ["'self'", origin],
         // Browsers also apply this to a form's redirect, such as the one to a payment provider.
         formAction: ["'self'", 'https:'],
-        frameAncestors: "'none'",
+        frameAncestors: allowsFraming ? '*' : "'none'",
         upgradeInsecureRequests: isHttps,
       },
     },
-    xFrameOptions: { action: 'deny' },
+    xFrameOptions: !allowsFraming && { action: 'deny' },
     // Mail clients and the browser preview load photos from another origin.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     // The address of a booking page holds its access token.

@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { SlotsService } from '../availability/slots.service.js';
+import type { BookingRecord } from '../bookings/booking-record.js';
+import { BookingScheduler } from '../bookings/booking-scheduler.js';
+import { BookingWriter } from '../bookings/booking-writer.js';
+import { BookingsRepository } from '../bookings/bookings.repository.js';
+import { calculateTerms } from '../bookings/calculate-terms.js';
+import { createGuestActor } from '../common/access/create-guest-actor.js';
+import { PublicUrls } from '../common/config/public-urls.js';
+import { ConflictError, NotFoundError, ReplayMismatchError } from '../common/errors/api-error.js';
+import { GuestsService } from '../guests/guests.service.js';
+import { TripsService } from '../trips/trips.service.js';
+import type { CreatePublicBookingDto, PublicBookingDto } from './dto/public-booking.dto.js';
+import { PublicBookingsRepository, type TripBusiness } from './public-bookings.repository.js';
+
+/** Creates the bookings that guests make, through the website's form or the API. */
+@Injectable()
+export class PublicBookingsService {
+  constructor(
+    private readonly publicBookingsRepository: PublicBookingsRepository,
+    private readonly bookingsRepository: BookingsRepository,
+    private readonly bookingWriter: BookingWriter,
+    private readonly guestsService: GuestsService,
+    private readonly publicUrls: PublicUrls,
+    private readonly scheduler: BookingScheduler,
+    private readonly slotsService: SlotsService,
+    private readonly tripsService: TripsService,
+  ) {}
+
+  async createBooking(request: CreatePublicBookingDto): Promise<PublicBookingDto> {
+    const business = await this.publicBookingsRepository.findTripBusiness(request.tripId);
+    if (!business) throw new NotFoundError('Trip', request.tripId);
+    const { businessId, timeZone } = business;
+    const actor = createGuestActor(businessId, timeZone);
+    const { id, status } = await this.scheduler.scheduleBooking(actor, {
+      userIds: business.candidateUserIds,
+      findReplay: () => this.findReplay(businessId, request),
+      buildBooking: () => this.buildBooking(business, request),
+      saveBooking: (booking) => this.saveBooking(booking, request),
+    });
+    const accessToken = await this.publicBookingsRepository.getAccessToken(businessId, id);
+    return { status, url: this.publicUrls.buildBookingUrl(accessToken) };
+  }
+
+  private async findReplay(
+    businessId: string,
+    { idempotencyKey, tripId, localStart }: CreatePublicBookingDto,
+  ): Promise<BookingRecord | undefined> {
+    const original = await this.publicBookingsRepository.findRequest(businessId, idempotencyKey);
+    if (!original) return undefined;
+    if (original.tripId !== tripId || original.localStart !== localStart) {
+      throw new ReplayMismatchError('idempotencyKey was used with another tripId or localStart');
+    }
+    return this.bookingsRepository.findBooking(businessId, original.bookingId);
+  }
+
+  private async buildBooking(
+    { businessId, instantBook, candidateUserIds }: TripBusiness,
+    { tripId, localStart, partySize, guest: contact, notes }: CreatePublicBookingDto,
+  ): Promise<BookingRecord> {
+    const trip = await this.tripsService.getTrip(businessId, tripId);
+    if (!trip.active) throw new NotFoundError('Trip', tripId);
+    const slot = await this.slotsService.findOpenSlot(tripId, localStart);
+    // A member who got their first hours after `candidateUserIds` was read is not locked.
+    if (!slot || !candidateUserIds.includes(slot.userId)) {
+      throw new ConflictError(
+        'SLOT_UNAVAILABLE',
+        `localStart ${localStart} is not an open slot of trip ${tripId}`,
+      );
+    }
+    const terms = calculateTerms(trip, slot.start, partySize);
+    const guest = await this.guestsService.findOrCreateGuest(businessId, contact);
+    return {
+      ...terms,
+      id: randomUUID(),
+      businessId,
+      guestId: guest.id,
+      assignedUserId: slot.userId,
+      mateUserId: null,
+      amountPaid: 0,
+      source: 'public_site',
+      status: instantBook ? 'confirmed' : 'pending',
+      // Always set, so that the booking page never falls back to a stored guest's details.
+      contactName: contact.name,
+      contactPhone: contact.phone ?? null,
+      notes: notes ?? null,
+      createdBy: null,
+    };
+  }
+
+  private async saveBooking(
+    booking: BookingRecord,
+    request: CreatePublicBookingDto,
+  ): Promise<void> {
+    await this.bookingWriter.writeBooking({ booking, actorUserId: null });
+    await this.publicBookingsRepository.insertRequest(booking.businessId, booking.id, request);
+  }
+}

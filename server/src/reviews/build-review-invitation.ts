@@ -1,0 +1,25 @@
+import type { GuestBooking } from '../bookings/guest-view/guest-booking.js';
+import { formatFullDate } from '../common/format/format-time.js';
+import type { EmailContent } from '../mail/layout/email-content.js';
+
+/** The id of the review section on the guest's booking page. */
+export const REVIEW_ANCHOR = 'review';
+
+export function buildReviewInvitation(booking: GuestBooking): EmailContent {
+  const businessName = booking.business.name;
+  return {
+    senderName: businessName,
+    subject: `How was your trip with ${businessName}?`,
+    heading: 'Thanks for fishing with us',
+    paragraphs: [
+      `Hi ${booking.guestName},`,
+      'Would you tell other anglers how it went? A rating and a few words take about a minute.',
+    ],
+    details: [
+      { label: 'Trip', value: booking.tripTitle },
+      { label: 'Date', value: formatFullDate(booking.localStart) },
+    ],
+    action: { label: 'Write a review', url: `${booking.url}#${REVIEW_ANCHOR}` },
+    footnote: `You are getting this email because you took a trip with ${businessName}.`,
+  };
+}

@@ -1,0 +1,28 @@
+import type { VNode } from 'preact';
+import type { ReviewDto } from '../../reviews/dto/review.dto.js';
+import { Section } from '../components/section.js';
+import type { Guide } from '../guides/guide.js';
+import { ReviewCard } from './review-card.js';
+
+export function LatestReviewsSection({
+  guide,
+  reviews,
+}: {
+  guide: Guide;
+  reviews: ReviewDto[];
+}): VNode | null {
+  if (reviews.length === 0) return null;
+  return (
+    <Section
+      id="reviews"
+      title="What guests say"
+      link={{ href: `${guide.path}/reviews`, label: 'All reviews' }}
+    >
+      <div class="card-grid">
+        {reviews.map((review) => (
+          <ReviewCard review={review} guideName={guide.name} />
+        ))}
+      </div>
+    </Section>
+  );
+}

@@ -2,6 +2,7 @@ import { ConsoleLogger } from '@nestjs/common';
 import { MailDev } from 'maildev';
 import { createApp } from '../src/create-app.js';
 import { startCalendarServer } from './calendar-server/start-calendar-server.js';
+import { startTestCheckout } from './checkout/start-test-checkout.js';
 import { createDatabaseIfAbsent } from './databases.js';
 import { createDevOptions } from './dev-options.js';
 import { getDevPorts } from './dev-ports.js';
@@ -22,8 +23,12 @@ export async function startDevServer(environment: NodeJS.ProcessEnv): Promise<vo
     silent: true,
   }).start();
   await startCalendarServer(ports.calendarServer);
+  const paymentProvider = await startTestCheckout(options.config.publicUrl, ports);
 
-  const app = await createApp(options, new ConsoleLogger({ logLevels: ['warn'] }));
+  const app = await createApp(
+    { ...options, paymentProvider },
+    new ConsoleLogger({ logLevels: ['warn'] }),
+  );
   // The browser preview is served from another origin.
   app.enableCors();
   await app.init();

@@ -10,7 +10,7 @@ import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 export type BookingFilter = Pick<
   NonNullable<operations['listBookings']['parameters']['query']>,
-  'search' | 'status' | 'guestId'
+  'search' | 'status' | 'guestId' | 'assigneeUserId'
 >;
 
 export type StatusChange = 'confirm' | 'cancel' | 'complete' | 'no-show';

@@ -2,7 +2,7 @@ import {
   keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
-  type UseInfiniteQueryResult,
+  type InfiniteQueryObserverBaseResult,
 } from '@tanstack/react-query';
 
 interface Page<Item> {
@@ -10,7 +10,7 @@ interface Page<Item> {
   nextCursor: string | null;
 }
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+export type PagedQuery<Item> = InfiniteQueryObserverBaseResult<Item[]>;
 
 /** Loads a cursor-paged list as one array. The old list stays visible while a filter changes. */
 export function usePagedQuery<Item>(

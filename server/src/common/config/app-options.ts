@@ -1,4 +1,5 @@
 import type { CalendarOptions } from '../../calendar-sources/calendar-options.js';
+import type { PaymentProvider } from '../../payments/payment-provider.js';
 import type { AppConfig } from './app-config.js';
 
 /** What differs between the production, development and test entry points. */
@@ -8,5 +9,7 @@ export abstract class AppOptions {
   rateLimitMultiplier: number;
   /** Whether another origin may show the website in a frame, as the browser preview does. */
   allowsFraming: boolean;
+  /** Without one, a payment link shows the owner's own payment instructions. */
+  paymentProvider?: PaymentProvider;
   calendars: CalendarOptions;
 }

@@ -43,3 +43,16 @@ CREATE TABLE report_daily_counts (
   PRIMARY KEY (report_id, date)
 );
 CREATE INDEX ON report_daily_counts (business_id, date);
+
+-- Does for reports.photo_ids what ON DELETE does for a foreign key.
+CREATE FUNCTION remove_photo_from_reports() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE reports SET photo_ids = array_remove(photo_ids, OLD.id)
+  WHERE business_id = OLD.business_id AND OLD.id = ANY (photo_ids)
+    -- While a business is being deleted, its reports can no longer be updated.
+    AND EXISTS (SELECT FROM businesses WHERE id = OLD.business_id);
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER remove_photo_from_reports AFTER DELETE ON photos
+  FOR EACH ROW EXECUTE FUNCTION remove_photo_from_reports();

@@ -1,0 +1,60 @@
+import type { Parents, Root } from 'hast';
+import { toText } from 'hast-util-to-text';
+import rehypeParse from 'rehype-parse';
+import rehypeSanitize, { type Options as SanitizeSchema } from 'rehype-sanitize';
+import rehypeStringify from 'rehype-stringify';
+import { unified } from 'unified';
+import { assertBodySize, assertBodyStructure } from './body-limits.js';
+
+export interface ReportBody {
+  bodyHtml: string;
+  /** One line. It is empty when `bodyHtml` shows nothing. */
+  bodyText: string;
+}
+
+/** Exactly what the Report Editor can produce. */
+const SCHEMA: SanitizeSchema = {
+  tagNames: ['p', 'br', 'h2', 'strong', 'em', 'ul', 'ol', 'li', 'a'],
+  attributes: { a: [['href', /^(https?:\/\/|mailto:|tel:)/i]] },
+  // The pattern above is stricter than a protocol list, which would allow relative addresses.
+  protocols: {},
+  required: { a: { rel: ['nofollow', 'ugc', 'noopener'] } },
+  ancestors: { li: ['ul', 'ol'] },
+  strip: ['script', 'style', 'template', 'title', 'iframe', 'object', 'svg', 'math', 'textarea'],
+};
+
+const EQUIVALENT_TAG_NAMES = new Map([
+  ['b', 'strong'],
+  ['i', 'em'],
+  ...['h1', 'h3', 'h4', 'h5', 'h6'].map((tagName) => [tagName, 'h2'] as const),
+]);
+
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
+
+function normalizeTagNames(parent: Parents): void {
+  for (const child of parent.children) {
+    if (child.type !== 'element') continue;
+    child.tagName = EQUIVALENT_TAG_NAMES.get(child.tagName) ?? child.tagName;
+    normalizeTagNames(child);
+  }
+}
+
+const processor = unified()
+  .use(rehypeParse, { fragment: true })
+  .use(() => normalizeTagNames)
+  .use(rehypeSanitize, SCHEMA)
+  .use(rehypeStringify, { characterReferences: { useNamedReferences: true } })
+  .freeze();
+
+export function parseBody(html: string): Root {
+  return processor.parse(html);
+}
+
+export function sanitizeBody(html: string): ReportBody {
+  assertBodySize(html);
+  assertBodyStructure(html);
+  const tree = processor.runSync(parseBody(html));
+  const bodyHtml = processor.stringify(tree);
+  const text = toText(tree).replace(/\s+/g, ' ').trim();
+  return { bodyHtml, bodyText: VISIBLE_CHARACTER_PATTERN.test(text) ? text : '' };
+}

@@ -1,0 +1,26 @@
+import { ReportPhotoDto, TextBlockDto } from './report.dto.js';
+
+export class PublicReportSummaryDto {
+  id: string;
+  businessId: string;
+  businessName: string;
+  homeWaters: string;
+  title: string;
+  date: string;
+  species: string[];
+  excerpt: string;
+  /** The first is the cover. A list holds only that one. */
+  photos: ReportPhotoDto[];
+  url: string;
+  publishedAt: string;
+}
+
+export class PublicReportDto extends PublicReportSummaryDto {
+  conditions: string | null;
+  bodyBlocks: TextBlockDto[];
+}
+
+export class PublicReportPageDto {
+  items: PublicReportSummaryDto[];
+  nextCursor: string | null;
+}

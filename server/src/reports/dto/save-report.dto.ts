@@ -1,0 +1,73 @@
+import {
+  ArrayMaxSize,
+  ArrayNotEmpty,
+  IsArray,
+  IsBoolean,
+  IsIn,
+  IsNumber,
+  IsOptional,
+  IsUUID,
+  Max,
+  Min,
+} from 'class-validator';
+import { IsLocalDate } from '../../common/validation/time-validators.js';
+import {
+  IsNullable,
+  IsOmittable,
+  IsTagList,
+  IsText,
+} from '../../common/validation/value-validators.js';
+import { REPORT_TARGETS, type ReportTarget } from './report.dto.js';
+
+export class SaveReportDto {
+  @IsText({ maxLength: 150, allowEmpty: true })
+  title: string;
+
+  @IsLocalDate()
+  date: string;
+
+  /** At most 200 KB and 50 levels of nesting. Markup outside the allow-list is removed. */
+  @IsText({ maxLength: 2 ** 20, allowEmpty: true, multiline: true })
+  bodyHtml: string;
+
+  @IsTagList()
+  species: string[];
+
+  @IsUUID('loose', { each: true })
+  @ArrayMaxSize(20)
+  @IsArray()
+  photoIds: string[];
+
+  @IsOptional()
+  @Max(90)
+  @Min(-90)
+  @IsNumber()
+  lat?: number | null;
+
+  @IsOptional()
+  @Max(180)
+  @Min(-180)
+  @IsNumber()
+  lng?: number | null;
+
+  @IsNullable()
+  @IsText({ maxLength: 300 })
+  conditions?: string | null;
+
+  /** Without it, the targets are unchanged. */
+  @IsOmittable()
+  @IsIn(REPORT_TARGETS, { each: true })
+  @IsArray()
+  targets?: ReportTarget[];
+
+  /** Autosave sets it: a published report is then a 409, so unfinished edits never go live. */
+  @IsOmittable()
+  @IsBoolean()
+  draftOnly?: boolean;
+}
+
+export class PublishReportDto {
+  @IsIn(REPORT_TARGETS, { each: true })
+  @ArrayNotEmpty()
+  targets: ReportTarget[];
+}

@@ -1,0 +1,74 @@
+import { Injectable } from '@nestjs/common';
+import sql, { type Sql } from 'sql-template-tag';
+import { Database } from '../common/database/database.js';
+import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
+import type { PageQueryDto, SearchPageQueryDto } from '../common/dto/page-query.dto.js';
+import type { PublicReportSummaryDto } from './dto/public-report.dto.js';
+import { type ReportPhotoRow, selectReportPhotos } from './report-photos.js';
+import {
+  buildSearchClause,
+  EXCERPT_COLUMN,
+  matchListedReports,
+  REPORT_PATH,
+} from './report-sql.js';
+
+export type PublicReportRow = Omit<PublicReportSummaryDto, 'url' | 'photos'> & {
+  path: string;
+  photos: ReportPhotoRow[];
+};
+
+export interface PublicReportContent {
+  conditions: string | null;
+  bodyHtml: string;
+}
+
+/** Everything public is read through this repository, which never selects `lat` or `lng`. */
+const PUBLIC_COLUMNS = sql`
+  report.id, business.id AS "businessId", business.name AS "businessName",
+  business.home_waters AS "homeWaters", report.title, report.date, report.species,
+  ${EXCERPT_COLUMN}, ${REPORT_PATH} AS path, report.published_at AS "publishedAt"`;
+
+const FEED_SEARCH_TEXT = sql`
+  (normalize_search_text(business.name || ' ' || business.home_waters) || ' ' || report.search_text)`;
+
+@Injectable()
+export class PublicReportsRepository {
+  constructor(private readonly database: Database) {}
+
+  listFeedReports(query: SearchPageQueryDto): Promise<Page<PublicReportRow>> {
+    return this.listReports(
+      sql`${matchListedReports('feed')} ${buildSearchClause(FEED_SEARCH_TEXT, query.search)}`,
+      query,
+    );
+  }
+
+  listWebsiteReports(businessId: string, query: PageQueryDto): Promise<Page<PublicReportRow>> {
+    return this.listReports(
+      sql`report.business_id = ${businessId} AND ${matchListedReports('website')}`,
+      query,
+    );
+  }
+
+  findPublishedReport(
+    reportId: string,
+  ): Promise<(PublicReportRow & PublicReportContent) | undefined> {
+    return this.database.queryOptionalRow(sql`
+      SELECT ${PUBLIC_COLUMNS}, report.conditions, report.body_html AS "bodyHtml",
+        ${selectReportPhotos('all')} AS photos
+      FROM reports report JOIN businesses business ON business.id = report.business_id
+      WHERE report.id = ${reportId} AND report.status = 'published'`);
+  }
+
+  private async listReports(condition: Sql, query: PageQueryDto): Promise<Page<PublicReportRow>> {
+    const rows = await this.database.queryRows<PublicReportRow>(sql`
+      SELECT ${PUBLIC_COLUMNS}, ${selectReportPhotos('cover')} AS photos
+      FROM reports report JOIN businesses business ON business.id = report.business_id
+      WHERE ${condition}
+      ${buildPageClauses(query, {
+        sortColumn: sql`report.published_at`,
+        idColumn: sql`report.id`,
+        direction: 'DESC',
+      })}`);
+    return buildPage(rows, query, (row) => row.publishedAt);
+  }
+}

@@ -3,21 +3,23 @@ import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../common/database/database.js';
 import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
 import type { PageQueryDto, SearchPageQueryDto } from '../common/dto/page-query.dto.js';
+import type { StoredImage } from '../photos/stored-image.js';
 import type { PublicReportSummaryDto } from './dto/public-report.dto.js';
-import { type ReportPhotoRow, selectReportPhotos } from './report-photos.js';
 import {
   buildSearchClause,
+  COVER_IMAGES,
   EXCERPT_COLUMN,
   matchListedReports,
+  REPORT_IMAGES,
   REPORT_PATH,
 } from './report-sql.js';
 
-export type PublicReportRow = Omit<PublicReportSummaryDto, 'url' | 'photos'> & {
+export interface PublicReportSummary extends Omit<PublicReportSummaryDto, 'url' | 'photos'> {
   path: string;
-  photos: ReportPhotoRow[];
-};
+  photos: StoredImage[];
+}
 
-export interface PublicReportContent {
+export interface PublicReport extends PublicReportSummary {
   conditions: string | null;
   bodyHtml: string;
 }
@@ -35,33 +37,34 @@ const FEED_SEARCH_TEXT = sql`
 export class PublicReportsRepository {
   constructor(private readonly database: Database) {}
 
-  listFeedReports(query: SearchPageQueryDto): Promise<Page<PublicReportRow>> {
+  listFeedReports(query: SearchPageQueryDto): Promise<Page<PublicReportSummary>> {
     return this.listReports(
       sql`${matchListedReports('feed')} ${buildSearchClause(FEED_SEARCH_TEXT, query.search)}`,
       query,
     );
   }
 
-  listWebsiteReports(businessId: string, query: PageQueryDto): Promise<Page<PublicReportRow>> {
+  listWebsiteReports(businessId: string, query: PageQueryDto): Promise<Page<PublicReportSummary>> {
     return this.listReports(
       sql`report.business_id = ${businessId} AND ${matchListedReports('website')}`,
       query,
     );
   }
 
-  findPublishedReport(
-    reportId: string,
-  ): Promise<(PublicReportRow & PublicReportContent) | undefined> {
+  findPublishedReport(reportId: string): Promise<PublicReport | undefined> {
     return this.database.queryOptionalRow(sql`
       SELECT ${PUBLIC_COLUMNS}, report.conditions, report.body_html AS "bodyHtml",
-        ${selectReportPhotos('all')} AS photos
+        ${REPORT_IMAGES} AS photos
       FROM reports report JOIN businesses business ON business.id = report.business_id
       WHERE report.id = ${reportId} AND report.status = 'published'`);
   }
 
-  private async listReports(condition: Sql, query: PageQueryDto): Promise<Page<PublicReportRow>> {
-    const rows = await this.database.queryRows<PublicReportRow>(sql`
-      SELECT ${PUBLIC_COLUMNS}, ${selectReportPhotos('cover')} AS photos
+  private async listReports(
+    condition: Sql,
+    query: PageQueryDto,
+  ): Promise<Page<PublicReportSummary>> {
+    const rows = await this.database.queryRows<PublicReportSummary>(sql`
+      SELECT ${PUBLIC_COLUMNS}, ${COVER_IMAGES} AS photos
       FROM reports report JOIN businesses business ON business.id = report.business_id
       WHERE ${condition}
       ${buildPageClauses(query, {

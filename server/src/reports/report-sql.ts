@@ -1,5 +1,6 @@
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import { hasPermission, type Member } from '../common/access/member.js';
+import { selectImages } from '../photos/stored-image.js';
 
 // Every fragment here refers to the table alias `report`.
 
@@ -11,6 +12,10 @@ export const EXCERPT_COLUMN = sql`
 
 /** The path of the public page. It also needs the table alias `business`. */
 export const REPORT_PATH = sql`('/guides/' || business.slug || '/reports/' || report.id)`;
+
+export const REPORT_IMAGES = selectImages(sql`report.business_id`, sql`report.photo_ids`);
+
+export const COVER_IMAGES = selectImages(sql`report.business_id`, sql`report.photo_ids[1:1]`);
 
 /** The reports that `member` may see and change. */
 export function matchManageableReports(member: Member): Sql {

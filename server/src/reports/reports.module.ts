@@ -1,9 +1,9 @@
 import { Module } from '@nestjs/common';
 import { FeedController } from './feed.controller.js';
+import { FeedService } from './feed.service.js';
 import { PublicReportsRepository } from './public-reports.repository.js';
 import { PublicReportsService } from './public-reports.service.js';
 import { ReportCountsRepository } from './report-counts.repository.js';
-import { ReportPhotos } from './report-photos.js';
 import { ReportViewCounter } from './report-view-counter.js';
 import { ReportsController } from './reports.controller.js';
 import { ReportsRepository } from './reports.repository.js';
@@ -17,7 +17,7 @@ import { ReportsService } from './reports.service.js';
     PublicReportsService,
     PublicReportsRepository,
     ReportCountsRepository,
-    ReportPhotos,
+    FeedService,
     ReportViewCounter,
   ],
   exports: [PublicReportsService, ReportViewCounter],

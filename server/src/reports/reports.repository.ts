@@ -1,30 +1,32 @@
 import { Injectable } from '@nestjs/common';
 import sql, { empty, raw } from 'sql-template-tag';
-import type { Member } from '../common/access/member.js';
+import { hasPermission, type Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
+import type { StoredImage } from '../photos/stored-image.js';
 import type { ReportBody } from './body/sanitize-body.js';
 import type { ListReportsQueryDto } from './dto/list-reports-query.dto.js';
 import type { ReportDto, ReportSummaryDto, ReportTarget } from './dto/report.dto.js';
 import type { SaveReportDto } from './dto/save-report.dto.js';
-import { type ReportPhotoRow, selectReportPhotos } from './report-photos.js';
 import {
   buildSearchClause,
+  COVER_IMAGES,
   EXCERPT_COLUMN,
   matchManageableReports,
+  REPORT_IMAGES,
   REPORT_PATH,
 } from './report-sql.js';
 
-export type ReportSummaryRow = Omit<ReportSummaryDto, 'url'> & { path: string };
-
-export type ReportRow = Omit<ReportDto, 'url' | 'bodyBlocks' | 'photos'> & {
+export interface ReportSummaryRow extends Omit<ReportSummaryDto, 'url' | 'photos'> {
   path: string;
-  photos: ReportPhotoRow[];
-};
+  photos: StoredImage[];
+}
+
+type ReportRow = ReportSummaryRow & Omit<ReportDto, 'url' | 'photos' | 'bodyBlocks'>;
 
 export type ReportFields = SaveReportDto & ReportBody & { targets: ReportTarget[] };
 
-export type LockedReport = Pick<ReportDto, 'title' | 'status' | 'targets' | 'photoIds'> &
+type LockedReport = Pick<ReportDto, 'title' | 'status' | 'targets' | 'photoIds'> &
   Pick<ReportBody, 'bodyText'>;
 
 const SUMMARY_COLUMNS = sql`
@@ -40,7 +42,7 @@ export class ReportsRepository {
   async listReports(member: Member, query: ListReportsQueryDto): Promise<Page<ReportSummaryRow>> {
     const isPublishedList = query.status === 'published';
     const rows = await this.database.queryRows<ReportSummaryRow>(sql`
-      SELECT ${SUMMARY_COLUMNS}
+      SELECT ${SUMMARY_COLUMNS}, ${COVER_IMAGES} AS photos
       FROM reports report JOIN businesses business ON business.id = report.business_id
       WHERE ${matchManageableReports(member)}
         ${query.status ? sql`AND report.status = ${query.status}` : empty}
@@ -56,7 +58,7 @@ export class ReportsRepository {
   findReport(member: Member, reportId: string): Promise<ReportRow | undefined> {
     return this.database.queryOptionalRow(sql`
       SELECT ${SUMMARY_COLUMNS}, report.lat, report.lng, report.conditions, report.species,
-        report.body_html AS "bodyHtml", ${selectReportPhotos('all')} AS photos
+        report.body_html AS "bodyHtml", ${REPORT_IMAGES} AS photos
       FROM reports report JOIN businesses business ON business.id = report.business_id
       WHERE report.id = ${reportId} AND ${matchManageableReports(member)}`);
   }
@@ -67,6 +69,17 @@ export class ReportsRepository {
       FROM reports report
       WHERE id = ${reportId} AND ${matchManageableReports(member)}
       FOR NO KEY UPDATE`);
+  }
+
+  /** Finds an uploaded photo that `member` may not see. Unknown ids are uploads still to come. */
+  findForeignPhoto(member: Member, photoIds: string[]): Promise<{ id: string } | undefined> {
+    return this.database.queryOptionalRow(sql`
+      SELECT id FROM photos photo
+      WHERE id = ANY (${photoIds}) AND (
+        business_id = ${member.businessId}
+        AND (uploaded_by = ${member.userId} OR ${hasPermission(member, 'manageAllContent')})
+      ) IS NOT TRUE
+      LIMIT 1`);
   }
 
   async insertDraftIfAbsent(member: Member, reportId: string, date: string): Promise<void> {

@@ -3,6 +3,7 @@ import type { Member } from '../common/access/member.js';
 import { PublicUrls } from '../common/config/public-urls.js';
 import { Database } from '../common/database/database.js';
 import { BadRequestError, ConflictError, NotFoundError } from '../common/errors/api-error.js';
+import { toPhotoImageDto } from '../photos/stored-image.js';
 import { assertPublishable } from './assert-publishable.js';
 import { convertBodyToBlocks } from './body/convert-body-to-blocks.js';
 import { sanitizeBody } from './body/sanitize-body.js';
@@ -16,7 +17,6 @@ import type {
 } from './dto/report.dto.js';
 import type { SaveReportDto } from './dto/save-report.dto.js';
 import { ReportCountsRepository } from './report-counts.repository.js';
-import { ReportPhotos } from './report-photos.js';
 import { ReportsRepository, type ReportSummaryRow } from './reports.repository.js';
 
 @Injectable()
@@ -26,22 +26,17 @@ export class ReportsService {
     private readonly publicUrls: PublicUrls,
     private readonly reportsRepository: ReportsRepository,
     private readonly reportCountsRepository: ReportCountsRepository,
-    private readonly reportPhotos: ReportPhotos,
   ) {}
 
   async listReports(member: Member, query: ListReportsQueryDto): Promise<ReportPageDto> {
     const { items, nextCursor } = await this.reportsRepository.listReports(member, query);
-    return { items: items.map((row) => this.addUrl(row)), nextCursor };
+    return { items: items.map((row) => this.resolveUrls(row)), nextCursor };
   }
 
   async getReport(member: Member, reportId: string): Promise<ReportDto> {
     const row = await this.reportsRepository.findReport(member, reportId);
     if (!row) throw new NotFoundError('Report', reportId);
-    return {
-      ...this.addUrl(row),
-      bodyBlocks: convertBodyToBlocks(row.bodyHtml),
-      photos: this.reportPhotos.toPhotoDtos(row.photos),
-    };
+    return { ...this.resolveUrls(row), bodyBlocks: convertBodyToBlocks(row.bodyHtml) };
   }
 
   async listSpecies(member: Member): Promise<SpeciesSuggestionsDto> {
@@ -53,7 +48,6 @@ export class ReportsService {
       throw new BadRequestError('VALIDATION_FAILED', 'lat and lng must be sent together');
     }
     const body = sanitizeBody(request.bodyHtml);
-    const photoIds = [...new Set(request.photoIds.map((id) => id.toLowerCase()))];
 
     await this.database.runInTransaction(async () => {
       await this.reportsRepository.insertDraftIfAbsent(member, reportId, request.date);
@@ -61,15 +55,16 @@ export class ReportsService {
       if (!current) throw new NotFoundError('Report', reportId);
 
       const targets = [...new Set(request.targets ?? current.targets)];
-      const fields = { ...request, ...body, photoIds, targets };
+      const fields = { ...request, ...body, targets };
       if (current.status === 'published') {
         if (request.draftOnly) {
           throw new ConflictError('REPORT_PUBLISHED', `Report ${reportId} is no longer a draft`);
         }
         assertPublishable(member, fields);
       }
-      const addedPhotoIds = photoIds.filter((id) => !current.photoIds.includes(id));
-      await this.reportPhotos.assertUsable(member, addedPhotoIds);
+      const addedPhotoIds = request.photoIds.filter((id) => !current.photoIds.includes(id));
+      const foreignPhoto = await this.reportsRepository.findForeignPhoto(member, addedPhotoIds);
+      if (foreignPhoto) throw new NotFoundError('Photo', foreignPhoto.id);
       await this.reportsRepository.updateReport(member.businessId, reportId, fields);
     });
     return this.getReport(member, reportId);
@@ -110,10 +105,14 @@ export class ReportsService {
     return { ...report, shares: report.shares + 1 };
   }
 
-  private addUrl<Row extends ReportSummaryRow>(
+  private resolveUrls<Row extends ReportSummaryRow>(
     row: Row,
-  ): Omit<Row, 'path'> & Pick<ReportSummaryDto, 'url'> {
-    const { path, ...fields } = row;
-    return { ...fields, url: row.status === 'published' ? this.publicUrls.buildUrl(path) : null };
+  ): Omit<Row, 'path' | 'photos'> & Pick<ReportSummaryDto, 'url' | 'photos'> {
+    const { path, photos, ...fields } = row;
+    return {
+      ...fields,
+      url: row.status === 'published' ? this.publicUrls.buildUrl(path) : null,
+      photos: photos.map((image) => toPhotoImageDto(image, this.publicUrls)),
+    };
   }
 }

@@ -1,4 +1,5 @@
-import { ReportPhotoDto, TextBlockDto } from './report.dto.js';
+import { PhotoImageDto } from '../../photos/dto/photo.dto.js';
+import { TextBlockDto } from './report.dto.js';
 
 export class PublicReportSummaryDto {
   id: string;
@@ -10,7 +11,7 @@ export class PublicReportSummaryDto {
   species: string[];
   excerpt: string;
   /** The first is the cover. A list holds only that one. */
-  photos: ReportPhotoDto[];
+  photos: PhotoImageDto[];
   url: string;
   publishedAt: string;
 }

@@ -1,17 +1,10 @@
+import { PhotoImageDto } from '../../photos/dto/photo.dto.js';
+
 export const REPORT_STATUSES = ['draft', 'published'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
 export const REPORT_TARGETS = ['feed', 'website', 'social'] as const;
 export type ReportTarget = (typeof REPORT_TARGETS)[number];
-
-/** A photo as the public may see it: without its location. */
-export class ReportPhotoDto {
-  id: string;
-  url: string;
-  thumbnailUrl: string;
-  width: number;
-  height: number;
-}
 
 export class TextSpanDto {
   text: string;
@@ -39,6 +32,8 @@ export class ReportSummaryDto {
   excerpt: string;
   /** In display order; the first is the cover. It can name photos that are not uploaded yet. */
   photoIds: string[];
+  /** The uploaded photos of `photoIds`. A list holds only the cover. */
+  photos: PhotoImageDto[];
   status: ReportStatus;
   targets: ReportTarget[];
   views: number;
@@ -57,8 +52,6 @@ export class ReportDto extends ReportSummaryDto {
   bodyHtml: string;
   /** `bodyHtml`, for clients that render native text. */
   bodyBlocks: TextBlockDto[];
-  /** The photos of `photoIds` that are uploaded. */
-  photos: ReportPhotoDto[];
 }
 
 export class ReportPageDto {

@@ -1,12 +1,10 @@
 import {
-  ArrayMaxSize,
   ArrayNotEmpty,
   IsArray,
   IsBoolean,
   IsIn,
   IsNumber,
   IsOptional,
-  IsUUID,
   Max,
   Min,
 } from 'class-validator';
@@ -17,6 +15,7 @@ import {
   IsTagList,
   IsText,
 } from '../../common/validation/value-validators.js';
+import { IsPhotoIdList } from '../../photos/dto/is-photo-id-list.js';
 import { REPORT_TARGETS, type ReportTarget } from './report.dto.js';
 
 export class SaveReportDto {
@@ -33,9 +32,7 @@ export class SaveReportDto {
   @IsTagList()
   species: string[];
 
-  @IsUUID('loose', { each: true })
-  @ArrayMaxSize(20)
-  @IsArray()
+  @IsPhotoIdList(20)
   photoIds: string[];
 
   @IsOptional()

@@ -1,9 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useUnreadCount } from '@/services/messageService';
 import type { TabRoutes } from './types';
 
 const TAB_ICONS = {
@@ -15,6 +17,7 @@ const TAB_ICONS = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const unreadCount = useUnreadCount() ?? 0;
   return (
     <View
       role="navigation"
@@ -25,11 +28,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const icon = TAB_ICONS[route.name as keyof TabRoutes];
+          const badgeCount = route.name === 'Inbox' ? unreadCount : 0;
           return (
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={route.name}
+              aria-label={badgeCount > 0 ? `${route.name}, ${badgeCount} unread` : route.name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route.name, route.params)}
               className="flex-1 items-center gap-0.5"
@@ -43,6 +47,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                   color={isSelected ? 'onPrimary' : 'textMuted'}
                 />
               </View>
+              <CountBadge
+                count={badgeCount}
+                className="absolute -top-0.5 left-1/2 ml-1.5 bg-dangerFill"
+              />
               <Text
                 variant={isSelected ? 'tag' : 'caption'}
                 color={isSelected ? 'link' : 'textMuted'}

@@ -1,7 +1,52 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { SearchBox } from '@/components/form/SearchBox';
+import { IconButton } from '@/components/IconButton';
+import { EmptyState } from '@/components/query/EmptyState';
+import { Notice } from '@/components/query/Notice';
+import { PagedList } from '@/components/query/PagedList';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useInbox } from '@/services/messageService';
+import { ConversationCard } from './components/ConversationCard';
 
 export function InboxScreen(): ReactElement {
-  return <Screen header={<ScreenHeader kind="tab" title="Inbox" />} />;
+  const navigation = useNavigation();
+  const [search, setSearch] = useState('');
+  const inboxQuery = useInbox(search);
+  const openNewMessage = (): void => navigation.navigate('NewMessage');
+  const empty = search ? (
+    <Notice
+      icon="search-outline"
+      title="No matches"
+      message={`No guest or message in your inbox has “${search}”.`}
+    />
+  ) : (
+    <EmptyState
+      scene="dusk"
+      title="No messages yet"
+      message="Write to a guest and they get it by email. Their replies come back here."
+      action={{ label: 'Message a guest', icon: 'create-outline', onPress: openNewMessage }}
+    />
+  );
+  return (
+    <Screen
+      header={
+        <ScreenHeader kind="tab" title="Inbox">
+          <IconButton icon="create-outline" label="New message" onPress={openNewMessage} />
+        </ScreenHeader>
+      }
+    >
+      <View className="px-4 pb-3">
+        <SearchBox label="Search messages" onSearch={setSearch} />
+      </View>
+      <PagedList
+        query={inboxQuery}
+        subject="your messages"
+        empty={empty}
+        renderItem={(conversation) => <ConversationCard conversation={conversation} />}
+      />
+    </Screen>
+  );
 }

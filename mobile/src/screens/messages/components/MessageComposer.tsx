@@ -7,8 +7,8 @@ import { Touchable } from '@/components/Touchable';
 import { TEXT_STYLES } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 import { setMessageDraft, useMessageDraft } from '@/stores/messageDraftStore';
-import { openTextMessage } from '@/utils/contactLinks';
 import { formatCount, getFirstName } from '@/utils/formatText';
+import { openTextMessage } from '@/utils/openTextMessage';
 import type { Recipient } from '../findThreadContext';
 
 const MAX_BODY_LENGTH = 5000;

@@ -1,0 +1,65 @@
+import { createBookingFixture, createBusinessFixture, createOwnerFixture } from '../support/api';
+import { defineScreen } from '../support/defineScreen';
+import { createThreadFixture, sendMessage } from '../support/messages';
+
+defineScreen('inbox', async (app) => {
+  await app.openAsSeedOwner('/inbox');
+  await app.findButton(/^Dana Whitfield · 1 unread/).waitFor();
+});
+
+defineScreen('inbox-empty', async (app) => {
+  await app.openAs(await createOwnerFixture(), '/inbox');
+  await app.findText('No messages yet').waitFor();
+});
+
+defineScreen('inbox-error', async (app) => {
+  await app.failRequests('conversations*');
+  await app.openAsSeedOwner('/inbox');
+  await app.findText('Couldn’t load your messages').waitFor();
+});
+
+defineScreen('thread', async (app) => {
+  // The seed's messages must stay unread for other tests.
+  await app.failRequests('conversations/*/read');
+  await app.openAsSeedOwner('/inbox');
+  await app.pressButton(/^Dana Whitfield · 1 unread/);
+  await app.fillFields({ 'Message Dana by email': 'Yes, right behind the bait shop.' });
+});
+
+defineScreen('thread-attachment', async (app) => {
+  await app.openAsSeedOwner('/inbox');
+  await app.fillFields({ 'Search messages': 'grouper' });
+  await app.pressButton(/^Ana Lindqvist.*grouper/);
+  await app.findText('IMG_4127.jpeg').waitFor();
+});
+
+defineScreen('thread-empty', async (app) => {
+  const { owner, threadPath } = await createThreadFixture();
+  await app.openAs(owner, threadPath);
+  await app.findText('No messages yet').waitFor();
+});
+
+defineScreen('thread-unsent', async (app) => {
+  const { owner, booking, threadPath } = await createThreadFixture();
+  await sendMessage(owner, booking.guestId, 'Meet at the marina ramp at 7:45.');
+  await app.page.route('**/conversations/*/messages', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.items[0].deliveryStatus = 'failed';
+    await route.fulfill({ response, json });
+  });
+  await app.openAs(owner, threadPath);
+  await app.findButton('Retry').waitFor();
+  await app.page.context().setOffline(true);
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.fillFields({ 'Message Dana by email': 'Parking is behind the bait shop.' });
+  await app.pressButton('Send');
+  await app.findText(/Pending sync$/).waitFor();
+});
+
+defineScreen('thread-without-email', async (app) => {
+  const { owner, trip } = await createBusinessFixture();
+  const { guestId } = await createBookingFixture(owner, trip);
+  await app.openAs(owner, `/inbox/${guestId}`);
+  await app.findField('Text Dana').waitFor();
+});

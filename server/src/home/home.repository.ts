@@ -11,7 +11,6 @@ export interface HomeSummary {
   hasHours: boolean;
   revenueLast7Days: number | null;
   pendingCount: number;
-  weekBookingCount: number;
   todayIds: string[];
   nextIds: string[];
   pendingIds: string[];
@@ -44,10 +43,6 @@ export class HomeRepository {
             AND paid_at >= ${getMidnight(-6)}
         ) END AS "revenueLast7Days",
         (SELECT count(*) ${fromBookings} AND status = 'pending') AS "pendingCount",
-        (
-          SELECT count(*) ${fromBookings} AND status IN ('pending', 'confirmed')
-            AND start_at >= ${getMidnight(0)} AND start_at < ${getMidnight(7)}
-        ) AS "weekBookingCount",
         ARRAY(
           SELECT id ${fromBookings} AND status <> 'cancelled'
             AND ${matchBookingsInRange({ start: getMidnight(0), end: getMidnight(1) })}

@@ -29,6 +29,11 @@ export function GuestDetailScreen({ navigation, route }: ScreenProps<'GuestDetai
         <Screen
           header={
             <ScreenHeader title="Guest">
+              <IconButton
+                icon="chatbubbles-outline"
+                label="Messages"
+                onPress={() => navigation.navigate('Thread', { guestId })}
+              />
               {openEditor && (
                 <IconButton icon="create-outline" label="Edit guest" onPress={openEditor} />
               )}

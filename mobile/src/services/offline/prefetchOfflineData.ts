@@ -10,6 +10,8 @@ import {
 import { getBookingQuery } from '../bookingService';
 import { getCalendarMonthQuery } from '../calendarService';
 import { HOME_QUERY } from '../homeService';
+import { MEMBERS_QUERY } from '../memberService';
+import { prefetchRecentThreads } from '../messageService';
 import { ACCOUNT_QUERY_KEY, queryClient } from '../queryClient';
 import { TRIPS_QUERY } from '../tripService';
 import { listCachedBookings } from './cachedBookings';
@@ -47,11 +49,14 @@ async function prefetchBookingDetails(today: string): Promise<QueryKey[]> {
  */
 export async function prefetchOfflineData(today: string): Promise<void> {
   await queryClient.fetchQuery(TRIPS_QUERY);
+  await queryClient.fetchQuery(MEMBERS_QUERY);
   await pruneCache([
     ACCOUNT_QUERY_KEY,
     HOME_QUERY.queryKey,
     TRIPS_QUERY.queryKey,
+    MEMBERS_QUERY.queryKey,
     ...(await prefetchMonths(today)),
     ...(await prefetchBookingDetails(today)),
+    ...(await prefetchRecentThreads()),
   ]);
 }

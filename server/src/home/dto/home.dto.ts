@@ -9,8 +9,6 @@ export class HomeDto {
   /** Paid today and in the six days before. Null without the permission `viewInsights`. */
   revenueLast7Days: number | null;
   pendingCount: number;
-  /** Pending and confirmed bookings that start today or in the six days after. */
-  weekBookingCount: number;
   todayBookings: BookingDto[];
   /** The next three confirmed bookings after today. */
   nextBookings: BookingDto[];

@@ -6,6 +6,7 @@ import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { QueuedWriteCard } from '@/components/offline/QueuedWriteCard';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
+import { MessagesRow } from '@/screens/messages/components/MessagesRow';
 import { useQueuedBooking, useQueuedPayments } from '@/stores/writeQueueStore';
 import type { Booking, BookingDetail } from '@/types/models';
 import { describeOverlap } from '@/utils/describeConflict';
@@ -61,6 +62,7 @@ export function BookingDetailView({ booking, detail }: BookingDetailViewProps): 
         {detail && (
           <ListCard>
             <CrewRow booking={detail} />
+            <MessagesRow booking={detail} />
           </ListCard>
         )}
       </ScrollBody>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { NoTripsState } from '@/components/trip/NoTripsState';
 import { useLocalNow } from '@/hooks/useLocalNow';
+import { SyncWarning } from '@/screens/connections/components/SyncWarning';
 import type { Home } from '@/services/homeService';
 import { getDatePart } from '@/utils/localTime';
 import { BookingsSection } from './BookingsSection';
@@ -27,6 +28,7 @@ export function HomeSections({ home }: { home: Home }): ReactElement {
     <>
       <HomeFigures home={home} />
       <OfflineBanner />
+      <SyncWarning isAlert />
       {home.conflictAlerts.map((alert) => (
         <ConflictAlert key={alert.id} alert={alert} />
       ))}

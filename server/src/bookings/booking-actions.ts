@@ -46,6 +46,7 @@ const ACTION_RULES: Record<BookingAction, ActionRule> = {
   edit: { isPermitted: canManageBooking, isApplicable: isActiveBooking },
   assign: { isPermitted: canManageAnyBooking, isApplicable: isActiveBooking },
   recordPayment: { isPermitted: canWorkBooking, isApplicable: hasBalanceDue },
+  sendPaymentLink: { isPermitted: canManageBooking, isApplicable: hasBalanceDue },
 };
 
 export function listAllowedActions(member: Member, booking: BookingState): BookingAction[] {

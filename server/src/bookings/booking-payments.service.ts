@@ -29,6 +29,20 @@ export class BookingPaymentsService {
     });
   }
 
+  /** Records a refund that the owner made elsewhere. The booking keeps its status. */
+  refundPayment(member: Member, bookingId: string, paymentId: string): Promise<PaymentDto> {
+    return this.database.runInTransaction(async () => {
+      const booking = await this.bookingsRepository.lockBooking(member, bookingId);
+      const payment = await this.paymentsService.markPaymentRefunded(booking, paymentId);
+      await this.bookingWriter.writeBooking({
+        booking: { ...booking, amountPaid: booking.amountPaid - payment.amount },
+        previous: booking,
+        actorUserId: member.userId,
+      });
+      return payment;
+    });
+  }
+
   /** The caller holds the booking's row lock. */
   async addPayment(
     booking: BookingRecord,
@@ -44,14 +58,24 @@ export class BookingPaymentsService {
       );
     }
     const payment = await this.paymentsService.createPaidPayment(booking, request);
-    const amountPaid = booking.amountPaid + payment.amount;
+    await this.applyPayment(booking, payment, actorUserId);
+    return payment;
+  }
+
+  /** Adds a payment that has just become paid to the booking, whose row lock the caller holds. */
+  applyPayment(
+    booking: BookingRecord,
+    receivedPayment: PaymentDto,
+    actorUserId: string | null,
+  ): Promise<void> {
+    const amountPaid = booking.amountPaid + receivedPayment.amount;
     const isConfirmedByDeposit = booking.status === 'pending' && amountPaid >= booking.depositDue;
     const status = isConfirmedByDeposit ? 'confirmed' : booking.status;
-    await this.bookingWriter.writeBooking({
+    return this.bookingWriter.writeBooking({
       booking: { ...booking, amountPaid, status },
       previous: booking,
       actorUserId,
+      receivedPayment,
     });
-    return payment;
   }
 }

@@ -1,6 +1,9 @@
 import type { Rates } from '../trips/calculate-price.js';
 import type { BookingSource, BookingStatus } from './dto/booking.dto.js';
 
+/** How long a public request holds its time without an answer. */
+export const REQUEST_LIFETIME_HOURS = 48;
+
 export interface Assignees {
   assignedUserId: string;
   mateUserId: string | null;

@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { EventChannel } from '../common/events/event-channel.js';
+import type { PaymentDto } from '../payments/dto/payment.dto.js';
 import type { BookingRecord } from './booking-record.js';
 import { BookingsRepository } from './bookings.repository.js';
+import type { BookingStatus } from './dto/booking.dto.js';
 
 export interface BookingChange {
   booking: BookingRecord;
@@ -9,6 +11,16 @@ export interface BookingChange {
   previous?: BookingRecord;
   /** Null when a guest, a payment provider or a job made the change. */
   actorUserId: string | null;
+  /** The payment by which `amountPaid` rose. */
+  receivedPayment?: PaymentDto;
+  /** The booking was cancelled because nobody answered the request. */
+  isExpiry?: boolean;
+  /** The caller knows that the guest has no address, which saves a job that would send nothing. */
+  lacksGuestEmail?: boolean;
+}
+
+export function hasEnteredStatus(change: BookingChange, status: BookingStatus): boolean {
+  return change.booking.status === status && change.previous?.status !== status;
 }
 
 /** Writes bookings, and tells the modules that react to them. */
@@ -23,5 +35,10 @@ export class BookingWriter {
     if (change.previous) await this.bookingsRepository.updateBooking(change.booking);
     else await this.bookingsRepository.insertBooking(change.booking);
     await this.changes.publishEvent(change);
+  }
+
+  /** A new payment link changes what members see of a booking, but no column of its row. */
+  publishLinkChange(booking: BookingRecord, actorUserId: string | null): Promise<void> {
+    return this.changes.publishEvent({ booking, previous: booking, actorUserId });
   }
 }

@@ -14,13 +14,22 @@ import { BookingStatusService } from './booking-status.service.js';
 import { BookingWriter } from './booking-writer.js';
 import { BookingsController } from './bookings.controller.js';
 import { BookingsRepository } from './bookings.repository.js';
+import { CardPaymentsService } from './card-payments.service.js';
 import { GuestBookingsRepository } from './guest-view/guest-bookings.repository.js';
 import { GuestBookingsService } from './guest-view/guest-bookings.service.js';
+import { PaymentLinksService } from './payment-links.service.js';
+import { PaymentNotificationsController } from './payment-notifications.controller.js';
 import { QuickBookService } from './quick-book.service.js';
+import { RequestExpiryService } from './request-expiry.service.js';
 
 @Module({
   imports: [ConflictsModule, GuestsModule, PaymentsModule, TripsModule],
-  controllers: [BookingsController, BookingPaymentsController, BookingStatusController],
+  controllers: [
+    BookingsController,
+    BookingPaymentsController,
+    BookingStatusController,
+    PaymentNotificationsController,
+  ],
   providers: [
     BookingEditsService,
     BookingPaymentsService,
@@ -30,15 +39,18 @@ import { QuickBookService } from './quick-book.service.js';
     BookingStatusService,
     BookingWriter,
     BookingsRepository,
+    CardPaymentsService,
     GuestBookingsRepository,
     GuestBookingsService,
+    PaymentLinksService,
     QuickBookService,
+    RequestExpiryService,
   ],
   exports: [
     BookingQueriesService,
     BookingScheduler,
     BookingWriter,
-    BookingsRepository,
+    CardPaymentsService,
     GuestBookingsService,
   ],
 })

@@ -1,12 +1,14 @@
 import { Injectable } from '@nestjs/common';
+import { subHours } from 'date-fns/subHours';
 import sql, { type Sql } from 'sql-template-tag';
 import { matchVisibleBookings } from '../common/access/booking-visibility.js';
 import type { Member } from '../common/access/member.js';
 import type { Role } from '../common/access/permissions.js';
 import { Database } from '../common/database/database.js';
 import { NotFoundError } from '../common/errors/api-error.js';
+import type { BookingKey } from '../payments/payments.repository.js';
 import { BOOKING_COLUMNS, RATE_COLUMNS } from './booking-columns.js';
-import type { BookingRecord } from './booking-record.js';
+import { type BookingRecord, REQUEST_LIFETIME_HOURS } from './booking-record.js';
 
 export interface LockedMember {
   userId: string;
@@ -40,13 +42,24 @@ export class BookingsRepository {
   }
 
   /** Locks the row until the transaction ends. A booking that the member may not see is a 404. */
-  async lockBooking(member: Member, bookingId: string): Promise<BookingRecord> {
-    const booking = await this.database.queryOptionalRow<BookingRecord>(sql`
-      SELECT ${RECORD_COLUMNS} FROM bookings booking
-      WHERE booking.id = ${bookingId} AND ${matchVisibleBookings(member)}
-      FOR NO KEY UPDATE`);
-    if (!booking) throw new NotFoundError('Booking', bookingId);
-    return booking;
+  lockBooking(member: Member, bookingId: string): Promise<BookingRecord> {
+    return this.lockMatchingBooking(bookingId, matchVisibleBookings(member));
+  }
+
+  /** Locks the row for a guest, a payment provider or a job. */
+  lockBookingByKey({ id, businessId }: BookingKey): Promise<BookingRecord> {
+    return this.lockMatchingBooking(id, sql`booking.business_id = ${businessId}`);
+  }
+
+  /** Lists the unanswered public requests, of every business, that are too old or have started. */
+  listOverdueRequests(now: Date): Promise<BookingKey[]> {
+    return this.database.queryRows(sql`
+      SELECT id, business_id AS "businessId" FROM bookings booking
+      WHERE status = 'pending' AND source = 'public_site'
+        AND (created_at <= ${subHours(now, REQUEST_LIFETIME_HOURS)} OR start_at <= ${now})
+        AND NOT EXISTS (
+          SELECT FROM payments WHERE booking_id = booking.id AND status IN ('open', 'paid')
+        )`);
   }
 
   /** Locks the users who are active members, in id order so that two callers cannot deadlock. */
@@ -75,5 +88,14 @@ export class BookingsRepository {
     await this.database.executeStatement(sql`
       UPDATE bookings SET (${MUTABLE_COLUMNS}) = (${listMutableValues(booking)})
       WHERE id = ${booking.id} AND business_id = ${booking.businessId}`);
+  }
+
+  private async lockMatchingBooking(bookingId: string, condition: Sql): Promise<BookingRecord> {
+    const booking = await this.database.queryOptionalRow<BookingRecord>(sql`
+      SELECT ${RECORD_COLUMNS} FROM bookings booking
+      WHERE booking.id = ${bookingId} AND ${condition}
+      FOR NO KEY UPDATE`);
+    if (!booking) throw new NotFoundError('Booking', bookingId);
+    return booking;
   }
 }

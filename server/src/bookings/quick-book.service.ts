@@ -12,6 +12,7 @@ import { BookingWriter } from './booking-writer.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { calculateTerms } from './calculate-terms.js';
 import type { CreateBookingDto } from './dto/save-booking.dto.js';
+import { PaymentLinksService } from './payment-links.service.js';
 
 function getAssignees(member: Member, request: CreateBookingDto): Assignees {
   return {
@@ -29,6 +30,7 @@ export class QuickBookService {
     private readonly bookingPaymentsService: BookingPaymentsService,
     private readonly guestsService: GuestsService,
     private readonly localTimeService: LocalTimeService,
+    private readonly paymentLinksService: PaymentLinksService,
     private readonly scheduler: BookingScheduler,
     private readonly tripsService: TripsService,
   ) {}
@@ -91,9 +93,16 @@ export class QuickBookService {
 
   private async saveBooking(
     booking: BookingRecord,
-    { cashAmount }: CreateBookingDto,
+    { cashAmount, guest, paymentChoice }: CreateBookingDto,
   ): Promise<void> {
-    await this.bookingWriter.writeBooking({ booking, actorUserId: booking.createdBy });
+    await this.bookingWriter.writeBooking({
+      booking,
+      actorUserId: booking.createdBy,
+      lacksGuestEmail: !guest.id && !guest.email,
+    });
+    if (paymentChoice === 'card_link' && booking.totalPrice > 0) {
+      await this.paymentLinksService.sendLink(booking);
+    }
     if (cashAmount) {
       const payment = { id: randomUUID(), method: 'cash', amount: cashAmount } as const;
       await this.bookingPaymentsService.addPayment(booking, payment, booking.createdBy);

@@ -21,6 +21,7 @@ export const BOOKING_ACTIONS = [
   'edit',
   'assign',
   'recordPayment',
+  'sendPaymentLink',
 ] as const;
 export type BookingAction = (typeof BOOKING_ACTIONS)[number];
 

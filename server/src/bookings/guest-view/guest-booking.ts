@@ -1,4 +1,5 @@
 import type { Currency } from '../../common/format/format-money.js';
+import type { PaymentDto } from '../../payments/dto/payment.dto.js';
 import type { Assignees } from '../booking-record.js';
 import type { BookingSource, BookingStatus } from '../dto/booking.dto.js';
 
@@ -9,6 +10,18 @@ export interface GuestBookingBusiness extends Currency {
   contactPhone: string | null;
   contactEmail: string | null;
   cancellationPolicy: string | null;
+  paymentInstructions: string | null;
+  paymentUrl: string | null;
+  paymentAccountId: string | null;
+}
+
+export interface GuestPayment extends Pick<
+  PaymentDto,
+  'id' | 'amount' | 'method' | 'status' | 'purpose' | 'isLate'
+> {
+  /** The date of `paidAt` in the business time zone. */
+  paidDate: string | null;
+  checkoutUrl: string | null;
 }
 
 /** A booking as emails and the guest's booking page show it. It holds none of the guide's notes. */
@@ -35,9 +48,17 @@ export interface GuestBooking extends Assignees {
   totalPrice: number;
   depositDue: number;
   amountPaid: number;
+  /** Oldest first. */
+  payments: GuestPayment[];
   source: BookingSource;
   status: BookingStatus;
+  createdAt: string;
+  replyToken: string;
   accessToken: string;
   /** The absolute address of the guest's booking page. */
   url: string;
+}
+
+export function findOpenLink(booking: GuestBooking): GuestPayment | undefined {
+  return booking.payments.find((payment) => payment.status === 'open');
 }

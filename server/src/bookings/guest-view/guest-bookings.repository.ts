@@ -31,6 +31,7 @@ export class GuestBookingsRepository {
         booking.party_size AS "partySize", booking.total_price AS "totalPrice",
         booking.deposit_due AS "depositDue", booking.amount_paid AS "amountPaid",
         booking.source, booking.status, booking.access_token AS "accessToken",
+        booking.reply_token AS "replyToken", booking.created_at AS "createdAt",
         trip.title AS "tripTitle", trip.meeting_point AS "meetingPoint",
         trip.guest_instructions AS "guestInstructions", guide.display_name AS "guideName",
         coalesce(booking.contact_name, stored.name, 'Guest') AS "guestName",
@@ -40,8 +41,18 @@ export class GuestBookingsRepository {
           'name', business.name, 'slug', business.slug, 'timeZone', business.time_zone,
           'currency', business.currency, 'currencyExponent', business.currency_exponent,
           'contactPhone', business.contact_phone, 'contactEmail', business.contact_email,
-          'cancellationPolicy', business.cancellation_policy
-        ) AS business
+          'cancellationPolicy', business.cancellation_policy,
+          'paymentInstructions', business.payment_instructions, 'paymentUrl', business.payment_url,
+          'paymentAccountId', business.payment_account_id
+        ) AS business,
+        to_json(ARRAY(
+          SELECT json_build_object(
+            'id', id, 'amount', amount, 'method', method, 'status', status, 'purpose', purpose,
+            'isLate', is_late, 'checkoutUrl', checkout_url,
+            'paidDate', (paid_at AT TIME ZONE business.time_zone)::date
+          )
+          FROM payments WHERE booking_id = booking.id ORDER BY created_at, id
+        )) AS payments
       FROM bookings booking
       JOIN businesses business ON business.id = booking.business_id
       JOIN trips trip ON trip.id = booking.trip_id

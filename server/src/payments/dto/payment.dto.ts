@@ -2,6 +2,8 @@ import { IsIn } from 'class-validator';
 import { IsInstant } from '../../common/validation/time-validators.js';
 import { IsAmount, IsId, IsOmittable } from '../../common/validation/value-validators.js';
 
+export type PaymentPurpose = 'deposit' | 'balance';
+
 export class PaymentDto {
   id: string;
   bookingId: string;
@@ -9,6 +11,10 @@ export class PaymentDto {
   amount: number;
   method: 'card_link' | 'cash' | 'other';
   status: 'open' | 'paid' | 'failed' | 'refunded' | 'expired';
+  /** What a link asks for. Null for a payment that a member recorded. */
+  purpose: PaymentPurpose | null;
+  /** The money arrived after the link had closed. */
+  isLate: boolean;
   providerRef: string | null;
   paidAt: string | null;
   createdAt: string;
@@ -29,4 +35,11 @@ export class RecordPaymentDto {
   @IsOmittable()
   @IsInstant()
   paidAt?: string;
+}
+
+export class CreatePaymentLinkDto {
+  /** The default is `email`. With `manual`, the member passes `guestPageUrl` on. */
+  @IsOmittable()
+  @IsIn(['email', 'manual'])
+  delivery?: 'email' | 'manual';
 }

@@ -50,6 +50,7 @@ import { RequestExpiryService } from './request-expiry.service.js';
     BookingQueriesService,
     BookingScheduler,
     BookingWriter,
+    BookingsRepository,
     CardPaymentsService,
     GuestBookingsService,
   ],

@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { GUEST_EMAIL_JOB } from '../booking-emails/booking-email-jobs.js';
+import { GUEST_EMAIL_JOB } from '../booking-emails/booking-event.js';
 import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { JobQueue } from '../common/jobs/job-queue.js';

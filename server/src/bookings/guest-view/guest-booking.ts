@@ -1,5 +1,6 @@
 import type { Currency } from '../../common/format/format-money.js';
 import type { PaymentDto } from '../../payments/dto/payment.dto.js';
+import type { CoverScene } from '../../trips/dto/trip.dto.js';
 import type { Assignees } from '../booking-record.js';
 import type { BookingSource, BookingStatus } from '../dto/booking.dto.js';
 
@@ -31,6 +32,7 @@ export interface GuestBooking extends Assignees {
   business: GuestBookingBusiness;
   tripId: string;
   tripTitle: string;
+  coverScene: CoverScene;
   meetingPoint: string | null;
   guestInstructions: string | null;
   guideName: string;

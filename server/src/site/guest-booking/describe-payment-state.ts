@@ -1,0 +1,41 @@
+import { findOpenLink, type GuestBooking } from '../../bookings/guest-view/guest-booking.js';
+import { formatMoney } from '../../common/format/format-money.js';
+import type { Tone } from '../components/tone.js';
+
+interface PaymentState {
+  label: string;
+  tone: Tone;
+  figure: string;
+  message?: string;
+}
+
+export function describePaymentState(booking: GuestBooking): PaymentState {
+  const { business, status, totalPrice, depositDue, amountPaid } = booking;
+  const refundMessage = `Contact ${business.name} about a refund.`;
+  if (status === 'cancelled') {
+    const message = amountPaid > 0 ? refundMessage : 'No payment is needed for this booking.';
+    return { label: 'Cancelled', tone: 'neutral', figure: 'Nothing due', message };
+  }
+  if (amountPaid >= totalPrice) {
+    const message = amountPaid > totalPrice ? refundMessage : undefined;
+    return { label: 'Paid', tone: 'success', figure: 'Paid in full', message };
+  }
+  const link = findOpenLink(booking);
+  if (link) {
+    const figure = `${formatMoney(link.amount, business)} ${link.purpose}`;
+    return { label: 'Due now', tone: 'warning', figure };
+  }
+  const figure = `${formatMoney(totalPrice - amountPaid, business)} due`;
+  if (booking.payments.at(-1)?.status === 'expired') {
+    const message = `Your payment link expired because the amount changed. Ask ${business.name} for a new one.`;
+    return { label: 'Link expired', tone: 'danger', figure, message };
+  }
+  if (status === 'pending') {
+    const message = `There’s nothing to pay until ${business.name} answers.`;
+    return { label: 'Not due yet', tone: 'neutral', figure: 'Nothing due now', message };
+  }
+  const message = `${business.name} will collect it in person or send you a link.`;
+  return amountPaid > 0 && amountPaid >= depositDue
+    ? { label: 'Deposit paid', tone: 'success', figure, message }
+    : { label: 'Due', tone: 'neutral', figure, message };
+}

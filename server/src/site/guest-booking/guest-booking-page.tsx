@@ -1,0 +1,33 @@
+import type { VNode } from 'preact';
+import { findOpenLink, type GuestBooking } from '../../bookings/guest-view/guest-booking.js';
+import type { Guide } from '../guides/guide.js';
+import { GuideLayout } from '../layout/guide-layout.js';
+import { PaymentCard } from './payment-card.js';
+import type { CheckoutState } from './payment-options.js';
+import { PreparationCard } from './preparation-card.js';
+import { StatusHeader } from './status-header.js';
+import { TripSummaryCard } from './trip-summary-card.js';
+
+interface GuestBookingPageProps {
+  guide: Guide;
+  booking: GuestBooking;
+  checkout: CheckoutState;
+}
+
+export function GuestBookingPage({ guide, booking, checkout }: GuestBookingPageProps): VNode {
+  const paymentCard = <PaymentCard booking={booking} checkout={checkout} />;
+  const tripCard = <TripSummaryCard booking={booking} guide={guide} />;
+  // On a phone, a guest who follows a payment link sees the button without scrolling.
+  const cards = findOpenLink(booking) ? [paymentCard, tripCard] : [tripCard, paymentCard];
+  return (
+    <GuideLayout guide={guide} title="Your booking">
+      <div class="container section stack guest-booking">
+        <StatusHeader booking={booking} />
+        <div class="stack guest-booking-columns">
+          {cards}
+          <PreparationCard booking={booking} />
+        </div>
+      </div>
+    </GuideLayout>
+  );
+}

@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { BookingsModule } from '../../bookings/bookings.module.js';
+import { PaymentsModule } from '../../payments/payments.module.js';
+import { GuidesModule } from '../guides/guides.module.js';
+import { GuestBookingController } from './guest-booking.controller.js';
+
+@Module({
+  imports: [BookingsModule, GuidesModule, PaymentsModule],
+  controllers: [GuestBookingController],
+})
+export class GuestBookingModule {}

@@ -1,0 +1,83 @@
+import {
+  alertCircle,
+  cardOutline,
+  hourglassOutline,
+  openOutline,
+  walletOutline,
+} from 'ionicons/icons';
+import type { VNode } from 'preact';
+import {
+  findOpenLink,
+  type GuestBooking,
+  type GuestBookingBusiness,
+} from '../../bookings/guest-view/guest-booking.js';
+import { formatMoney } from '../../common/format/format-money.js';
+import { Icon } from '../components/icon.js';
+import { Notice } from '../components/notice.js';
+
+export interface CheckoutState {
+  /** The server has a payment provider. */
+  isOffered: boolean;
+  /** The provider has just failed to create a checkout. */
+  isUnavailable: boolean;
+  /** The link whose checkout the guest returns from. Its notification can arrive later. */
+  paidLinkId: string | undefined;
+}
+
+export interface PaymentProps {
+  booking: GuestBooking;
+  checkout: CheckoutState;
+}
+
+function OwnerInstructions({ business }: { business: GuestBookingBusiness }): VNode {
+  const { name, paymentInstructions, paymentUrl } = business;
+  const instructions =
+    paymentInstructions ?? (!paymentUrl && `Contact ${name} to arrange payment.`);
+  return (
+    <>
+      {instructions && (
+        <Notice tone="info" icon={walletOutline}>
+          <p class="multiline">{instructions}</p>
+        </Notice>
+      )}
+      {paymentUrl && (
+        <a class="button" href={paymentUrl} rel="noreferrer">
+          <Icon icon={openOutline} />
+          Open the payment page
+        </a>
+      )}
+      <p class="caption">This page updates when {name} marks your payment received.</p>
+    </>
+  );
+}
+
+/** The ways to pay the booking's open link. */
+export function PaymentOptions({ booking, checkout }: PaymentProps): VNode | null {
+  const link = findOpenLink(booking);
+  if (!link) return null;
+  if (!checkout.isOffered) return <OwnerInstructions business={booking.business} />;
+  if (checkout.paidLinkId === link.id) {
+    return (
+      <Notice tone="info" icon={hourglassOutline}>
+        Your payment is being confirmed. <a href={`?paid=${link.id}`}>Check again</a>
+      </Notice>
+    );
+  }
+  const hasFailedAttempt = booking.payments.at(-2)?.status === 'failed';
+  const errorMessage = checkout.isUnavailable
+    ? 'Card payment isn’t available right now. Try again in a few minutes.'
+    : hasFailedAttempt && 'Your last payment didn’t go through. Try again, or use another card.';
+  return (
+    <form class="stack" method="post" action={`/bookings/${booking.accessToken}/checkout`}>
+      {errorMessage && (
+        <Notice tone="danger" icon={alertCircle}>
+          {errorMessage}
+        </Notice>
+      )}
+      <button class="button">
+        <Icon icon={cardOutline} />
+        Pay {formatMoney(link.amount, booking.business)} by card
+      </button>
+    </form>
+  );
+}

@@ -27,6 +27,6 @@ export function createDevCalendarOptions(port: number): CalendarOptions {
       },
     },
     redirectUriPatterns: [...DEFAULT_CALENDAR_OPTIONS.redirectUriPatterns, DEV_REDIRECT_PATTERN],
-    allowedFeedAddresses: ['127.0.0.1'],
+    allowedFeedAddresses: ['127.0.0.1', '::1'],
   };
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { App } from '@/App';
 import { browserAdapters } from './adapters/browserAdapters';
 import '../global.css';
+import './preview.css';
 
 // End-to-end tests store the address of their own server.
 const serverUrl = localStorage.getItem('serverUrl') ?? `http://${location.hostname}:3000`;

@@ -28,6 +28,21 @@ jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: ()
 jest.mock('socket.io-client', () => ({
   io: () => ({ on: jest.fn(), disconnect: jest.fn(), connect: jest.fn() }),
 }));
+jest.mock('react-native-maps', () => {
+  const { Component } = jest.requireActual('react');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return this.props.children;
+    }
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker' };
+});
+jest.mock('react-native-webview', () => ({
+  __esModule: true,
+  default: 'WebView',
+  WebView: 'WebView',
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => mockRandomUUID() }));
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `skiffbook://${path.replace(/^\//, '')}`,

@@ -2,6 +2,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 import type { StateStorage } from 'zustand/middleware';
 import type { MediaAdapters } from './MediaAdapters';
 import type { PushGateway } from './PushGateway';
+import type { RichTextEditorProps } from './RichTextEditor';
 import type { TextFile } from './TextFile';
 
 export interface DateTimePickerProps {
@@ -17,6 +18,7 @@ export interface DateTimePickerProps {
 export interface Adapters extends MediaAdapters {
   secureStore: StateStorage;
   push: PushGateway;
+  RichTextEditor: ComponentType<RichTextEditorProps>;
   /** Open while it is mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Opens the share sheet, and resolves with whether the link was shared. */

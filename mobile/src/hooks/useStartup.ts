@@ -10,7 +10,9 @@ import type { Adapters } from '@/adapters/Adapters';
 import { setServerUrl } from '@/services/apiClient';
 import { restoreCache, watchCache } from '@/services/offline/persistedCache';
 import { watchWriteQueue } from '@/services/offline/watchWriteQueue';
+import { watchReportDrafts } from '@/services/reports/syncReportDrafts';
 import { watchConnectivity } from '@/services/watchConnectivity';
+import { restoreReportDrafts } from '@/stores/reportDraftStore';
 import { restoreSession } from '@/stores/sessionStore';
 import { restoreWriteQueue } from '@/stores/writeQueueStore';
 
@@ -27,7 +29,11 @@ void SplashScreen.preventAutoHideAsync();
 async function restoreDeviceState({ secureStore }: Adapters): Promise<void> {
   await restoreSession(secureStore);
   // An unreadable cache must not stop the app: its data is loaded again.
-  await Promise.all([restoreWriteQueue(), restoreCache().catch(() => undefined)]);
+  await Promise.all([
+    restoreWriteQueue(),
+    restoreReportDrafts(),
+    restoreCache().catch(() => undefined),
+  ]);
 }
 
 /** Loads fonts and the stored state behind the splash screen. Returns true when both are done. */
@@ -39,7 +45,12 @@ export function useStartup(adapters: Adapters, serverUrl: string): boolean {
   useEffect(() => {
     setServerUrl(serverUrl);
     void restoreDeviceState(adapters).then(() => setIsStateRestored(true));
-    const cleanups = [watchConnectivity(serverUrl), watchCache(), watchWriteQueue()];
+    const cleanups = [
+      watchConnectivity(serverUrl),
+      watchCache(),
+      watchWriteQueue(),
+      watchReportDrafts(),
+    ];
     return (): void => cleanups.forEach((cleanup) => cleanup());
   }, [adapters, serverUrl]);
 

@@ -46,6 +46,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   INVITE_NOT_PENDING: 'This invite has expired or was withdrawn. Ask the owner for a new one.',
   OWNER_REQUIRED: 'A business needs an owner. Transfer it or delete it first.',
   CURRENCY_FIXED: 'The currency can’t change once you have a booking.',
+  INVALID_IMAGE: 'That file isn’t a photo we can read. Try another one.',
+  PHOTO_TOO_LARGE: 'That photo is too large. The limit is 20 MB and 50 megapixels.',
+  PHOTO_NOT_STORED:
+    'Couldn’t prepare that photo. Check that it opens, and that your phone has free space.',
 };
 
 export function describeErrorCode(code: string): string {

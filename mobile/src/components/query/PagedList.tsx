@@ -4,11 +4,15 @@ import { View } from 'react-native';
 import type { PagedQuery } from '@/services/usePagedQuery';
 import { Banner } from '../Banner';
 import { useRefreshControl } from '../screen/useRefreshControl';
-import { QueryView } from './QueryView';
+import { type QueryState, QueryView } from './QueryView';
 import { Skeleton } from './Skeleton';
 
 interface PagedListProps<Item> {
-  query: PagedQuery<Item>;
+  query: QueryState<Item[]> &
+    Pick<
+      PagedQuery<unknown>,
+      'hasNextPage' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'fetchNextPage'
+    >;
   /** Completes "Couldn’t load …". */
   subject: string;
   renderItem: (item: Item) => ReactElement;

@@ -22,13 +22,39 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // Without it, Android removes the GPS tags from a chosen photo.
+    permissions: ['android.permission.ACCESS_MEDIA_LOCATION'],
+    // WRITE_EXTERNAL_STORAGE stays: the camera needs it before Android 10.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-font',
     'expo-image',
     'expo-localization',
     '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Skiffbook uses the camera to photograph your trips and catches.',
+        photosPermission:
+          'Skiffbook adds the photos you choose to your trips, reports and website.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Skiffbook pins your photos and reports on your private map. Guests never see your spots.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -6,16 +6,18 @@ import { useTrip } from '@/services/tripService';
 
 interface TripCoverProps {
   tripId: string | null;
+  size?: 'thumbnail' | 'medium';
   style: ImageStyle;
 }
 
-export function TripCover({ tripId, style }: TripCoverProps): ReactElement {
+/** The trip's first photo, or its illustration while it has none. */
+export function TripCover({ tripId, size = 'medium', style }: TripCoverProps): ReactElement {
   const colors = useColors();
   const trip = useTrip(tripId);
   return (
     <Image
       accessibilityLabel=""
-      source={trip && SCENE_IMAGES[trip.coverScene]}
+      source={trip && (trip.photos[0]?.[`${size}Url`] ?? SCENE_IMAGES[trip.coverScene])}
       style={[{ backgroundColor: colors.neutralTint }, style]}
     />
   );
@@ -28,5 +30,11 @@ export function TripThumbnail({
   tripId: string | null;
   size: number;
 }): ReactElement {
-  return <TripCover tripId={tripId} style={{ width: size, height: size, borderRadius: 12 }} />;
+  return (
+    <TripCover
+      tripId={tripId}
+      size="thumbnail"
+      style={{ width: size, height: size, borderRadius: 12 }}
+    />
+  );
 }

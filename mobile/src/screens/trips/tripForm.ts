@@ -7,6 +7,7 @@ import { type Currency, formatMoneyInput } from '@/utils/money';
 
 export interface TripFormValues {
   coverScene: SceneName;
+  photoIds: string[];
   title: string;
   species: string[];
   durationHours: string;
@@ -28,6 +29,7 @@ export function createTripSchema(
 ): z.ZodType<Schemas['CreateTripDto'], TripFormValues> {
   return z.object({
     coverScene: z.enum(SCENE_NAMES),
+    photoIds: z.array(z.string()),
     title: createTextSchema(100).min(1, 'Give the trip a name.'),
     species: z
       .array(z.string())
@@ -55,6 +57,7 @@ export function createTripSchema(
 export function getNewTripValues(trips: Trip[]): TripFormValues {
   return {
     coverScene: SCENE_NAMES[trips.length % SCENE_NAMES.length] ?? 'sunrise',
+    photoIds: [],
     title: '',
     species: [],
     durationHours: '4',
@@ -73,6 +76,7 @@ export function getNewTripValues(trips: Trip[]): TripFormValues {
 export function getTripValues(trip: Trip, currency: Currency): TripFormValues {
   return {
     coverScene: trip.coverScene,
+    photoIds: trip.photos.map(({ id }) => id),
     title: trip.title,
     species: trip.species,
     durationHours: String(trip.durationHours),

@@ -1,38 +1,17 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
-import { View } from 'react-native';
-import { Touchable } from '@/components/Touchable';
-import { SCENE_IMAGES, SCENE_NAMES } from '@/constants/scenes';
+import { useWatch } from 'react-hook-form';
+import { PhotosField } from '@/components/photo/PhotosField';
 import type { TripForm } from '../tripForm';
+import { SceneField } from './SceneField';
+
+const MAX_PHOTO_COUNT = 12;
 
 export function CoverField({ control }: Pick<TripForm, 'control'>): ReactElement {
-  const { field } = useController({ control, name: 'coverScene' });
+  const photoIds = useWatch({ control, name: 'photoIds' });
   return (
-    <View className="gap-2">
-      <Image
-        accessibilityLabel=""
-        source={SCENE_IMAGES[field.value]}
-        style={{ height: 148, borderRadius: 16 }}
-      />
-      <View role="radiogroup" aria-label="Cover" className="flex-row gap-1">
-        {SCENE_NAMES.map((scene) => (
-          <Touchable
-            key={scene}
-            role="radio"
-            aria-label={`${scene} cover`}
-            aria-checked={scene === field.value}
-            onPress={() => field.onChange(scene)}
-            className={`flex-1 rounded-control border-2 p-0.5 ${scene === field.value ? 'border-link' : 'border-transparent'}`}
-          >
-            <Image
-              accessibilityLabel=""
-              source={SCENE_IMAGES[scene]}
-              style={{ height: 40, borderRadius: 8 }}
-            />
-          </Touchable>
-        ))}
-      </View>
-    </View>
+    <>
+      <PhotosField control={control} name="photoIds" maxCount={MAX_PHOTO_COUNT} />
+      {photoIds.length === 0 && <SceneField control={control} />}
+    </>
   );
 }

@@ -12,6 +12,7 @@ import { ListCard } from '@/components/ListCard';
 import { Section } from '@/components/Section';
 import { useBusiness } from '@/hooks/useAccount';
 import { useSaveTrip } from '@/services/tripService';
+import { waitForUploads } from '@/services/uploads/waitForUploads';
 import type { Trip } from '@/types/models';
 import { showSuccess } from '@/utils/feedback';
 import { createTripSchema, getNewTripValues, getTripValues } from '../tripForm';
@@ -33,8 +34,9 @@ export function TripEditor({ title, trips, trip }: TripEditorProps): ReactElemen
   const form = useZodForm({
     schema: createTripSchema(business),
     defaultValues: trip ? getTripValues(trip, business) : getNewTripValues(trips),
-    onSubmit: async (values) => {
-      await saveTrip.mutateAsync(values);
+    onSubmit: async ({ photoIds = [], ...values }) => {
+      await waitForUploads(photoIds);
+      await saveTrip.mutateAsync({ ...values, photoIds, coverPhotoId: photoIds[0] ?? null });
       showSuccess('Trip saved');
       navigation.goBack();
     },

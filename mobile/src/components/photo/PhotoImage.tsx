@@ -1,0 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image, type ImageStyle } from 'expo-image';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAdapters } from '@/adapters/Adapters';
+import { useColors } from '@/hooks/useColors';
+import { usePhotoImage } from '@/services/photoService';
+import { useIsQueued } from '@/stores/uploadQueueStore';
+import { Icon } from '../Icon';
+
+export interface PhotoImageProps {
+  photoId: string;
+  size?: 'thumbnail' | 'medium';
+  style: ImageStyle;
+}
+
+/** Shows a photo from its local file while it is queued, and from the server afterwards. */
+export function PhotoImage({ photoId, size = 'thumbnail', style }: PhotoImageProps): ReactElement {
+  const colors = useColors();
+  const { photoFiles } = useAdapters();
+  const isQueued = useIsQueued(photoId);
+  const imageQuery = usePhotoImage(photoId, !isQueued);
+  const { data: fileUri } = useQuery({
+    queryKey: ['photoFile', photoId],
+    queryFn: () => photoFiles.getFileUri(photoId),
+    enabled: isQueued,
+    staleTime: 'static',
+  });
+
+  if (imageQuery.isError) {
+    return (
+      <View className="items-center justify-center bg-neutralTint" style={style}>
+        <Icon name="image-outline" size={28} />
+      </View>
+    );
+  }
+  return (
+    <Image
+      accessibilityLabel=""
+      recyclingKey={photoId}
+      source={isQueued ? fileUri : imageQuery.data?.[`${size}Url`]}
+      style={[{ backgroundColor: colors.neutralTint }, style]}
+    />
+  );
+}

@@ -6,6 +6,7 @@ import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { ConflictsService } from '../conflicts/conflicts.service.js';
 import type { ConflictDto } from '../conflicts/dto/conflict.dto.js';
+import { calculateAmountDue } from '../payments/calculate-amount-due.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { listPricesByPartySize } from '../trips/calculate-price.js';
 import { BookingQueriesRepository } from './booking-queries.repository.js';
@@ -43,6 +44,7 @@ export class BookingQueriesService {
       guestTripNumber: context.guestTripNumber,
       pricesByPartySize: listPricesByPartySize(context, maxPartySize),
       guestPageUrl: this.publicUrls.buildBookingUrl(context.accessToken),
+      amountDue: calculateAmountDue(booking),
       payments,
       conflicts,
     };

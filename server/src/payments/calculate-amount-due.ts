@@ -1,4 +1,4 @@
-import type { PaymentPurpose } from './dto/payment.dto.js';
+import type { AmountDueDto } from './dto/payment.dto.js';
 
 export interface BookingAmounts {
   totalPrice: number;
@@ -6,17 +6,12 @@ export interface BookingAmounts {
   amountPaid: number;
 }
 
-export interface AmountDue {
-  purpose: PaymentPurpose;
-  amount: number;
-}
-
 /** Returns what a link asks for: the deposit still due, else the balance. */
 export function calculateAmountDue({
   totalPrice,
   depositDue,
   amountPaid,
-}: BookingAmounts): AmountDue {
+}: BookingAmounts): AmountDueDto {
   return amountPaid < depositDue
     ? { purpose: 'deposit', amount: depositDue - amountPaid }
     : { purpose: 'balance', amount: Math.max(0, totalPrice - amountPaid) };

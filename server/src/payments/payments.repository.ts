@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../common/database/database.js';
-import type { AmountDue } from './calculate-amount-due.js';
-import type { PaymentDto, RecordPaymentDto } from './dto/payment.dto.js';
+import type { AmountDueDto, PaymentDto, RecordPaymentDto } from './dto/payment.dto.js';
 import type { Checkout } from './payment-provider.js';
 
 export interface BookingKey {
@@ -44,7 +43,7 @@ export class PaymentsRepository {
       RETURNING ${PAYMENT_COLUMNS}`);
   }
 
-  insertOpenLink(booking: BookingKey, { amount, purpose }: AmountDue): Promise<PaymentDto> {
+  insertOpenLink(booking: BookingKey, { amount, purpose }: AmountDueDto): Promise<PaymentDto> {
     return this.database.queryRow(sql`
       INSERT INTO payments (id, business_id, booking_id, amount, method, status, purpose, created_at)
       VALUES (gen_random_uuid(), ${booking.businessId}, ${booking.id}, ${amount}, 'card_link',

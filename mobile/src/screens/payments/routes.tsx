@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
+import { EDITOR_OPTIONS, Stack } from '@/navigation/Stack';
+import { PaymentsSetupScreen } from './PaymentsSetupScreen';
 
-export type PaymentRoutes = Record<never, never>;
+export type PaymentRoutes = {
+  PaymentsSetup: undefined;
+};
 
-export const PAYMENT_LINKS = {};
+export const PAYMENT_LINKS = { PaymentsSetup: 'payments' };
 
 export function renderPaymentScreens(): ReactElement {
-  return <></>;
+  return (
+    <Stack.Screen name="PaymentsSetup" component={PaymentsSetupScreen} options={EDITOR_OPTIONS} />
+  );
 }

@@ -1,5 +1,5 @@
 import { ConflictDto } from '../../conflicts/dto/conflict.dto.js';
-import { PaymentDto } from '../../payments/dto/payment.dto.js';
+import { AmountDueDto, PaymentDto } from '../../payments/dto/payment.dto.js';
 import { PartyPriceDto } from '../../trips/dto/trip.dto.js';
 
 export const BOOKING_STATUSES = [
@@ -65,6 +65,8 @@ export class BookingDetailDto extends BookingDto {
   pricesByPartySize: PartyPriceDto[];
   /** The guest's private booking page. */
   guestPageUrl: string;
+  /** What a payment link asks for: the deposit still due, else the balance. */
+  amountDue: AmountDueDto;
   payments: PaymentDto[];
   conflicts: ConflictDto[];
 }

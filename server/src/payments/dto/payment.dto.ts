@@ -4,6 +4,11 @@ import { IsAmount, IsId, IsOmittable } from '../../common/validation/value-valid
 
 export type PaymentPurpose = 'deposit' | 'balance';
 
+export class AmountDueDto {
+  purpose: PaymentPurpose;
+  amount: number;
+}
+
 export class PaymentDto {
   id: string;
   bookingId: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { needsStatusDecision } from '@/components/schedule/StatusButtons';
@@ -9,6 +10,7 @@ import { useBusiness } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
 import type { BookingDetail } from '@/types/models';
 import { type Currency, formatMoney } from '@/utils/money';
+import { PaymentLinkButtons } from './PaymentLinkButtons';
 import { PaymentRow } from './PaymentRow';
 
 function describeBalance(
@@ -33,6 +35,9 @@ export function PaymentsCard({ booking, onRecordPayment }: PaymentsCardProps): R
   // Otherwise the footer has this button.
   const hasRecordButton =
     booking.allowedActions.includes('recordPayment') && needsStatusDecision(booking);
+  const hasLatePayment =
+    (booking.status === 'cancelled' || amountPaid > totalPrice) &&
+    payments.some((payment) => payment.isLate && payment.status === 'paid');
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -49,14 +54,24 @@ export function PaymentsCard({ booking, onRecordPayment }: PaymentsCardProps): R
       {payments.length > 0 && (
         <View className="-my-2.5">
           {payments.map((payment) => (
-            <PaymentRow key={payment.id} payment={payment} />
+            <PaymentRow key={payment.id} booking={booking} payment={payment} />
           ))}
         </View>
+      )}
+      {hasLatePayment && (
+        <Banner
+          tone="warning"
+          title="Paid after its link had expired"
+          message="Check whether the guest needs a refund."
+        />
+      )}
+      {booking.allowedActions.includes('sendPaymentLink') && (
+        <PaymentLinkButtons booking={booking} />
       )}
       {hasRecordButton && (
         <Button
           isCompact
-          variant="tonal"
+          variant="outline"
           icon="cash-outline"
           label="Record payment"
           onPress={onRecordPayment}

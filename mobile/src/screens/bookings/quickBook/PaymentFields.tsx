@@ -1,14 +1,22 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SegmentedField } from '@/components/form/SegmentedField';
+import { getLinkChannel, type LinkChannel } from '@/screens/payments/paymentLinkText';
 import type { PartyPrice } from '@/types/models';
 import { AmountField } from '../fields/AmountField';
 import type { QuickBookFieldsProps } from './quickBookValues';
 
 const PAYMENT_OPTIONS = [
+  { value: 'card_link', label: 'Send link' },
   { value: 'cash', label: 'Cash' },
   { value: 'none', label: 'None' },
 ];
+
+const LINK_HINTS: Record<LinkChannel, string> = {
+  email: 'The link goes out by email. The trip is pending until it’s paid.',
+  text: 'With no email, a text message with the link opens for you to send.',
+  share: 'Add an email or phone, or share the link from the booking.',
+};
 
 interface PaymentFieldsProps extends QuickBookFieldsProps {
   price: PartyPrice | undefined;
@@ -16,7 +24,8 @@ interface PaymentFieldsProps extends QuickBookFieldsProps {
 
 export function PaymentFields({ form, price }: PaymentFieldsProps): ReactElement {
   const { control } = form;
-  const paymentChoice = useWatch({ control, name: 'paymentChoice' });
+  const [paymentChoice, guest] = useWatch({ control, name: ['paymentChoice', 'guest'] });
+  const linkHint = LINK_HINTS[getLinkChannel(guest.email, guest.phone)];
   return (
     <>
       <SegmentedField
@@ -24,6 +33,7 @@ export function PaymentFields({ form, price }: PaymentFieldsProps): ReactElement
         name="paymentChoice"
         label="Payment"
         options={PAYMENT_OPTIONS}
+        hint={paymentChoice === 'card_link' ? linkHint : undefined}
       />
       {paymentChoice === 'cash' && price && (
         <AmountField

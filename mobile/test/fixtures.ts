@@ -46,6 +46,7 @@ export const TRIP = {
   active: true,
   departureTimes: ['07:00', '13:00'],
   coverScene: 'sunrise',
+  photos: [] as Trip['photos'],
   pricesByPartySize: [1, 2].map((partySize) => ({
     partySize,
     totalPrice: 40_000,

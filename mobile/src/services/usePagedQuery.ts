@@ -17,10 +17,10 @@ export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
 ): PagedQuery<Item> {
-  return useInfiniteQuery({
+  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | undefined>({
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,

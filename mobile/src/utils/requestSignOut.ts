@@ -1,14 +1,17 @@
 import { signOut } from '@/services/authService';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { useSessionStore } from '@/stores/sessionStore';
+import { useUploadQueueStore } from '@/stores/uploadQueueStore';
 import { useWriteQueueStore } from '@/stores/writeQueueStore';
 import { formatCount } from './formatText';
 
 function describeSignOut(): string {
   const { userId } = useSessionStore.getState();
-  const unsentCount = useWriteQueueStore
-    .getState()
-    .writes.filter((write) => write.userId === userId).length;
+  const unsentItems = [
+    ...useWriteQueueStore.getState().writes,
+    ...useUploadQueueStore.getState().uploads,
+  ];
+  const unsentCount = unsentItems.filter((item) => item.userId === userId).length;
   if (unsentCount === 0) return 'You’ll need a signal and your password to get back in.';
   return `You have ${formatCount(unsentCount, 'unsent item')}. Nothing is lost: sending resumes when you sign in on this phone again.`;
 }

@@ -51,9 +51,10 @@ async function insertBooking(
 
   const insertPayment = (amount: number, method: string, paidAt: Sql): Promise<number> =>
     database.executeStatement(sql`
-      INSERT INTO payments (id, business_id, booking_id, amount, method, status, paid_at, created_at)
+      INSERT INTO payments
+        (id, business_id, booking_id, amount, method, status, purpose, paid_at, created_at)
       VALUES (${randomUUID()}, ${owner.businessId}, ${bookingId}, ${amount}, ${method}, 'paid',
-        ${paidAt}, ${paidAt})`);
+        ${method === 'card_link' ? 'deposit' : null}, ${paidAt}, ${paidAt})`);
   if (plan.paid !== 'nothing') await insertPayment(price.depositDue, 'card_link', createdAt);
   if (plan.paid === 'total') {
     await insertPayment(amountPaid - price.depositDue, 'cash', sql`least(${start}, now())`);

@@ -8,11 +8,12 @@ export const SEARCH_DELAY_MS = 200;
 
 interface SearchBoxProps {
   label: string;
+  autoFocus?: boolean;
   /** Called with the trimmed text after typing pauses. */
   onSearch: (search: string) => void;
 }
 
-export function SearchBox({ label, onSearch }: SearchBoxProps): ReactElement {
+export function SearchBox({ label, autoFocus, onSearch }: SearchBoxProps): ReactElement {
   const [text, setText] = useState('');
   const scheduleSearch = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
 
@@ -35,6 +36,7 @@ export function SearchBox({ label, onSearch }: SearchBoxProps): ReactElement {
   return (
     <TextBox
       label={label}
+      autoFocus={autoFocus}
       placeholder={label}
       icon="search-outline"
       value={text}

@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useMembership } from '@/hooks/useAccount';
 import { useLocalNow } from '@/hooks/useLocalNow';
+import { textUnsentPaymentLink } from '@/screens/payments/paymentLinkText';
 import { useQueueableWrite } from '@/services/bookingService';
 import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Trip } from '@/types/models';
@@ -56,6 +57,9 @@ export function QuickBookForm({ trips, defaultTrip, params }: QuickBookFormProps
     const outcome = await saveWrite.mutateAsync({ kind: 'booking', request, preview });
     showSuccess(outcome === 'sent' ? 'Trip booked' : 'Saved to send later');
     navigation.dispatch(StackActions.replace('BookingDetail', { bookingId }));
+    if (outcome === 'sent' && values.paymentChoice === 'card_link') {
+      void textUnsentPaymentLink(bookingId, business);
+    }
   }
 
   const form = useZodForm({

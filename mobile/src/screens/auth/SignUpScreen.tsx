@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 import { FormError } from '@/components/form/FormError';
 import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -7,13 +6,10 @@ import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, TextField } from '@/components/for
 import { useZodForm } from '@/components/form/useZodForm';
 import { WelcomeScreen } from '@/components/screen/WelcomeScreen';
 import { useSignUp } from '@/services/authService';
-import { createTextSchema, emailSchema, newPasswordSchema } from '@/utils/fieldSchemas';
+import { emailSchema, newPasswordSchema } from '@/utils/fieldSchemas';
+import { profileSchema } from './profileSchema';
 
-const schema = z.object({
-  displayName: createTextSchema(100).min(1, 'Enter your name.'),
-  email: emailSchema,
-  password: newPasswordSchema,
-});
+const schema = profileSchema.extend({ email: emailSchema, password: newPasswordSchema });
 
 export function SignUpScreen(): ReactElement {
   const signUp = useSignUp();

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 import { FormError } from '@/components/form/FormError';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -7,7 +8,6 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { LinkButton } from '@/components/LinkButton';
 import { WelcomeScreen } from '@/components/screen/WelcomeScreen';
 import { useAccount } from '@/hooks/useAccount';
-import type { ScreenProps } from '@/navigation/types';
 import { useResendVerification, useVerifyEmail } from '@/services/authService';
 import { reportOutcome, showSuccess } from '@/utils/feedback';
 import { codeSchema } from '@/utils/fieldSchemas';
@@ -15,7 +15,8 @@ import { CODE_INPUT_PROPS } from './codeInputProps';
 
 const schema = z.object({ code: codeSchema });
 
-export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): ReactElement {
+export function VerifyEmailScreen({ footnote }: { footnote?: ReactNode }): ReactElement {
+  const navigation = useNavigation();
   const { user } = useAccount();
   const resendCode = useResendVerification();
   const verifyEmail = useVerifyEmail();
@@ -25,7 +26,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): R
     onSubmit: async (values) => {
       await verifyEmail.mutateAsync(values);
       showSuccess('Email verified');
-      navigation.goBack();
+      if (navigation.canGoBack()) navigation.goBack();
     },
     fieldsByErrorCode: { INVALID_CODE: 'code' },
   });
@@ -33,6 +34,7 @@ export function VerifyEmailScreen({ navigation }: ScreenProps<'VerifyEmail'>): R
     <WelcomeScreen
       title="Verify your email"
       message={`Enter the code we sent to ${user.email}. A code works for 15 minutes.`}
+      footnote={footnote}
     >
       <TextField
         control={form.control}

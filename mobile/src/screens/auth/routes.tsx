@@ -11,6 +11,7 @@ export type AuthRoutes = {
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
   VerifyEmail: undefined;
+  Onboarding: undefined;
 };
 
 export function renderSignedOutScreens(): ReactElement {

@@ -23,6 +23,13 @@ export const businessSchema = z.object({
   currency: z.string().min(1, 'Choose your currency.'),
 });
 
+export type BusinessValues = z.infer<typeof businessSchema>;
+
+export const BUSINESS_FIELDS_BY_ERROR_CODE = {
+  SLUG_TAKEN: 'slug',
+  UNKNOWN_TIME_ZONE: 'timeZone',
+} as const;
+
 export function toTimeZoneOption({ id, name }: Schemas['NamedOptionDto']): SelectOption {
   const city = id.slice(id.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return { id, title: city, subtitle: name };

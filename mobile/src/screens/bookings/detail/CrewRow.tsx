@@ -1,14 +1,28 @@
-import type { ReactElement } from 'react';
-import { IconWell } from '@/components/IconWell';
-import { ListRow } from '@/components/ListRow';
+import { type ReactElement, useState } from 'react';
+import { AssignSheet } from '@/screens/team/crew/AssignSheet';
+import { isValidCrew } from '@/screens/team/crew/crew';
+import { CrewSummaryRow } from '@/screens/team/crew/CrewSummaryRow';
+import { useMembers } from '@/services/memberService';
 import type { BookingDetail } from '@/types/models';
 
 export function CrewRow({ booking }: { booking: BookingDetail }): ReactElement {
+  const { data: members } = useMembers();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const canAssign = members !== undefined && booking.allowedActions.includes('assign');
+  const needsReassignment = canAssign && !isValidCrew(members, booking);
+  const hasChoice = canAssign && (members.length > 1 || needsReassignment);
+  const openSheet = (): void => setIsSheetOpen(true);
   return (
-    <ListRow
-      title={booking.assignedUserName}
-      subtitle={booking.mateUserName ? `With ${booking.mateUserName} as mate` : 'Guide'}
-      leading={<IconWell icon="boat-outline" tone="info" />}
-    />
+    <>
+      <CrewSummaryRow
+        guideName={booking.assignedUserName}
+        mateName={booking.mateUserName}
+        needsReassignment={needsReassignment}
+        action={hasChoice ? { label: 'Assign', onPress: openSheet } : undefined}
+      />
+      {canAssign && isSheetOpen && (
+        <AssignSheet booking={booking} members={members} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
   );
 }

@@ -1,0 +1,6 @@
+import { z } from 'zod';
+import { createTextSchema } from '@/utils/fieldSchemas';
+
+export const profileSchema = z.object({
+  displayName: createTextSchema(100).min(1, 'Enter your name.'),
+});

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { IconWell } from '@/components/IconWell';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { usePermission } from '@/hooks/useAccount';
+
+export function SetupRows(): ReactElement {
+  const navigation = useNavigation();
+  const canManageTeam = usePermission('manageTeam');
+  const canManagePayments = usePermission('managePayments');
+  return (
+    <ListCard>
+      <ListRow
+        title="Calendar connections"
+        leading={<IconWell icon="sync-outline" />}
+        onPress={() => navigation.navigate('CalendarConnections')}
+      />
+      {canManageTeam && (
+        <ListRow
+          title="Team"
+          leading={<IconWell icon="people-outline" />}
+          onPress={() => navigation.navigate('Team')}
+        />
+      )}
+      {canManagePayments && (
+        <ListRow
+          title="Payments setup"
+          leading={<IconWell icon="card-outline" />}
+          onPress={() => navigation.navigate('PaymentsSetup')}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { FormScreen } from '@/components/form/FormScreen';
+import { PasswordField } from '@/components/form/PasswordField';
+import { EMAIL_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import type { ScreenProps } from '@/navigation/types';
+import { useChangeEmail } from '@/services/accountSettingsService';
+import { showSuccess } from '@/utils/feedback';
+import { emailSchema } from '@/utils/fieldSchemas';
+import { CURRENT_PASSWORD_PROPS, passwordConfirmationSchema } from './passwordConfirmation';
+
+const schema = passwordConfirmationSchema.extend({ email: emailSchema });
+
+export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
+  const changeEmail = useChangeEmail();
+  const form = useZodForm({
+    schema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: async (values) => {
+      const user = await changeEmail.mutateAsync(values);
+      showSuccess('Email saved');
+      if (user.emailVerified) navigation.goBack();
+      else navigation.replace('VerifyEmail');
+    },
+    fieldsByErrorCode: { EMAIL_TAKEN: 'email', WRONG_PASSWORD: 'password' },
+  });
+  return (
+    <FormScreen form={form} title="Change email" submitLabel="Save email">
+      <TextField
+        control={form.control}
+        name="email"
+        label="New email"
+        hint="You’ll sign in with this address. We’ll send it a code to verify it."
+        autoComplete="email"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+        {...EMAIL_INPUT_PROPS}
+      />
+      <PasswordField
+        control={form.control}
+        onSubmitEditing={form.submitForm}
+        {...CURRENT_PASSWORD_PROPS}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Banner } from '@/components/Banner';
+import { FormScreen } from '@/components/form/FormScreen';
+import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { useBusiness } from '@/hooks/useAccount';
+import type { ScreenProps } from '@/navigation/types';
+import { useUpdateBusiness } from '@/services/businessService';
+import { showSuccess } from '@/utils/feedback';
+import { createTextSchema, optionalEmailSchema } from '@/utils/fieldSchemas';
+
+const schema = z.object({
+  contactPhone: createTextSchema(40),
+  contactEmail: optionalEmailSchema,
+  cancellationPolicy: createTextSchema(2000),
+});
+
+export function PublicContactScreen({ navigation }: ScreenProps<'PublicContact'>): ReactElement {
+  const business = useBusiness();
+  const updateBusiness = useUpdateBusiness();
+  const form = useZodForm({
+    schema,
+    defaultValues: {
+      contactPhone: business.contactPhone ?? '',
+      contactEmail: business.contactEmail ?? '',
+      cancellationPolicy: business.cancellationPolicy ?? '',
+    },
+    onSubmit: async (values) => {
+      await updateBusiness.mutateAsync(values);
+      showSuccess('Contact details saved');
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title="Public contact" submitLabel="Save contact details">
+      <Banner
+        tone="info"
+        icon="eye"
+        title="Guests see these"
+        message="They appear on your website and on each guest’s booking page. Leave one blank to hide it."
+      />
+      <TextField
+        control={form.control}
+        name="contactPhone"
+        label="Phone"
+        autoComplete="tel"
+        {...PHONE_INPUT_PROPS}
+      />
+      <TextField
+        control={form.control}
+        name="contactEmail"
+        label="Email"
+        autoComplete="email"
+        {...EMAIL_INPUT_PROPS}
+      />
+      <TextField
+        multiline
+        control={form.control}
+        name="cancellationPolicy"
+        label="Cancellation policy"
+        placeholder="When a deposit is refunded, and what happens in bad weather"
+      />
+    </FormScreen>
+  );
+}

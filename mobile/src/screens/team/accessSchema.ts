@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+export const accessSchema = z.object({
+  role: z.enum(['guide', 'mate']),
+  canEditWebsite: z.boolean(),
+});
+
+export type Access = z.infer<typeof accessSchema>;

@@ -1,0 +1,47 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { z } from 'zod';
+import { FormError } from '@/components/form/FormError';
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { useZodForm } from '@/components/form/useZodForm';
+import { Sheet } from '@/components/Sheet';
+import { showSuccess } from '@/utils/feedback';
+import { type Access, accessSchema } from '../accessSchema';
+import { AccessField } from './AccessField';
+
+const schema = z.object({ access: accessSchema });
+
+interface AccessSheetProps extends PropsWithChildren {
+  title: string;
+  email: string | null;
+  access: Access;
+  onSave: (access: Access) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** `children` are further actions, below the submit button. */
+export function AccessSheet({
+  title,
+  email,
+  access,
+  onSave,
+  onClose,
+  children,
+}: AccessSheetProps): ReactElement {
+  const form = useZodForm({
+    schema,
+    defaultValues: { access },
+    onSubmit: async (values) => {
+      await onSave(values.access);
+      onClose();
+      showSuccess('Changes saved');
+    },
+  });
+  return (
+    <Sheet title={title} subtitle={email ?? undefined} onClose={onClose}>
+      <AccessField control={form.control} name="access" />
+      <FormError form={form} />
+      <SubmitButton form={form} label="Save changes" />
+      {children}
+    </Sheet>
+  );
+}

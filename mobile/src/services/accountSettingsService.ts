@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+import { endSession } from '@/stores/sessionStore';
+import type { Schemas } from '@/types/models';
+import { callApi } from './apiClient';
+import type { Mutation } from './queryClient';
+
+export function useUpdateProfile(): Mutation<Schemas['UpdateProfileDto']> {
+  return useMutation({
+    mutationFn: (body) => callApi((api) => api.PATCH('/api/v1/account', { body })),
+  });
+}
+
+export function useChangeEmail(): Mutation<Schemas['ChangeEmailDto'], Schemas['UserDto']> {
+  return useMutation({
+    mutationFn: (body) => callApi((api) => api.PUT('/api/v1/account/email', { body })),
+  });
+}
+
+export function useChangePassword(): Mutation<Schemas['ChangePasswordDto']> {
+  return useMutation({
+    mutationFn: (body) => callApi((api) => api.PUT('/api/v1/account/password', { body })),
+  });
+}
+
+export function useDeleteAccount(): Mutation<Schemas['PasswordConfirmationDto']> {
+  return useMutation({
+    mutationFn: (body) =>
+      callApi((api) => api.DELETE('/api/v1/account', { body })).then(endSession),
+  });
+}

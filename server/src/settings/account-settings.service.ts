@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { AuthService } from '../auth/auth.service.js';
 import { SessionsService } from '../auth/sessions.service.js';
+import { CalendarSourcesService } from '../calendar-sources/calendar-sources.service.js';
 import type { Session } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { MembersService } from '../team/members.service.js';
@@ -12,6 +13,7 @@ import type { ChangeEmailDto, ChangePasswordDto } from './dto/account-settings.d
 export class AccountSettingsService {
   constructor(
     private readonly authService: AuthService,
+    private readonly calendarSourcesService: CalendarSourcesService,
     private readonly database: Database,
     private readonly membersService: MembersService,
     private readonly sessionsService: SessionsService,
@@ -42,6 +44,7 @@ export class AccountSettingsService {
     await this.usersService.assertPassword(userId, password);
     await this.database.runInTransaction(async () => {
       await this.membersService.deleteUserMemberships(userId);
+      await this.calendarSourcesService.removeUserConnections(userId);
       await this.usersService.anonymizeUser(userId);
       await this.sessionsService.revokeUserSessions(userId);
     });

@@ -4,6 +4,7 @@ import type { BusinessDto, UpdateBusinessDto } from '../businesses/dto/business.
 import { AccessEvents } from '../common/access/access-events.js';
 import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
+import { MediaStorage } from '../photos/media-storage.js';
 import { MembersService } from '../team/members.service.js';
 import { TripsService } from '../trips/trips.service.js';
 import { UsersService } from '../users/users.service.js';
@@ -15,6 +16,7 @@ export class BusinessSettingsService {
     private readonly accessEvents: AccessEvents,
     private readonly businessesService: BusinessesService,
     private readonly database: Database,
+    private readonly mediaStorage: MediaStorage,
     private readonly membersService: MembersService,
     private readonly tripsService: TripsService,
     private readonly usersService: UsersService,
@@ -44,6 +46,7 @@ export class BusinessSettingsService {
       // The lock blocks new members and photos, which the steps below would miss.
       await this.businessesService.lockBusiness(owner.businessId);
       const members = await this.membersService.listMembers(owner);
+      await this.mediaStorage.removeBusinessMedia(owner.businessId);
       await this.businessesService.deleteBusiness(owner.businessId);
       for (const { userId } of members) await this.accessEvents.changes.publishEvent({ userId });
     });

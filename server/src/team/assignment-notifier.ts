@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { type Assignees, listAssigneeIds } from '../bookings/booking-record.js';
 import { type BookingChange, BookingWriter } from '../bookings/booking-writer.js';
+import { GuestBookingsService } from '../bookings/guest-view/guest-bookings.service.js';
 import { JobQueue } from '../common/jobs/job-queue.js';
 import { SEND_EMAIL_JOB } from '../mail/email.js';
 import { renderEmail } from '../mail/layout/render-email.js';
@@ -27,6 +28,7 @@ export class AssignmentNotifier implements OnModuleInit {
   constructor(
     private readonly assignmentsRepository: AssignmentsRepository,
     private readonly bookingWriter: BookingWriter,
+    private readonly guestBookingsService: GuestBookingsService,
     private readonly jobQueue: JobQueue,
   ) {}
 
@@ -41,12 +43,13 @@ export class AssignmentNotifier implements OnModuleInit {
     const userIds = listReassignedUserIds(change).filter((userId) => userId !== actorUserId);
     if (userIds.length === 0) return;
 
-    for (const assignment of await this.assignmentsRepository.listAssignments(booking, userIds)) {
-      const role = findAssignedRole(booking, assignment.userId);
-      const content = role
-        ? buildAssignedEmail(assignment, role, booking.partySize)
-        : buildUnassignedEmail(assignment);
-      await this.jobQueue.enqueueJob(SEND_EMAIL_JOB, renderEmail(assignment.email, content));
+    const details = await this.guestBookingsService.findBooking(booking.businessId, booking.id);
+    if (!details) return;
+    const recipients = await this.assignmentsRepository.listRecipients(booking.businessId, userIds);
+    for (const { userId, email } of recipients) {
+      const role = findAssignedRole(booking, userId);
+      const content = role ? buildAssignedEmail(details, role) : buildUnassignedEmail(details);
+      await this.jobQueue.enqueueJob(SEND_EMAIL_JOB, renderEmail(email, content));
     }
   }
 }

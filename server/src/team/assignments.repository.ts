@@ -6,18 +6,6 @@ import { Database } from '../common/database/database.js';
 import { selectConflicts } from '../conflicts/select-conflicts.js';
 import type { MemberConflictsDto } from './dto/member-conflicts.dto.js';
 
-/** A recipient of an assignment email, with the details of the booking. */
-export interface AssignmentRow {
-  userId: string;
-  email: string;
-  businessName: string;
-  tripTitle: string;
-  meetingPoint: string | null;
-  guestName: string;
-  localStart: string;
-  localEnd: string;
-}
-
 @Injectable()
 export class AssignmentsRepository {
   constructor(private readonly database: Database) {}
@@ -43,21 +31,15 @@ export class AssignmentsRepository {
   }
 
   /** Omits the users who are no longer active members. */
-  listAssignments(booking: BookingRecord, userIds: string[]): Promise<AssignmentRow[]> {
+  listRecipients(
+    businessId: string,
+    userIds: string[],
+  ): Promise<{ userId: string; email: string }[]> {
     return this.database.queryRows(sql`
-      SELECT users.id AS "userId", users.email, business.name AS "businessName",
-        trip.title AS "tripTitle", trip.meeting_point AS "meetingPoint",
-        coalesce(booking.contact_name, guest.name) AS "guestName",
-        booking.start_at AT TIME ZONE business.time_zone AS "localStart",
-        booking.end_at AT TIME ZONE business.time_zone AS "localEnd"
-      FROM bookings booking
-      JOIN businesses business ON business.id = booking.business_id
-      JOIN trips trip ON trip.id = booking.trip_id
-      JOIN guests guest ON guest.id = booking.guest_id
-      JOIN memberships membership
-        ON membership.business_id = business.id AND membership.status = 'active'
+      SELECT users.id AS "userId", users.email
+      FROM memberships membership
       JOIN users ON users.id = membership.user_id
-      WHERE booking.id = ${booking.id} AND booking.business_id = ${booking.businessId}
+      WHERE membership.business_id = ${businessId} AND membership.status = 'active'
         AND users.id = ANY (${userIds}::uuid[])`);
   }
 }

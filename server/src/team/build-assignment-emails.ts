@@ -1,46 +1,34 @@
-import { formatCount } from '../common/format/format-count.js';
-import { formatDate, formatFullDate, formatTime } from '../common/format/format-time.js';
+import type { GuestBooking } from '../bookings/guest-view/guest-booking.js';
+import { listTripDetails } from '../bookings/guest-view/list-trip-details.js';
+import { formatDate } from '../common/format/format-time.js';
 import type { EmailContent } from '../mail/layout/email-content.js';
-import type { AssignmentRow } from './assignments.repository.js';
 
-function buildFootnote(businessName: string): string {
-  return `You get this email because you’re on the ${businessName} team.`;
+function buildFootnote({ business }: GuestBooking): string {
+  return `You get this email because you’re on the ${business.name} team.`;
 }
 
-export function buildAssignedEmail(
-  assignment: AssignmentRow,
-  role: 'guide' | 'mate',
-  partySize: number,
-): EmailContent {
-  const { businessName, tripTitle, localStart, localEnd } = assignment;
+export function buildAssignedEmail(booking: GuestBooking, role: 'guide' | 'mate'): EmailContent {
   return {
-    senderName: businessName,
-    subject: `You’re assigned: ${tripTitle}, ${formatDate(localStart)}`,
+    senderName: booking.business.name,
+    subject: `You’re assigned: ${booking.tripTitle}, ${formatDate(booking.localStart)}`,
     heading: `You’re the ${role} on this trip`,
     paragraphs: ['It’s on your calendar in Skiffbook, with the guest’s details and any notes.'],
     details: [
-      { label: 'Trip', value: tripTitle },
-      { label: 'Date', value: formatFullDate(localStart) },
-      { label: 'Time', value: `${formatTime(localStart)} – ${formatTime(localEnd)}` },
-      { label: 'Party', value: `${assignment.guestName}, ${formatCount(partySize, 'guest')}` },
-      { label: 'Meeting point', value: assignment.meetingPoint },
+      ...listTripDetails(booking),
+      { label: 'Guest', value: booking.guestName },
+      { label: 'Meeting point', value: booking.meetingPoint },
     ],
-    footnote: buildFootnote(businessName),
+    footnote: buildFootnote(booking),
   };
 }
 
-export function buildUnassignedEmail({
-  businessName,
-  tripTitle,
-  localStart,
-}: AssignmentRow): EmailContent {
+export function buildUnassignedEmail(booking: GuestBooking): EmailContent {
   return {
-    senderName: businessName,
-    subject: `You’re no longer assigned: ${tripTitle}, ${formatDate(localStart)}`,
+    senderName: booking.business.name,
+    subject: `You’re no longer assigned: ${booking.tripTitle}, ${formatDate(booking.localStart)}`,
     heading: 'You’re off this trip',
-    paragraphs: [
-      `You’re no longer assigned to ${tripTitle} on ${formatFullDate(localStart)} at ${formatTime(localStart)}.`,
-    ],
-    footnote: buildFootnote(businessName),
+    paragraphs: ['The crew has changed, so you no longer need to be there.'],
+    details: listTripDetails(booking),
+    footnote: buildFootnote(booking),
   };
 }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { BlocksService } from '../blocks/blocks.service.js';
 import { AccessEvents } from '../common/access/access-events.js';
 import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
@@ -17,6 +18,7 @@ class OwnerRequiredError extends ConflictError {
 export class MembersService {
   constructor(
     private readonly accessEvents: AccessEvents,
+    private readonly blocksService: BlocksService,
     private readonly database: Database,
     private readonly membersRepository: MembersRepository,
   ) {}
@@ -48,6 +50,7 @@ export class MembersService {
     return this.database.runInTransaction(async () => {
       const isRevoked = await this.membersRepository.revokeMembership(businessId, userId);
       if (!isRevoked) throw new OwnerRequiredError(businessId);
+      await this.blocksService.removeMemberBlocks(businessId, userId);
       await this.accessEvents.changes.publishEvent({ userId });
     });
   }
@@ -72,6 +75,7 @@ export class MembersService {
       const memberships = await this.membersRepository.deleteUserMemberships(userId);
       for (const { businessId, role } of memberships) {
         if (role === 'owner') throw new OwnerRequiredError(businessId);
+        await this.blocksService.removeMemberBlocks(businessId, userId);
       }
     });
   }

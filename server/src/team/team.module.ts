@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BlocksModule } from '../blocks/blocks.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AssignmentNotifier } from './assignment-notifier.js';
@@ -14,7 +15,7 @@ import { ReceivedInvitesController } from './received-invites.controller.js';
 import { ReceivedInvitesService } from './received-invites.service.js';
 
 @Module({
-  imports: [BookingsModule, UsersModule],
+  imports: [BlocksModule, BookingsModule, UsersModule],
   controllers: [InvitesController, MembersController, ReceivedInvitesController],
   providers: [
     AssignmentNotifier,

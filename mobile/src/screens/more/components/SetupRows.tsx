@@ -8,7 +8,6 @@ import { usePermission } from '@/hooks/useAccount';
 export function SetupRows(): ReactElement {
   const navigation = useNavigation();
   const canManageTeam = usePermission('manageTeam');
-  const canManagePayments = usePermission('managePayments');
   return (
     <ListCard>
       <ListRow
@@ -21,13 +20,6 @@ export function SetupRows(): ReactElement {
           title="Team"
           leading={<IconWell icon="people-outline" />}
           onPress={() => navigation.navigate('Team')}
-        />
-      )}
-      {canManagePayments && (
-        <ListRow
-          title="Payments setup"
-          leading={<IconWell icon="card-outline" />}
-          onPress={() => navigation.navigate('PaymentsSetup')}
         />
       )}
     </ListCard>

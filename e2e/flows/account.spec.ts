@@ -65,7 +65,7 @@ test('a revoked session returns to Sign in', async ({ app }) => {
 });
 
 test('signing out returns to Sign in', async ({ app }) => {
-  await app.openAs(await createOwnerFixture(), '/more');
+  await app.openAs(await createOwnerFixture(), '/settings');
 
   await app.pressButton('Sign out');
   await app.answerDialog('Sign out');
@@ -75,7 +75,7 @@ test('signing out returns to Sign in', async ({ app }) => {
 
 test('the emailed code verifies the address', async ({ app }) => {
   const owner = await createOwnerFixture();
-  await app.openAs(owner, '/more');
+  await app.openAs(owner, '/settings');
 
   await app.pressButton(/Verify your email/);
   await app.fillFields({ 'Six-digit code': await readEmailedCode(owner.email, /^Verify/) });

@@ -22,7 +22,7 @@ defineScreen('reset-password', async (app) => {
 });
 
 defineScreen('verify-email', async (app) => {
-  await app.openAs(await createOwnerFixture(), '/more');
+  await app.openAs(await createOwnerFixture(), '/settings');
   await app.pressButton(/Verify your email/);
   await app.findField('Six-digit code').waitFor();
 });

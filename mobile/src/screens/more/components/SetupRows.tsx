@@ -4,14 +4,17 @@ import { IconWell } from '@/components/IconWell';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { usePermission } from '@/hooks/useAccount';
+import { useSyncSummary } from '@/screens/connections/useSyncSummary';
 
 export function SetupRows(): ReactElement {
   const navigation = useNavigation();
   const canManageTeam = usePermission('manageTeam');
+  const syncSummary = useSyncSummary();
   return (
     <ListCard>
       <ListRow
         title="Calendar connections"
+        subtitle={syncSummary}
         leading={<IconWell icon="sync-outline" />}
         onPress={() => navigation.navigate('CalendarConnections')}
       />

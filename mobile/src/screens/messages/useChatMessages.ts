@@ -6,7 +6,9 @@ import { getFirstName } from '@/utils/formatText';
 
 /** A stored or queued message, in the shape that gifted-chat lists. */
 export interface ChatMessage
-  extends IMessage, Pick<Message, 'direction' | 'deliveryStatus' | 'fullText' | 'attachmentNames'> {
+  extends
+    IMessage,
+    Pick<Message, 'guestId' | 'direction' | 'deliveryStatus' | 'fullText' | 'attachmentNames'> {
   _id: string;
   /** Names an author who is neither the signed-in member nor the guest. */
   senderLabel: string | null;
@@ -37,6 +39,7 @@ function convertQueuedWrite(write: QueuedWriteOfKind<'message'>): ChatMessage {
     text: write.request.body,
     createdAt: Date.parse(write.queuedAt),
     user: { _id: 'out' },
+    guestId: write.request.guestId,
     direction: 'out',
     deliveryStatus: write.status === 'failed' ? 'failed' : 'queued',
     fullText: null,

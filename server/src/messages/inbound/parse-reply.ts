@@ -52,6 +52,18 @@ function readText({ html, text }: ParsedMail): string {
   return normalizeText(htmlText?.trim() || (text ?? ''), MAX_TEXT_LENGTH);
 }
 
+/** Removes quoted history and the signature. */
+function removeHistory(text: string): string {
+  // The parser recognizes a quotation header only after an empty line.
+  const email = new EmailReplyParser().read(`\n${text}`);
+  const visibleText = email.getVisibleText().trim();
+  if (visibleText) return visibleText;
+
+  // A reply that starts with a sign-off, such as "Cheers!", is classified as a signature.
+  const signature = email.getFragments().find((fragment) => fragment.isSignature());
+  return signature?.getContent().trim() ?? '';
+}
+
 /** Reads a raw email. Returns undefined for an auto-reply, and rejects for an unreadable email. */
 export async function parseReply(source: Buffer | string): Promise<Reply | undefined> {
   const email = await simpleParser(source, {
@@ -62,10 +74,7 @@ export async function parseReply(source: Buffer | string): Promise<Reply | undef
   if (isAutoReply(email)) return undefined;
 
   const fullText = readText(email);
-  const replyText = runWithTimeout(
-    () => new EmailReplyParser().parseReply(`\n${fullText}`).trim(),
-    PARSE_TIMEOUT_MS,
-  );
+  const replyText = runWithTimeout(() => removeHistory(fullText), PARSE_TIMEOUT_MS);
   const subject = normalizeHeader(email.subject);
   const attachmentNames = email.attachments
     .slice(0, MAX_ATTACHMENT_COUNT)

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { FieldRow } from '@/components/form/FieldRow';
 import { QueuedWriteActions } from '@/components/offline/QueuedWriteActions';
 import { Text } from '@/components/Text';
 import { describeErrorCode } from '@/services/describeError';
@@ -8,11 +10,12 @@ import { useRetryMessage } from '@/services/messageService';
 import { showError } from '@/utils/feedback';
 import type { ChatMessage } from '../useChatMessages';
 
-const DELIVERY_FAILURE = 'The email didn’t go through. Check the guest’s address.';
+const DELIVERY_FAILURE = 'Check the guest’s email address.';
 
 /** Says why a message is unsent, and offers what the guide can do about it. */
 export function MessageActions({ message }: { message: ChatMessage }): ReactElement {
-  const { queuedWrite } = message;
+  const { guestId, queuedWrite } = message;
+  const navigation = useNavigation();
   const retryMessage = useRetryMessage(message._id);
   const reason = queuedWrite
     ? queuedWrite.errorCode && describeErrorCode(queuedWrite.errorCode)
@@ -25,21 +28,26 @@ export function MessageActions({ message }: { message: ChatMessage }): ReactElem
           {reason}
         </Text>
       ) : null}
-      {queuedWrite ? (
-        <View className={queuedWrite.status === 'failed' ? 'w-56' : 'w-28'}>
+      <View className={reason ? 'w-56' : 'w-28'}>
+        {queuedWrite ? (
           <QueuedWriteActions write={queuedWrite} />
-        </View>
-      ) : (
-        <Button
-          isCompact
-          variant="tonal"
-          icon="refresh"
-          label="Retry"
-          className="min-w-28"
-          isLoading={retryMessage.isPending}
-          onPress={() => retryMessage.mutate(undefined, { onError: showError })}
-        />
-      )}
+        ) : (
+          <FieldRow>
+            <Button
+              isCompact
+              variant="outline"
+              label="View guest"
+              onPress={() => navigation.navigate('GuestDetail', { guestId }, { pop: true })}
+            />
+            <Button
+              isCompact
+              label="Retry"
+              isLoading={retryMessage.isPending}
+              onPress={() => retryMessage.mutate(undefined, { onError: showError })}
+            />
+          </FieldRow>
+        )}
+      </View>
     </View>
   );
 }

@@ -31,3 +31,7 @@ CREATE TABLE date_overrides (
   CONSTRAINT date_overrides_range_unique
     UNIQUE NULLS NOT DISTINCT (business_id, end_date, start_date, user_id)
 );
+
+-- Insights count bookings by the day on which they were made.
+CREATE INDEX ON bookings (business_id, created_at) INCLUDE (trip_id, source)
+  WHERE status IN ('confirmed', 'completed');

@@ -65,10 +65,12 @@ export class DateOverridesRepository {
       DELETE FROM date_overrides WHERE id = ${id} AND ${matchHoursScope(scope)}`);
   }
 
-  async deleteClosedDate(scope: HoursScope, date: string): Promise<void> {
-    await this.database.executeStatement(sql`
+  /** Returns whether there was an override that closed just this date. */
+  async deleteClosedDate(scope: HoursScope, date: string): Promise<boolean> {
+    const rowCount = await this.database.executeStatement(sql`
       DELETE FROM date_overrides
       WHERE ${matchHoursScope(scope)} AND start_date = ${date} AND end_date = ${date}
         AND windows = '[]'`);
+    return rowCount > 0;
   }
 }

@@ -74,19 +74,22 @@ export class DateOverridesService {
   async reopenDate(member: Member, { userId = member.userId, date }: HoursDateDto): Promise<void> {
     const scope = await this.availabilityService.resolveScope(member, userId);
     const dates = { startDate: date, endDate: date };
-    const isDateOpen = async (): Promise<boolean> => {
+    const listOpenUserIds = async (): Promise<string[]> => {
       const memberHours = await this.slotsService.listMemberHours(member.businessId, dates);
-      return memberHours.some((hours) => hours.userId === userId && hours.windows.length > 0);
+      return memberHours.filter((hours) => hours.windows.length > 0).map((hours) => hours.userId);
     };
 
     await this.database.runInTransaction(async () => {
-      await this.overridesRepository.deleteClosedDate(scope, date);
-      if (await isDateOpen()) return;
+      const hadClosure = await this.overridesRepository.deleteClosedDate(scope, date);
+      const openUserIds = await listOpenUserIds();
+      // Undoing a business-wide closure must not give the owner hours on a day that only a guide works.
+      const isBusinessReopened = hadClosure && scope.userId === null && openUserIds.length > 0;
+      if (isBusinessReopened || openUserIds.includes(userId)) return;
 
       const rules = await this.availabilityRepository.listRules(scope);
       const windows = getUsualWindows(rules, new Date(date).getUTCDay());
       await this.overridesRepository.upsertOverride(scope, { id: randomUUID(), ...dates, windows });
-      if (await isDateOpen()) return;
+      if ((await listOpenUserIds()).includes(userId)) return;
 
       throw new ConflictError(
         'DATE_STAYS_CLOSED',

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../common/database/database.js';
 import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
-import type { MemberHoursDto } from './dto/slot.dto.js';
+import type { MemberHoursDto, NextOpenDateDto } from './dto/slot.dto.js';
 import { selectCandidates, selectOpenWindows, type SqlDateRange } from './select-open-windows.js';
 import { FIRST_BOOKABLE_DATE, selectSlots } from './select-slots.js';
 
@@ -11,11 +11,6 @@ export interface OpenSlot {
   userId: string;
   /** The UTC instant of the slot. */
   start: string;
-}
-
-export interface NextOpenDate {
-  tripId: string;
-  nextOpenDate: string | null;
 }
 
 const FROM_ACTIVE_TRIPS = sql`
@@ -53,10 +48,10 @@ export class SlotsRepository {
   }
 
   /** Searches a week at a time, and stops at the first week that has a slot. */
-  listNextOpenDates(businessId: string): Promise<NextOpenDate[]> {
+  listNextOpenDates(businessId: string): Promise<NextOpenDateDto[]> {
     const startDate = sql`${FIRST_BOOKABLE_DATE} + week.day_offset`;
     return this.database.queryRows(sql`
-      SELECT trip.id AS "tripId", (
+      SELECT trip.id AS "tripId", trip.title, (
         SELECT first_slot.local_start::date
         FROM generate_series(0, business.max_advance_days, 7)
           WITH ORDINALITY AS week (day_offset, week_number)

@@ -2,8 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { assertDateRange } from '../common/time/date-range.js';
-import type { AvailabilityPreviewDto, MemberHoursDto, SlotDto } from './dto/slot.dto.js';
-import { type NextOpenDate, type OpenSlot, SlotsRepository } from './slots.repository.js';
+import type {
+  AvailabilityPreviewDto,
+  MemberHoursDto,
+  NextOpenDateDto,
+  SlotDto,
+} from './dto/slot.dto.js';
+import { type OpenSlot, SlotsRepository } from './slots.repository.js';
 
 const PREVIEW_DAY_COUNT = 30;
 
@@ -21,7 +26,7 @@ export class SlotsService {
   }
 
   /** Returns one entry per active trip. */
-  listNextOpenDates(businessId: string): Promise<NextOpenDate[]> {
+  listNextOpenDates(businessId: string): Promise<NextOpenDateDto[]> {
     return this.slotsRepository.listNextOpenDates(businessId);
   }
 

@@ -15,6 +15,7 @@ interface DayCellProps {
   items: ScheduleItem[];
   isSelected: boolean;
   isToday: boolean;
+  isClosed: boolean;
   onPress: () => void;
   onLongPress?: () => void;
 }
@@ -31,6 +32,7 @@ export function DayCell({
   items,
   isSelected,
   isToday,
+  isClosed,
   onPress,
   onLongPress,
 }: DayCellProps): ReactElement {
@@ -41,6 +43,7 @@ export function DayCell({
   const labelParts = [
     formatLongDate(date),
     bookingCount > 0 && formatCount(bookingCount, 'booking'),
+    isClosed && 'closed',
     isBlocked && 'blocked',
     hasConflict && 'conflict',
   ];
@@ -59,7 +62,7 @@ export function DayCell({
       <View
         className={`min-h-11 items-center justify-center gap-0.5 overflow-hidden rounded-control ${isSelected ? 'bg-primary' : unselectedClassName}`}
       >
-        {isBlocked && !isSelected && <Hatching />}
+        {(isBlocked || isClosed) && !isSelected && <Hatching isFaint={!isBlocked} />}
         <Text
           variant={isToday ? 'action' : 'numeral'}
           color={isSelected ? 'onPrimary' : unselectedColor}

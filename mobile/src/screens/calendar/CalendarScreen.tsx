@@ -10,8 +10,11 @@ import type { TabRoutes } from '@/navigation/types';
 import { getDatePart } from '@/utils/localTime';
 import { BookingListView } from './components/BookingListView';
 import { CalendarHeader } from './components/CalendarHeader';
+import { CalendarMenu } from './components/CalendarMenu';
+import { ALL_MEMBERS, MemberFilter } from './components/MemberFilter';
 import { MonthView } from './components/MonthView';
 import { WeekView } from './components/WeekView';
+import type { DateSelection } from './DateSelection';
 
 const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -24,27 +27,43 @@ export function CalendarScreen({
   route,
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
   const today = getDatePart(useLocalNow());
-  const { view = 'month', date = today, filter = 'upcoming' } = route.params ?? {};
+  const { view = 'month', date = today, filter = 'upcoming', member } = route.params ?? {};
+  const userId = member === ALL_MEMBERS ? undefined : member;
   const quickBookAction = useQuickBookAction({ localStart: date });
-  const selectDate = (nextDate: string): void => navigation.setParams({ date: nextDate });
+  const selection: DateSelection = {
+    date,
+    today,
+    onSelectDate: (nextDate) => navigation.setParams({ date: nextDate }),
+  };
+  const selectMember = (nextMember?: string): void => navigation.setParams({ member: nextMember });
 
+  const header = (
+    <CalendarHeader view={view} {...selection}>
+      <CalendarMenu
+        view={view}
+        {...selection}
+        isFilterShown={member !== undefined}
+        onToggleFilter={() => selectMember(member ? undefined : ALL_MEMBERS)}
+      />
+    </CalendarHeader>
+  );
   return (
-    <Screen
-      header={<CalendarHeader view={view} date={date} today={today} onSelectDate={selectDate} />}
-    >
-      <View className="px-4 pb-2.5">
+    <Screen header={header}>
+      <View className="gap-2.5 px-4 pb-2.5">
         <SegmentedControl
           label="View"
           options={VIEW_OPTIONS}
           value={view}
           onChange={(nextView) => navigation.setParams({ view: nextView })}
         />
+        {member ? <MemberFilter member={member} onChange={selectMember} /> : null}
       </View>
-      {view === 'month' && <MonthView date={date} today={today} onSelectDate={selectDate} />}
-      {view === 'week' && <WeekView date={date} today={today} onSelectDate={selectDate} />}
+      {view === 'month' && <MonthView {...selection} userId={userId} />}
+      {view === 'week' && <WeekView {...selection} userId={userId} />}
       {view === 'list' && (
         <BookingListView
           filter={filter}
+          userId={userId}
           onChangeFilter={(nextFilter) => navigation.setParams({ filter: nextFilter })}
         />
       )}

@@ -4,3 +4,8 @@ export interface DateSelection {
   today: string;
   onSelectDate: (date: string) => void;
 }
+
+export interface CalendarViewProps extends DateSelection {
+  /** The member whose schedule is shown, or undefined for everyone's. */
+  userId: string | undefined;
+}

@@ -13,6 +13,8 @@ export interface CalendarTabParams {
   view?: CalendarView;
   date?: string;
   filter?: ListFilter;
+  /** Shows the member filter, set to a user id or `all`. */
+  member?: string;
 }
 
 export type CalendarRoutes = {

@@ -7,8 +7,9 @@ export class SlotListDto {
   slots: SlotDto[];
 }
 
-export class TripPreviewDto {
+export class NextOpenDateDto {
   tripId: string;
+  title: string;
   nextOpenDate: string | null;
 }
 
@@ -18,7 +19,7 @@ export class AvailabilityPreviewDto {
   /** Distinct start times at which at least one trip can be booked. */
   openTimeCount: number;
   /** One entry per active trip. */
-  trips: TripPreviewDto[];
+  trips: NextOpenDateDto[];
 }
 
 export class OpenWindowDto {

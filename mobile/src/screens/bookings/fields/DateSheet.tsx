@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/IconButton';
 import { MonthGrid } from '@/components/schedule/MonthGrid';
+import { MonthSwitcher } from '@/components/schedule/MonthSwitcher';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
+import { useMemberHours } from '@/services/availabilityService';
 import { useSchedule } from '@/services/calendarService';
-import { formatMonth } from '@/utils/formatTime';
-import { getMonthDates, getMonthPart, shiftMonth } from '@/utils/localTime';
+import { getMonthDates, getMonthPart } from '@/utils/localTime';
+import { selectOpenWindows } from '@/utils/openHours';
 
 interface DateSheetProps {
   date: string;
@@ -15,26 +15,15 @@ interface DateSheetProps {
   onClose: () => void;
 }
 
-/** Picks a date from a month that shows what is already booked. */
+/** Picks a date from a month that shows what is already booked or closed. */
 export function DateSheet({ date, today, onSelect, onClose }: DateSheetProps): ReactElement {
   const [month, setMonth] = useState(getMonthPart(date));
   const { startDate, endDate } = getMonthDates(month);
   const { data: items = [] } = useSchedule(startDate, endDate);
+  const openWindows = selectOpenWindows(useMemberHours(startDate, endDate));
   return (
     <Sheet title="Pick a date" onClose={onClose}>
-      <View className="flex-row items-center justify-between">
-        <IconButton
-          icon="chevron-back"
-          label="Previous month"
-          onPress={() => setMonth(shiftMonth(month, -1))}
-        />
-        <Text variant="section">{formatMonth(month)}</Text>
-        <IconButton
-          icon="chevron-forward"
-          label="Next month"
-          onPress={() => setMonth(shiftMonth(month, 1))}
-        />
-      </View>
+      <MonthSwitcher month={month} onChange={setMonth} />
       {/* The height of six weeks keeps the arrows still from month to month. */}
       <View className="min-h-[322px]">
         <MonthGrid
@@ -42,6 +31,7 @@ export function DateSheet({ date, today, onSelect, onClose }: DateSheetProps): R
           selectedDate={date}
           today={today}
           items={items}
+          openWindows={openWindows}
           onSelectDate={onSelect}
         />
       </View>

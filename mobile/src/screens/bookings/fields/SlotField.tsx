@@ -4,9 +4,11 @@ import { Banner } from '@/components/Banner';
 import { Field } from '@/components/form/Field';
 import type { FieldBinding } from '@/components/form/useZodForm';
 import { useLocalNow } from '@/hooks/useLocalNow';
+import { useMemberHours } from '@/services/availabilityService';
 import { useSchedule } from '@/services/calendarService';
 import { formatMonth, formatSpan } from '@/utils/formatTime';
-import { getDatePart, getTimePart, shiftDate } from '@/utils/localTime';
+import { getDatePart, getTimePart, shiftDate, shiftTime } from '@/utils/localTime';
+import { describeOutsideHours, selectOpenWindows } from '@/utils/openHours';
 import { findBlockingItem, listSuggestedTimes, type SlotCriteria } from '../slots';
 import { DateStrip } from './DateStrip';
 import { TimeChips } from './TimeChips';
@@ -35,11 +37,19 @@ export function SlotField<Input extends FieldValues, Output>({
   const time = getTimePart(localStart);
   const { data: items = [] } = useSchedule(date, shiftDate(date, 1));
   const blockingItem = time ? findBlockingItem(items, criteria, localStart) : undefined;
+  const openWindows = selectOpenWindows(useMemberHours(date, date), criteria.userIds[0]);
+
+  function getHint(): string | undefined {
+    if (!time) return undefined;
+    if (localStart < localNow) return 'This time is in the past.';
+    const localEnd = shiftTime(localStart, criteria.durationMinutes);
+    return describeOutsideHours(openWindows, { localStart, localEnd });
+  }
 
   return (
     <Field
       label={formatMonth(date)}
-      hint={time && localStart < localNow ? 'This time is in the past.' : undefined}
+      hint={getHint()}
       error={fieldState.error?.message}
       focusRef={ref}
     >

@@ -8,8 +8,8 @@ import { Notice } from '@/components/query/Notice';
 import { PagedList } from '@/components/query/PagedList';
 import { BookingCard } from '@/components/schedule/BookingCard';
 import { STATUS_PILLS } from '@/components/schedule/bookingPills';
-import { useBookings } from '@/services/bookingService';
 import type { ListFilter } from '../routes';
+import { useBookingList } from '../useBookingList';
 
 const STATUSES = ['pending', 'confirmed', 'completed', 'cancelled', 'no_show'] as const;
 
@@ -21,13 +21,22 @@ const FILTER_OPTIONS: { value: ListFilter; label: string }[] = [
 
 interface BookingListViewProps {
   filter: ListFilter;
+  userId: string | undefined;
   onChangeFilter: (filter: ListFilter) => void;
 }
 
-export function BookingListView({ filter, onChangeFilter }: BookingListViewProps): ReactElement {
+export function BookingListView({
+  filter,
+  userId,
+  onChangeFilter,
+}: BookingListViewProps): ReactElement {
   const [search, setSearch] = useState('');
-  const bookingsQuery = useBookings({ search, status: filter === 'all' ? undefined : filter });
-  const isUnfiltered = search === '' && (filter === 'all' || filter === 'upcoming');
+  const bookingsQuery = useBookingList({
+    search,
+    status: filter === 'all' ? undefined : filter,
+    assigneeUserId: userId,
+  });
+  const isUnfiltered = search === '' && !userId && (filter === 'all' || filter === 'upcoming');
 
   const empty = isUnfiltered ? (
     <EmptyState

@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
-import { formatDateRange, formatLocal, formatLongDate } from '@/utils/formatTime';
-import { getDayRange, getMonthPart, getWeekStart, shiftDate, shiftMonth } from '@/utils/localTime';
+import { formatDateRange, formatLocal } from '@/utils/formatTime';
+import { getMonthPart, getWeekStart, shiftDate, shiftMonth } from '@/utils/localTime';
 import type { DateSelection } from '../DateSelection';
 import type { CalendarView } from '../routes';
 
@@ -21,33 +19,14 @@ export function CalendarHeader({
   date,
   today,
   onSelectDate,
-}: DateSelection & { view: CalendarView }): ReactElement {
-  const navigation = useNavigation();
+  children,
+}: PropsWithChildren<DateSelection & { view: CalendarView }>): ReactElement {
   const { width, fontScale } = useWindowDimensions();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function shiftPeriod(periodCount: number): void {
     if (view === 'week') return onSelectDate(shiftDate(date, 7 * periodCount));
     const month = shiftMonth(getMonthPart(date), periodCount);
     onSelectDate(month === getMonthPart(today) ? today : `${month}-01`);
-  }
-
-  const actions: SheetAction[] = [
-    {
-      label: 'Block time',
-      description: 'Hours, a day or several days',
-      icon: 'ban-outline',
-      tone: 'neutral',
-      onPress: () => navigation.navigate('BlockEditor', getDayRange(date)),
-    },
-  ];
-  if (date !== today && view !== 'list') {
-    actions.unshift({
-      label: 'Go to today',
-      description: formatLongDate(today),
-      icon: 'today-outline',
-      onPress: () => onSelectDate(today),
-    });
   }
 
   return (
@@ -66,18 +45,7 @@ export function CalendarHeader({
           />
         </>
       )}
-      <IconButton
-        icon="options-outline"
-        label="Calendar options"
-        onPress={() => setIsMenuOpen(true)}
-      />
-      {isMenuOpen && (
-        <ActionSheet
-          title="Calendar options"
-          actions={actions}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      {children}
     </ScreenHeader>
   );
 }

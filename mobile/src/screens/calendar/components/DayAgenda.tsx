@@ -11,7 +11,9 @@ import { useQuickBookAction } from '@/hooks/useQuickBookAction';
 import { formatLongDate, formatSpan } from '@/utils/formatTime';
 import { getDayRange } from '@/utils/localTime';
 import { listConflictingIds, listItemsOnDate, type ScheduleItem } from '@/utils/scheduleItems';
+import type { CalendarViewProps } from '../DateSelection';
 import { useOpenItem } from '../useOpenItem';
+import { DayHoursRow } from './DayHoursRow';
 
 function AgendaCard({
   item,
@@ -34,7 +36,11 @@ function AgendaCard({
   );
 }
 
-export function DayAgenda({ date, items }: { date: string; items: ScheduleItem[] }): ReactElement {
+interface DayAgendaProps extends Omit<CalendarViewProps, 'onSelectDate'> {
+  items: ScheduleItem[];
+}
+
+export function DayAgenda({ date, today, userId, items }: DayAgendaProps): ReactElement {
   const navigation = useNavigation();
   const quickBookAction = useQuickBookAction({ localStart: date });
   const dayItems = listItemsOnDate(items, date);
@@ -47,6 +53,7 @@ export function DayAgenda({ date, items }: { date: string; items: ScheduleItem[]
         onPress: () => navigation.navigate('BlockEditor', getDayRange(date)),
       }}
     >
+      {date >= today && <DayHoursRow date={date} filteredUserId={userId} />}
       {dayItems.map((item) => (
         <AgendaCard key={item.id} item={item} hasConflict={conflictingIds.has(item.id)} />
       ))}

@@ -4,8 +4,10 @@ import { Pressable, View } from 'react-native';
 import { useQuickBookAction } from '@/hooks/useQuickBookAction';
 import { formatLongDate, formatTime } from '@/utils/formatTime';
 import { convertHourToTime, shiftTime } from '@/utils/localTime';
+import type { OpenWindows } from '@/utils/openHours';
 import type { ScheduleItem } from '@/utils/scheduleItems';
 import { HOUR_HEIGHT, type HourRange, listHours, positionItems } from '../weekLayout';
+import { ClosedShading } from './ClosedShading';
 import { WeekItem } from './WeekItem';
 
 const NEW_BLOCK_MINUTES = 120;
@@ -36,12 +38,20 @@ interface DayColumnProps {
   date: string;
   hours: HourRange;
   items: ScheduleItem[];
+  openWindows: OpenWindows;
   conflictingIds: Set<string>;
 }
 
-export function DayColumn({ date, hours, items, conflictingIds }: DayColumnProps): ReactElement {
+export function DayColumn({
+  date,
+  hours,
+  items,
+  openWindows,
+  conflictingIds,
+}: DayColumnProps): ReactElement {
   return (
     <View className="flex-1">
+      <ClosedShading date={date} hours={hours} openWindows={openWindows} />
       {listHours(hours).map((hour) => (
         <HourCell key={hour} date={date} hour={hour} />
       ))}

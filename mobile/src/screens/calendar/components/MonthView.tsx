@@ -3,16 +3,20 @@ import type { ReactElement } from 'react';
 import { QueryView } from '@/components/query/QueryView';
 import { MonthGrid } from '@/components/schedule/MonthGrid';
 import { ScrollBody } from '@/components/screen/ScrollBody';
+import { useMemberHours } from '@/services/availabilityService';
 import { useSchedule } from '@/services/calendarService';
 import { getDayRange, getMonthDates, getMonthPart } from '@/utils/localTime';
-import type { DateSelection } from '../DateSelection';
+import { selectOpenWindows } from '@/utils/openHours';
+import { filterItemsByMember } from '../calendarFilters';
+import type { CalendarViewProps } from '../DateSelection';
 import { DayAgenda } from './DayAgenda';
 
-export function MonthView({ date, today, onSelectDate }: DateSelection): ReactElement {
+export function MonthView({ date, today, userId, onSelectDate }: CalendarViewProps): ReactElement {
   const navigation = useNavigation();
   const month = getMonthPart(date);
   const { startDate, endDate } = getMonthDates(month);
   const scheduleQuery = useSchedule(startDate, endDate);
+  const openWindows = selectOpenWindows(useMemberHours(startDate, endDate), userId);
   return (
     <ScrollBody hasFloatingButton>
       <QueryView query={scheduleQuery} subject="your calendar" skeletonHeights={[274, 88, 88]}>
@@ -22,11 +26,17 @@ export function MonthView({ date, today, onSelectDate }: DateSelection): ReactEl
               month={month}
               selectedDate={date}
               today={today}
-              items={items}
+              items={filterItemsByMember(items, userId)}
+              openWindows={openWindows}
               onSelectDate={onSelectDate}
               onLongPressDate={(day) => navigation.navigate('BlockEditor', getDayRange(day))}
             />
-            <DayAgenda date={date} items={items} />
+            <DayAgenda
+              date={date}
+              today={today}
+              userId={userId}
+              items={filterItemsByMember(items, userId)}
+            />
           </>
         )}
       </QueryView>

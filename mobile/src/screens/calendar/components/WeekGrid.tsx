@@ -5,6 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatLocal, formatLongDate } from '@/utils/formatTime';
 import { convertHourToTime } from '@/utils/localTime';
+import { isDateClosed, type OpenWindows } from '@/utils/openHours';
 import { listConflictingIds, type ScheduleItem } from '@/utils/scheduleItems';
 import type { DateSelection } from '../DateSelection';
 import { calculateVisibleHours, HOUR_HEIGHT, listHours } from '../weekLayout';
@@ -12,17 +13,18 @@ import { DayColumn } from './DayColumn';
 
 function DayHeading({
   day,
+  isClosed,
   date,
   today,
   onSelectDate,
-}: DateSelection & { day: string }): ReactElement {
+}: DateSelection & { day: string; isClosed: boolean }): ReactElement {
   const isSelected = day === date;
   const unselectedClassName = day === today ? 'bg-infoTint' : '';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={formatLongDate(day)}
+      aria-label={`${formatLongDate(day)}${isClosed ? ', closed' : ''}`}
       onPress={() => onSelectDate(day)}
       className={`min-h-11 flex-1 items-center justify-center rounded-control ${isSelected ? 'bg-primary' : unselectedClassName}`}
     >
@@ -39,16 +41,22 @@ function DayHeading({
 interface WeekGridProps extends DateSelection {
   dates: string[];
   items: ScheduleItem[];
+  openWindows: OpenWindows;
 }
 
-export function WeekGrid({ dates, items, ...selection }: WeekGridProps): ReactElement {
+export function WeekGrid({ dates, items, openWindows, ...selection }: WeekGridProps): ReactElement {
   const hours = calculateVisibleHours(items, dates);
   const conflictingIds = listConflictingIds(items);
   return (
     <Card className="overflow-hidden">
       <View className="flex-row border-b border-border py-2 pl-9 pr-1">
         {dates.map((day) => (
-          <DayHeading key={day} day={day} {...selection} />
+          <DayHeading
+            key={day}
+            day={day}
+            isClosed={isDateClosed(openWindows, day)}
+            {...selection}
+          />
         ))}
       </View>
       <View className="flex-row py-2.5 pr-1">
@@ -72,6 +80,7 @@ export function WeekGrid({ dates, items, ...selection }: WeekGridProps): ReactEl
             date={day}
             hours={hours}
             items={items}
+            openWindows={openWindows}
             conflictingIds={conflictingIds}
           />
         ))}

@@ -1,0 +1,123 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { DateTimeField } from '@/components/form/DateTimeField';
+import { Field } from '@/components/form/Field';
+import { FieldRow } from '@/components/form/FieldRow';
+import { FormScreen } from '@/components/form/FormScreen';
+import { SegmentedField } from '@/components/form/SegmentedField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { useLocalNow } from '@/hooks/useLocalNow';
+import type { ScreenProps } from '@/navigation/types';
+import { useDeleteDateOverride, useSaveDateOverride } from '@/services/availabilityService';
+import { useMembers } from '@/services/memberService';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { reportOutcome, showSuccess } from '@/utils/feedback';
+import { shiftDate } from '@/utils/localTime';
+import { describeClosure } from '@/utils/openHours';
+import { OverrideNotices } from './components/OverrideNotices';
+import { WindowsEditor } from './components/WindowsEditor';
+import { getOverrideValues, overrideSchema } from './overrideForm';
+
+const KIND_OPTIONS = [
+  { value: 'closed', label: 'Closed' },
+  { value: 'special', label: 'Special hours' },
+];
+
+export function DateOverrideEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'DateOverrideEditor'>): ReactElement {
+  const { userId, override } = route.params;
+  const [overrideId] = useState(() => override?.id ?? randomUUID());
+  const tomorrow = shiftDate(useLocalNow(), 1);
+  const guide = useMembers().data?.find(
+    (member) => member.userId === userId && member.role === 'guide',
+  );
+  const saveOverride = useSaveDateOverride(overrideId);
+  const deleteOverride = useDeleteDateOverride();
+  const form = useZodForm({
+    schema: overrideSchema,
+    defaultValues: getOverrideValues(
+      override ?? { startDate: tomorrow, endDate: tomorrow, windows: [] },
+    ),
+    onSubmit: async (values) => {
+      const saved = await saveOverride.mutateAsync({ ...values, userId });
+      showSuccess(saved.windows.length > 0 ? 'Special hours saved' : describeClosure(saved));
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  const [kind, startDate, endDate] = useWatch({ control, name: ['kind', 'startDate', 'endDate'] });
+  const { value: windows, onChange: setWindows } = useController({
+    control,
+    name: 'windows',
+  }).field;
+
+  /** A single date stays a single date, and a range never ends before it starts. */
+  function adjustEndDate(nextStartDate: string): void {
+    if (endDate === startDate || endDate < nextStartDate) {
+      form.setValue('endDate', nextStartDate, { shouldValidate: true });
+    }
+  }
+
+  async function removeOverride(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove these special dates?',
+      message: 'They go back to your usual hours.',
+      confirmLabel: 'Remove',
+      cancelLabel: 'Keep',
+    });
+    if (!isConfirmed) return;
+    if (await reportOutcome(deleteOverride.mutateAsync(overrideId), 'Back to your usual hours')) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen form={form} title="Special dates" submitLabel="Save dates">
+      <FieldRow>
+        <DateTimeField
+          control={control}
+          name="startDate"
+          mode="date"
+          label="First day"
+          onChange={adjustEndDate}
+        />
+        <DateTimeField control={control} name="endDate" mode="date" label="Last day" />
+      </FieldRow>
+      <SegmentedField
+        control={control}
+        name="kind"
+        label="On these days"
+        options={KIND_OPTIONS}
+        hint={
+          kind === 'closed'
+            ? `Guests can’t book ${guide?.displayName ?? 'any trip'} on your website.`
+            : 'These hours apply on every one of the days, even one that’s usually closed.'
+        }
+      />
+      {kind === 'special' && (
+        <Field label="Hours">
+          <WindowsEditor windows={windows} onChange={setWindows} />
+        </Field>
+      )}
+      <OverrideNotices
+        overrideId={overrideId}
+        userId={userId}
+        startDate={startDate}
+        endDate={endDate}
+      />
+      {override && (
+        <Button
+          label="Remove special dates"
+          icon="trash-outline"
+          variant="dangerTonal"
+          isLoading={deleteOverride.isPending}
+          onPress={removeOverride}
+        />
+      )}
+    </FormScreen>
+  );
+}

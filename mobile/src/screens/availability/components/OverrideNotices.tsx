@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/Banner';
+import { useAvailability, useOverrideBookingCount } from '@/services/availabilityService';
+import { formatDateRange } from '@/utils/formatTime';
+import { describeKeptBookings } from '@/utils/openHours';
+import { listPrecedingOverrides } from '../overrideForm';
+
+interface OverrideNoticesProps {
+  overrideId: string;
+  userId: string;
+  startDate: string;
+  endDate: string;
+}
+
+/** Says what an override leaves as it is: existing bookings, and overrides that take precedence. */
+export function OverrideNotices({ overrideId, ...range }: OverrideNoticesProps): ReactElement {
+  const bookingCount = useOverrideBookingCount(range) ?? 0;
+  const overrides = useAvailability(range.userId).data?.overrides ?? [];
+  const otherOverrides = overrides.filter((override) => override.id !== overrideId);
+  const precedingDates = listPrecedingOverrides(otherOverrides, range).map((override) =>
+    formatDateRange(override.startDate, override.endDate),
+  );
+  return (
+    <>
+      {bookingCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="information-circle"
+          title={`${describeKeptBookings(bookingCount)} on your calendar`}
+          message="This only affects new bookings. Nothing is cancelled."
+        />
+      )}
+      {precedingDates.length > 0 && (
+        <Banner
+          tone="info"
+          icon="information-circle"
+          title="Some days keep their own setting"
+          message={precedingDates.join('; ')}
+        />
+      )}
+    </>
+  );
+}

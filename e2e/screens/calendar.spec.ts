@@ -32,3 +32,9 @@ defineScreen('block-editor', async (app) => {
   await app.pressButton(/Dentist/);
   await app.findText('Overlaps 1 booking').waitFor();
 });
+
+defineScreen('calendar-member-filter', async (app) => {
+  await app.openAsSeedOwner('/calendar?member=all');
+  await app.selectOption('Sam Rivera');
+  await app.findButton('Block time').waitFor();
+});

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { Stack } from '@/navigation/Stack';
+import { InsightsScreen } from './InsightsScreen';
 
 export type InsightsRoutes = { Insights: undefined };
 
-export const INSIGHTS_LINKS = {};
+export const INSIGHTS_LINKS = { Insights: 'insights' };
 
 export function renderInsightsScreens(): ReactElement {
-  return <></>;
+  return <Stack.Screen name="Insights" component={InsightsScreen} />;
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { IconWell } from '@/components/IconWell';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import type { Tone } from '@/constants/tokens';
+import { describeChange } from '../insightFigures';
+
+interface StatTileProps {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+  value: number;
+  previousValue: number;
+  formatValue: (value: number) => string;
+}
+
+export function StatTile({
+  label,
+  icon,
+  tone,
+  value,
+  previousValue,
+  formatValue,
+}: StatTileProps): ReactElement {
+  const change = describeChange(value, previousValue);
+  const previousText = `was ${formatValue(previousValue)}`;
+  const labelParts = [label, formatValue(value), change?.description, previousText];
+  return (
+    <Card className="flex-1 p-3.5">
+      <View accessible role="group" aria-label={labelParts.filter(Boolean).join(', ')}>
+        <View className="mb-2 flex-row flex-wrap items-center justify-between gap-y-1">
+          <IconWell icon={icon} tone={tone} />
+          {change && <Pill {...change.pill} />}
+        </View>
+        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {formatValue(value)}
+        </Text>
+        <View className="flex-row flex-wrap justify-between gap-x-1.5">
+          <Text variant="tag" color="neutral">
+            {label}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {previousText}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}

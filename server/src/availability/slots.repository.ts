@@ -76,12 +76,6 @@ export class SlotsRepository {
     return count;
   }
 
-  async listCandidateUserIds(businessId: string): Promise<string[]> {
-    const rows = await this.database.queryRows<{ userId: string }>(sql`
-      SELECT user_id AS "userId" FROM (${selectCandidates(sql`${businessId}`)}) candidate`);
-    return rows.map((row) => row.userId);
-  }
-
   listMemberHours(businessId: string, dates: DateRangeQueryDto): Promise<MemberHoursDto[]> {
     // The subqueries hide the dates from the planner, so that it reuses one plan for every range.
     const startDate = sql`(SELECT ${dates.startDate}::date)`;

@@ -30,11 +30,6 @@ export class SlotsService {
     return this.slotsRepository.listNextOpenDates(businessId);
   }
 
-  /** Returns the members who take public bookings, whose rows a public booking locks. */
-  listCandidateUserIds(businessId: string): Promise<string[]> {
-    return this.slotsRepository.listCandidateUserIds(businessId);
-  }
-
   /**
    * Returns undefined unless `listSlots` offers `localStart`. The owner is chosen first, then the
    * guides in the order they joined. Call it with the candidates locked.

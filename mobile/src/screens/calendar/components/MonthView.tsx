@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { QueryView } from '@/components/query/QueryView';
 import { MonthGrid } from '@/components/schedule/MonthGrid';
 import { ScrollBody } from '@/components/screen/ScrollBody';
+import { SyncWarning } from '@/screens/connections/components/SyncWarning';
 import { useMemberHours } from '@/services/availabilityService';
 import { useSchedule } from '@/services/calendarService';
 import { getDayRange, getMonthDates, getMonthPart } from '@/utils/localTime';
@@ -19,6 +20,7 @@ export function MonthView({ date, today, userId, onSelectDate }: CalendarViewPro
   const openWindows = selectOpenWindows(useMemberHours(startDate, endDate), userId);
   return (
     <ScrollBody hasFloatingButton>
+      <SyncWarning />
       <QueryView query={scheduleQuery} subject="your calendar" skeletonHeights={[274, 88, 88]}>
         {(items) => (
           <>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { QueryView } from '@/components/query/QueryView';
 import { ScrollBody } from '@/components/screen/ScrollBody';
+import { SyncWarning } from '@/screens/connections/components/SyncWarning';
 import { useMemberHours } from '@/services/availabilityService';
 import { useSchedule } from '@/services/calendarService';
 import { areOverlapping, getDayRange, getWeekStart, listDates, shiftDate } from '@/utils/localTime';
@@ -19,6 +20,7 @@ export function WeekView({ userId, ...selection }: CalendarViewProps): ReactElem
   const openWindows = selectOpenWindows(useMemberHours(startDate, endDate), userId);
   return (
     <ScrollBody hasFloatingButton>
+      <SyncWarning />
       <QueryView query={scheduleQuery} subject="your calendar" skeletonHeights={[510]}>
         {(items) => {
           const weekItems = filterItemsByMember(items, userId).filter((item) =>

@@ -63,6 +63,66 @@
     gap: 6px;
   }
 
+  .field-row {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(min(100%, 240px), 1fr));
+    gap: 16px;
+  }
+
+  .choices {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(max(76px, 26%), 1fr));
+    gap: 8px;
+    margin-top: 10px;
+  }
+
+  .choice {
+    position: relative;
+    display: grid;
+    place-content: center;
+    min-height: 46px;
+    padding: 6px 2px;
+    border: 1px solid var(--input-border);
+    border-radius: var(--radius-control);
+    font-size: 0.875rem;
+    font-weight: 600;
+    line-height: 1.4;
+    text-align: center;
+  }
+
+  .choice small {
+    font-size: 0.8125rem;
+    font-weight: 400;
+  }
+
+  /* The radio button covers its tile, so its focus ring outlines the tile. */
+  .choice input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    border-radius: inherit;
+    appearance: none;
+    cursor: pointer;
+  }
+
+  .choice:hover {
+    border-color: var(--primary);
+  }
+
+  .choice:has(:checked) {
+    border-color: var(--primary);
+    background: var(--primary);
+    color: var(--on-primary);
+    forced-color-adjust: none;
+  }
+
+  .error-link {
+    display: block;
+    width: fit-content;
+    color: inherit;
+  }
+
   .field-label {
     font-size: 0.875rem;
     font-weight: 600;

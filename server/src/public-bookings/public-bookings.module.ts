@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AvailabilityModule } from '../availability/availability.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
-import { BookingsRepository } from '../bookings/bookings.repository.js';
 import { GuestsModule } from '../guests/guests.module.js';
 import { TripsModule } from '../trips/trips.module.js';
 import { PublicBookingsController } from './public-bookings.controller.js';
@@ -11,7 +10,7 @@ import { PublicBookingsService } from './public-bookings.service.js';
 @Module({
   imports: [AvailabilityModule, BookingsModule, GuestsModule, TripsModule],
   controllers: [PublicBookingsController],
-  providers: [PublicBookingsService, PublicBookingsRepository, BookingsRepository],
+  providers: [PublicBookingsService, PublicBookingsRepository],
   exports: [PublicBookingsService],
 })
 export class PublicBookingsModule {}

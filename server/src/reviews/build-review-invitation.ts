@@ -1,15 +1,13 @@
+import type { EmailBody } from '../booking-emails/email-parts.js';
 import type { GuestBooking } from '../bookings/guest-view/guest-booking.js';
 import { formatFullDate } from '../common/format/format-time.js';
-import type { EmailContent } from '../mail/layout/email-content.js';
 
 /** The id of the review section on the guest's booking page. */
 export const REVIEW_ANCHOR = 'review';
 
-export function buildReviewInvitation(booking: GuestBooking): EmailContent {
-  const businessName = booking.business.name;
+export function buildReviewInvitation(booking: GuestBooking): EmailBody {
   return {
-    senderName: businessName,
-    subject: `How was your trip with ${businessName}?`,
+    subject: `How was your trip with ${booking.business.name}?`,
     heading: 'Thanks for fishing with us',
     paragraphs: [
       `Hi ${booking.guestName},`,
@@ -20,6 +18,5 @@ export function buildReviewInvitation(booking: GuestBooking): EmailContent {
       { label: 'Date', value: formatFullDate(booking.localStart) },
     ],
     action: { label: 'Write a review', url: `${booking.url}#${REVIEW_ANCHOR}` },
-    footnote: `You are getting this email because you took a trip with ${businessName}.`,
   };
 }

@@ -1,10 +1,18 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { GuestMailer } from '../booking-emails/guest-mailer.js';
 import { type BookingChange, BookingWriter } from '../bookings/booking-writer.js';
 import { GuestBookingsService } from '../bookings/guest-view/guest-bookings.service.js';
+import type { JobDefinition } from '../common/jobs/job-definition.js';
 import { JobQueue } from '../common/jobs/job-queue.js';
-import { SEND_EMAIL_JOB } from '../mail/email.js';
-import { renderEmail } from '../mail/layout/render-email.js';
+import { JobRunner } from '../common/jobs/job-runner.js';
 import { buildReviewInvitation } from './build-review-invitation.js';
+
+interface InvitationPayload {
+  businessId: string;
+  bookingId: string;
+}
+
+const SEND_INVITATION_JOB: JobDefinition<InvitationPayload> = { name: 'send_review_invitation' };
 
 /** Emails the guest of each booking that becomes completed. */
 @Injectable()
@@ -12,21 +20,24 @@ export class ReviewInvitations implements OnModuleInit {
   constructor(
     private readonly bookingWriter: BookingWriter,
     private readonly guestBookingsService: GuestBookingsService,
+    private readonly guestMailer: GuestMailer,
     private readonly jobQueue: JobQueue,
+    private readonly jobRunner: JobRunner,
   ) {}
 
   onModuleInit(): void {
     this.bookingWriter.changes.addListener((change) => this.enqueueInvitation(change));
+    this.jobRunner.registerHandler(SEND_INVITATION_JOB, (payload) => this.sendInvitation(payload));
   }
 
-  private async enqueueInvitation({
-    booking: { id, businessId, status },
-    previous,
-  }: BookingChange): Promise<void> {
-    if (status !== 'completed' || previous?.status === 'completed') return;
-    const booking = await this.guestBookingsService.findBooking(businessId, id);
-    if (!booking?.guestEmail) return;
-    const email = renderEmail(booking.guestEmail, buildReviewInvitation(booking));
-    await this.jobQueue.enqueueJob(SEND_EMAIL_JOB, email);
+  private async enqueueInvitation({ booking, previous }: BookingChange): Promise<void> {
+    if (booking.status !== 'completed' || previous?.status === 'completed') return;
+    const payload = { businessId: booking.businessId, bookingId: booking.id };
+    await this.jobQueue.enqueueJob(SEND_INVITATION_JOB, payload);
+  }
+
+  private async sendInvitation({ businessId, bookingId }: InvitationPayload): Promise<void> {
+    const booking = await this.guestBookingsService.findBooking(businessId, bookingId);
+    if (booking) await this.guestMailer.sendEmail(booking, buildReviewInvitation(booking));
   }
 }

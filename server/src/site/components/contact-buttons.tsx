@@ -5,7 +5,8 @@ import { Icon } from './icon.js';
 
 /** Drops separators, and a trailing note such as "ext. 2", which a phone would dial as digits. */
 function buildPhoneUrl(phone: string): string {
-  const number = /\+?\d[^a-z]*/i.exec(phone)?.[0] ?? '';
+  // In "+44 (0)20 …" the bracketed 0 is dialled only without the country code.
+  const number = /\+?[\s(]*\d[^a-z,;#]*/i.exec(phone.replace(/(?<=\+\d+\s*)\(0\)/, ''))?.[0] ?? '';
   return `tel:${number.replace(/[^\d+]/g, '')}`;
 }
 

@@ -1,7 +1,14 @@
 import type { Currency } from '../../common/format/format-money.js';
 
+/** Which optional pages of a website have content. */
+export interface GuideSections {
+  hasReports: boolean;
+  hasGallery: boolean;
+  hasReviews: boolean;
+}
+
 /** What the public may know of a business. */
-export interface Guide extends Currency {
+export interface Guide extends Currency, GuideSections {
   /** The id of the business. */
   id: string;
   name: string;
@@ -13,11 +20,10 @@ export interface Guide extends Currency {
   timeZone: string;
   /** The current date in `timeZone`. */
   today: string;
+  lastBookableDate: string;
   homeWaters: string;
   instantBook: boolean;
   contactPhone: string | null;
   contactEmail: string | null;
   cancellationPolicy: string | null;
-  hasGallery: boolean;
-  hasReviews: boolean;
 }

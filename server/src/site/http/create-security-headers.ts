@@ -5,6 +5,7 @@ import type { AppOptions } from '../../common/config/app-options.js';
 export function createSecurityHeaders({
   config,
   allowsFraming,
+  paymentProvider,
 }: AppOptions): SecurityHeadersOptions {
   const { origin, protocol } = new URL(config.publicUrl);
   const isHttps = protocol === 'https:';
@@ -18,7 +19,7 @@ export function createSecurityHeaders({
         styleSrc: "'self'",
         imgSrc: ["'self'", origin],
         // Browsers also apply this to a form's redirect, such as the one to a payment provider.
-        formAction: ["'self'", 'https:'],
+        formAction: paymentProvider ? ["'self'", paymentProvider.checkoutOrigin] : "'self'",
         frameAncestors: allowsFraming ? '*' : "'none'",
         upgradeInsecureRequests: isHttps,
       },

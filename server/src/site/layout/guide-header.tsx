@@ -15,7 +15,7 @@ export interface GuideHeaderProps {
 function listLinks(guide: Guide): { label: GuideSection; href: string }[] {
   const links = [
     { label: 'Trips', href: `${guide.path}#trips`, isShown: true },
-    { label: 'Reports', href: `${guide.path}/reports`, isShown: true },
+    { label: 'Reports', href: `${guide.path}/reports`, isShown: guide.hasReports },
     { label: 'Gallery', href: `${guide.path}/gallery`, isShown: guide.hasGallery },
     { label: 'Reviews', href: `${guide.path}/reviews`, isShown: guide.hasReviews },
   ] as const;

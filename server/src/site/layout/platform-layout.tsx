@@ -2,7 +2,7 @@ import type { ComponentChildren, VNode } from 'preact';
 import { LOGO_PATH } from '../assets/static-assets.js';
 import { Document, type PageMetadata } from './document.js';
 
-const PLATFORM_NAME = 'Skiffbook';
+export const PLATFORM_NAME = 'Skiffbook';
 
 interface PlatformLayoutProps {
   title: string;

@@ -1,0 +1,59 @@
+import { createBookingFixture, createBusinessFixture } from '../support/api';
+import { defineScreen } from '../support/defineScreen';
+import { SERVER_URL } from '../support/environment';
+import {
+  createWebsiteFixture,
+  fillGuestDetails,
+  getSeedWebsiteUrl,
+  OPEN_DATE,
+} from '../support/website';
+
+const PAGE_OPTIONS = { widths: [1440, 390, 320], fullPage: true };
+
+defineScreen('site-directory', ({ page }) => page.goto(SERVER_URL), PAGE_OPTIONS);
+
+defineScreen('site-home', async ({ page }) => page.goto(await getSeedWebsiteUrl()), PAGE_OPTIONS);
+
+defineScreen(
+  'site-home-unedited',
+  async ({ page }) => {
+    const { owner } = await createBusinessFixture();
+    await page.goto(`${SERVER_URL}/guides/${owner.slug}`);
+  },
+  PAGE_OPTIONS,
+);
+
+defineScreen(
+  'site-trip',
+  async ({ page }) => {
+    await page.goto(await getSeedWebsiteUrl());
+    await page.getByRole('link', { name: 'Half-Day Inshore' }).click();
+    await page.getByRole('button', { name: 'Continue' }).waitFor();
+  },
+  PAGE_OPTIONS,
+);
+
+defineScreen(
+  'site-booking-form',
+  async ({ page }) => page.goto((await createWebsiteFixture()).formUrl),
+  PAGE_OPTIONS,
+);
+
+defineScreen(
+  'site-booking-form-refused',
+  async ({ page }) => {
+    const { owner, trip, formUrl } = await createWebsiteFixture();
+    await page.goto(formUrl);
+    await fillGuestDetails(page, 'dana@example');
+    await createBookingFixture(owner, trip, { localStart: `${OPEN_DATE}T08:00` });
+    await page.getByRole('button', { name: 'Book now' }).click();
+    await page.getByText('That time is no longer open.').waitFor();
+  },
+  PAGE_OPTIONS,
+);
+
+defineScreen(
+  'site-not-found',
+  ({ page }) => page.goto(`${SERVER_URL}/guides/unknown`),
+  PAGE_OPTIONS,
+);

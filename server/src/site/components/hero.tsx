@@ -1,0 +1,14 @@
+import type { ComponentChildren, VNode } from 'preact';
+import { Cover, type CoverSource } from './cover.js';
+
+/** The top of a landing page: white text on a darkened picture. */
+export function Hero({ children, ...cover }: CoverSource & { children: ComponentChildren }): VNode {
+  return (
+    <div class="hero">
+      <Cover {...cover} variant="hero" />
+      <div class="container">
+        <div class="hero-content">{children}</div>
+      </div>
+    </div>
+  );
+}

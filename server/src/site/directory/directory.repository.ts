@@ -1,0 +1,56 @@
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../common/database/database.js';
+import type { Page } from '../../common/database/pagination.js';
+import { selectImage, type StoredImage } from '../../photos/stored-image.js';
+import { buildSearchClause } from '../../reports/report-sql.js';
+import type { RatingDto } from '../../reviews/dto/review-summary.dto.js';
+import { RATING_COLUMNS } from '../../reviews/rating-columns.js';
+import type { CoverScene } from '../../trips/dto/trip.dto.js';
+import type { Guide } from '../guides/guide.js';
+
+const PAGE_SIZE = 12;
+
+export interface GuideListing
+  extends
+    RatingDto,
+    Pick<Guide, 'name' | 'slug' | 'homeWaters' | 'instantBook' | 'currency' | 'currencyExponent'> {
+  lowestPrice: number;
+  image: StoredImage | null;
+  scene: CoverScene;
+}
+
+const ACTIVE_TRIPS = sql`FROM trips trip WHERE trip.business_id = business.id AND trip.active`;
+
+const SEARCH_TEXT = sql`(
+  SELECT normalize_search_text(concat_ws(' ', business.name, business.home_waters,
+    string_agg(array_to_string(trip.title || trip.species, ' '), ' ')))
+  ${ACTIVE_TRIPS})`;
+
+/** Lists the businesses that have an active trip. */
+@Injectable()
+export class DirectoryRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Guides are in slug order, and `cursor` is the last slug of the previous page. */
+  async listGuides(search: string, cursor: string): Promise<Page<GuideListing>> {
+    const rows = await this.database.queryRows<GuideListing>(sql`
+      SELECT business.name, business.slug, business.home_waters AS "homeWaters",
+        business.instant_book AS "instantBook", business.currency,
+        business.currency_exponent AS "currencyExponent", rating.*,
+        cheapest_trip.base_price AS "lowestPrice", cheapest_trip.cover_scene AS scene,
+        ${selectImage(sql`coalesce(page.hero_photo_id, cheapest_trip.cover_photo_id)`)} AS image
+      FROM (
+        SELECT * FROM businesses business
+        WHERE slug > ${cursor} AND EXISTS (SELECT ${ACTIVE_TRIPS})
+          ${buildSearchClause(SEARCH_TEXT, search)}
+        ORDER BY slug LIMIT ${PAGE_SIZE + 1}
+      ) business
+      CROSS JOIN LATERAL (SELECT * ${ACTIVE_TRIPS} ORDER BY base_price, id LIMIT 1) cheapest_trip
+      CROSS JOIN LATERAL (SELECT ${RATING_COLUMNS} FROM reviews WHERE business_id = business.id) rating
+      LEFT JOIN site_pages page ON page.business_id = business.id
+      ORDER BY business.slug`);
+    const items = rows.slice(0, PAGE_SIZE);
+    return { items, nextCursor: rows.length > PAGE_SIZE ? (items.at(-1)?.slug ?? null) : null };
+  }
+}

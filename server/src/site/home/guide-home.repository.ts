@@ -1,0 +1,33 @@
+import { Injectable } from '@nestjs/common';
+import sql from 'sql-template-tag';
+import { Database } from '../../common/database/database.js';
+import { selectImage, type StoredImage } from '../../photos/stored-image.js';
+import type { RatingDto } from '../../reviews/dto/review-summary.dto.js';
+import { RATING_COLUMNS } from '../../reviews/rating-columns.js';
+import { PUBLIC_TRIP_COLUMNS, type PublicTrip } from '../trips/public-trip.js';
+
+export interface HomeContent extends RatingDto {
+  /** Null until the guide writes one, as is `about`. */
+  headline: string | null;
+  about: string | null;
+  heroImage: StoredImage | null;
+  trips: PublicTrip[];
+}
+
+@Injectable()
+export class GuideHomeRepository {
+  constructor(private readonly database: Database) {}
+
+  getContent(businessId: string): Promise<HomeContent> {
+    return this.database.queryRow(sql`
+      SELECT rating.*, nullif(page.headline, '') AS headline, nullif(page.about, '') AS about,
+        ${selectImage(sql`page.hero_photo_id`)} AS "heroImage",
+        (
+          SELECT coalesce(json_agg(public_trip ORDER BY trip.created_at), '[]')
+          FROM trips trip CROSS JOIN LATERAL (SELECT ${PUBLIC_TRIP_COLUMNS}) public_trip
+          WHERE trip.business_id = ${businessId} AND trip.active
+        ) AS trips
+      FROM (SELECT ${RATING_COLUMNS} FROM reviews WHERE business_id = ${businessId}) rating
+      LEFT JOIN site_pages page ON page.business_id = ${businessId}`);
+  }
+}

@@ -1,0 +1,70 @@
+import { flash } from 'ionicons/icons';
+import type { VNode } from 'preact';
+import { Cover, getCoverPreviewPath } from '../components/cover.js';
+import { Pill } from '../components/pill.js';
+import type { PageMetadata } from '../layout/document.js';
+import { GuideLayout } from '../layout/guide-layout.js';
+import { buildTripAddress, formatTripFacts } from './public-trip.js';
+import type { GuideTrip } from './public-trips.service.js';
+import { SlotPicker, type SlotPickerProps } from './slot-picker.js';
+import { TripDetails } from './trip-details.js';
+
+function buildTripMetadata({ guide, trip }: GuideTrip): PageMetadata {
+  const url = buildTripAddress(guide.url, trip.id);
+  const description =
+    trip.description || `A guided fishing trip with ${guide.name}: ${formatTripFacts(trip)}.`;
+  const imageUrl = new URL(
+    getCoverPreviewPath({ image: trip.images[0], scene: trip.coverScene }),
+    url,
+  ).href;
+  const structuredData = {
+    '@type': 'Product',
+    name: trip.title,
+    description,
+    image: imageUrl,
+    brand: { '@type': 'Brand', name: guide.name },
+    offers: {
+      '@type': 'Offer',
+      url,
+      price: trip.basePrice / 10 ** guide.currencyExponent,
+      priceCurrency: guide.currency,
+    },
+  };
+  return { url, description, imageUrl, structuredData };
+}
+
+export function TripPage(props: SlotPickerProps): VNode {
+  const { guide, trip } = props;
+  return (
+    <GuideLayout
+      guide={guide}
+      section="Trips"
+      title={trip.title}
+      metadata={buildTripMetadata(props)}
+    >
+      <div class="container trip-layout">
+        <div class="stack">
+          <Cover image={trip.images[0]} scene={trip.coverScene} variant="trip" />
+          <div class="stack tight">
+            <div class="cluster spread">
+              <h1>{trip.title}</h1>
+              {guide.instantBook && (
+                <Pill tone="success" icon={flash}>
+                  Instant Book
+                </Pill>
+              )}
+            </div>
+            <p class="trip-facts">{formatTripFacts(trip)}</p>
+          </div>
+        </div>
+        <div class="trip-booking">
+          <SlotPicker {...props} />
+        </div>
+        <div class="stack trip-about">
+          {trip.description && <p class="multiline">{trip.description}</p>}
+          <TripDetails guide={guide} trip={trip} />
+        </div>
+      </div>
+    </GuideLayout>
+  );
+}

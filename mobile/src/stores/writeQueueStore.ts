@@ -102,6 +102,10 @@ export function discardWrite(id: string): Promise<void> {
   );
 }
 
+export function removeUserWrites(userId: string): Promise<void> {
+  return changeWrites((writes) => writes.filter((write) => write.userId !== userId));
+}
+
 function filterByOwner(writes: QueuedWrite[], { userId, businessId }: WriteOwner): QueuedWrite[] {
   return writes.filter((write) => write.userId === userId && write.businessId === businessId);
 }

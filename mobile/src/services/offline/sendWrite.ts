@@ -7,19 +7,32 @@ import {
   removeSentWrite,
   type Write,
 } from '@/stores/writeQueueStore';
+import type { Booking, Schemas } from '@/types/models';
 import { callApi } from '../apiClient';
 import { hasErrorCode, isTransientError } from '../ApiError';
 import { addCachedBooking } from './cachedBookings';
 
 export type WriteOutcome = 'sent' | 'queued';
 
+const bookingListeners = new Set<(booking: Booking) => void>();
+
+/** Calls `listener` with each new booking that the server accepts. Returns a cleanup. */
+export function watchSentBookings(listener: (booking: Booking) => void): () => void {
+  bookingListeners.add(listener);
+  return () => void bookingListeners.delete(listener);
+}
+
+async function sendBooking(body: Schemas['CreateBookingDto']): Promise<void> {
+  const booking = await callApi((api) => api.POST('/api/v1/bookings', { body }));
+  // Cached at once, in case the signal drops before the calendar is refetched.
+  addCachedBooking(booking);
+  for (const listener of bookingListeners) listener(booking);
+}
+
 export async function sendWrite(write: Write): Promise<void> {
   switch (write.kind) {
     case 'booking':
-      // Cached at once, in case the signal drops before the calendar is refetched.
-      addCachedBooking(
-        await callApi((api) => api.POST('/api/v1/bookings', { body: write.request })),
-      );
+      await sendBooking(write.request);
       break;
     case 'payment':
       await callApi((api) =>

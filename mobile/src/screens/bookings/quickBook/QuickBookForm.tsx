@@ -7,6 +7,7 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { useMembership } from '@/hooks/useAccount';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { textUnsentPaymentLink } from '@/screens/payments/paymentLinkText';
+import { CrewField } from '@/screens/team/crew/CrewField';
 import { useQueueableWrite } from '@/services/bookingService';
 import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Trip } from '@/types/models';
@@ -72,7 +73,10 @@ export function QuickBookForm({ trips, defaultTrip, params }: QuickBookFormProps
   });
   const { control } = form;
 
-  const [tripId, partySize, crew] = useWatch({ control, name: ['tripId', 'partySize', 'crew'] });
+  const [tripId, localStart, partySize, crew] = useWatch({
+    control,
+    name: ['tripId', 'localStart', 'partySize', 'crew'],
+  });
   const trip = findTrip(tripId);
   const price = trip.pricesByPartySize[partySize - 1];
   const criteria = {
@@ -94,6 +98,12 @@ export function QuickBookForm({ trips, defaultTrip, params }: QuickBookFormProps
       <GuestFields form={form} />
       <PartySizeField control={control} name="partySize" prices={trip.pricesByPartySize} />
       <PaymentFields form={form} price={price} />
+      <CrewField
+        {...crew}
+        localStart={localStart}
+        durationMinutes={criteria.durationMinutes}
+        onChange={(nextCrew) => form.setValue('crew', nextCrew, { shouldDirty: true })}
+      />
       <OptionalFields form={form} />
       {refusedSlot && (
         <ConflictSheet

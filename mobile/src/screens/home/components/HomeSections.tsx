@@ -3,6 +3,7 @@ import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { NoTripsState } from '@/components/trip/NoTripsState';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { SyncWarning } from '@/screens/connections/components/SyncWarning';
+import { ReceivedInvites } from '@/screens/team/received/ReceivedInvites';
 import type { Home } from '@/services/homeService';
 import { getDatePart } from '@/utils/localTime';
 import { BookingsSection } from './BookingsSection';
@@ -20,6 +21,7 @@ export function HomeSections({ home }: { home: Home }): ReactElement {
       <>
         <NoTripsState />
         <OfflineBanner />
+        <ReceivedInvites />
         <SetupSection title="Then get ready for guests" />
       </>
     );
@@ -28,6 +30,7 @@ export function HomeSections({ home }: { home: Home }): ReactElement {
     <>
       <HomeFigures home={home} />
       <OfflineBanner />
+      <ReceivedInvites />
       <SyncWarning isAlert />
       {home.conflictAlerts.map((alert) => (
         <ConflictAlert key={alert.id} alert={alert} />

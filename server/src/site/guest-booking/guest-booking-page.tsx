@@ -1,7 +1,9 @@
 import type { VNode } from 'preact';
 import { findOpenLink, type GuestBooking } from '../../bookings/guest-view/guest-booking.js';
+import type { ReviewDto } from '../../reviews/dto/review.dto.js';
 import type { Guide } from '../guides/guide.js';
 import { GuideLayout } from '../layout/guide-layout.js';
+import { ReviewSection } from '../reviews/review-section.js';
 import { PaymentCard } from './payment-card.js';
 import type { CheckoutState } from './payment-options.js';
 import { PreparationCard } from './preparation-card.js';
@@ -12,9 +14,15 @@ interface GuestBookingPageProps {
   guide: Guide;
   booking: GuestBooking;
   checkout: CheckoutState;
+  review: ReviewDto | undefined;
 }
 
-export function GuestBookingPage({ guide, booking, checkout }: GuestBookingPageProps): VNode {
+export function GuestBookingPage({
+  guide,
+  booking,
+  checkout,
+  review,
+}: GuestBookingPageProps): VNode {
   const paymentCard = <PaymentCard booking={booking} checkout={checkout} />;
   const tripCard = <TripSummaryCard booking={booking} guide={guide} />;
   // On a phone, a guest who follows a payment link sees the button without scrolling.
@@ -23,6 +31,7 @@ export function GuestBookingPage({ guide, booking, checkout }: GuestBookingPageP
     <GuideLayout guide={guide} title="Your booking">
       <div class="container section stack guest-booking">
         <StatusHeader booking={booking} />
+        <ReviewSection booking={booking} review={review} />
         <div class="stack guest-booking-columns">
           {cards}
           <PreparationCard booking={booking} />

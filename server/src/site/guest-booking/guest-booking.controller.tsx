@@ -17,6 +17,7 @@ import {
 import { GuestBookingsService } from '../../bookings/guest-view/guest-bookings.service.js';
 import { RateLimit } from '../../common/access/rate-limit.js';
 import { CheckoutsService } from '../../payments/checkouts.service.js';
+import { ReviewsService } from '../../reviews/reviews.service.js';
 import { GuidesService } from '../guides/guides.service.js';
 import {
   PageController,
@@ -36,6 +37,7 @@ export class GuestBookingController {
     private readonly checkoutsService: CheckoutsService,
     private readonly guestBookingsService: GuestBookingsService,
     private readonly guidesService: GuidesService,
+    private readonly reviewsService: ReviewsService,
   ) {}
 
   @Get()
@@ -45,13 +47,18 @@ export class GuestBookingController {
     @QueryFields() query: TextFields,
   ): Promise<string> {
     const booking = await this.guestBookingsService.getBookingByToken(token);
-    const guide = await this.guidesService.getGuideById(booking.businessId);
+    const [guide, review] = await Promise.all([
+      this.guidesService.getGuideById(booking.businessId),
+      this.reviewsService.findBookingReview(booking),
+    ]);
     const checkout = {
       isOffered: this.checkoutsService.hasProvider(),
       isUnavailable: query.checkout === 'unavailable',
       paidLinkId: query.paid,
     };
-    return renderPage(<GuestBookingPage guide={guide} booking={booking} checkout={checkout} />);
+    return renderPage(
+      <GuestBookingPage guide={guide} booking={booking} checkout={checkout} review={review} />,
+    );
   }
 
   @Get(CALENDAR_FILE_NAME)

@@ -1,5 +1,6 @@
 import type { Currency } from '../../common/format/format-money.js';
 import type { PaymentDto } from '../../payments/dto/payment.dto.js';
+import type { StoredImage } from '../../photos/stored-image.js';
 import type { CoverScene } from '../../trips/dto/trip.dto.js';
 import type { Assignees } from '../booking-record.js';
 import type { BookingSource, BookingStatus } from '../dto/booking.dto.js';
@@ -33,6 +34,7 @@ export interface GuestBooking extends Assignees {
   tripId: string;
   tripTitle: string;
   coverScene: CoverScene;
+  coverImage: StoredImage | null;
   meetingPoint: string | null;
   guestInstructions: string | null;
   guideName: string;

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../../common/database/database.js';
+import { selectImage } from '../../photos/stored-image.js';
 import type { GuestBooking } from './guest-booking.js';
 
 export type GuestBookingRow = Omit<GuestBooking, 'url'>;
@@ -33,6 +34,7 @@ export class GuestBookingsRepository {
         booking.source, booking.status, booking.access_token AS "accessToken",
         booking.reply_token AS "replyToken", booking.created_at AS "createdAt",
         trip.title AS "tripTitle", trip.cover_scene AS "coverScene",
+        ${selectImage(sql`trip.cover_photo_id`)} AS "coverImage",
         trip.meeting_point AS "meetingPoint",
         trip.guest_instructions AS "guestInstructions", guide.display_name AS "guideName",
         coalesce(booking.contact_name, stored.name, 'Guest') AS "guestName",

@@ -7,7 +7,7 @@ import { formatTimeRange } from '../../bookings/guest-view/list-trip-details.js'
 import { formatCount } from '../../common/format/format-count.js';
 import { formatFullDate } from '../../common/format/format-time.js';
 import { getTimeZoneName } from '../../common/time/get-time-zone-name.js';
-import { getScenePath } from '../assets/static-assets.js';
+import { Cover } from '../components/cover.js';
 import { Fact } from '../components/fact.js';
 import { Icon } from '../components/icon.js';
 import { Pill } from '../components/pill.js';
@@ -27,7 +27,7 @@ export function TripSummaryCard({
     : { label: 'Book another trip', href: `${guide.path}#trips` };
   return (
     <section class="card">
-      <img class="card-cover" src={getScenePath(booking.coverScene)} alt="" />
+      <Cover image={booking.coverImage} scene={booking.coverScene} variant="card" />
       <div class="card-body stack">
         <div class="cluster spread">
           <h2>{booking.tripTitle}</h2>

@@ -30,9 +30,15 @@ export class FeedService {
     return { ...this.toSummaryDto(summary), conditions, bodyBlocks: convertBodyToBlocks(bodyHtml) };
   }
 
-  private toSummaryDto({ path, photos, ...fields }: PublicReportSummary): PublicReportSummaryDto {
+  private toSummaryDto({
+    slug,
+    path,
+    photos,
+    ...fields
+  }: PublicReportSummary): PublicReportSummaryDto {
     return {
       ...fields,
+      websiteUrl: this.publicUrls.buildWebsiteUrl(slug),
       url: this.publicUrls.buildUrl(path),
       photos: photos.map((image) => toPhotoImageDto(image, this.publicUrls)),
     };

@@ -14,7 +14,11 @@ import {
   REPORT_PATH,
 } from './report-sql.js';
 
-export interface PublicReportSummary extends Omit<PublicReportSummaryDto, 'url' | 'photos'> {
+export interface PublicReportSummary extends Omit<
+  PublicReportSummaryDto,
+  'url' | 'websiteUrl' | 'photos'
+> {
+  slug: string;
   path: string;
   photos: StoredImage[];
 }
@@ -26,7 +30,7 @@ export interface PublicReport extends PublicReportSummary {
 
 /** Everything public is read through this repository, which never selects `lat` or `lng`. */
 const PUBLIC_COLUMNS = sql`
-  report.id, business.id AS "businessId", business.name AS "businessName",
+  report.id, business.id AS "businessId", business.slug, business.name AS "businessName",
   business.home_waters AS "homeWaters", report.title, report.date, report.species,
   ${EXCERPT_COLUMN}, ${REPORT_PATH} AS path, report.published_at AS "publishedAt"`;
 

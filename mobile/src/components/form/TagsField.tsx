@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { normalizeSearchText } from '@/utils/formatText';
 import { Chip } from '../Chip';
 import { LinkButton } from '../LinkButton';
 import { Field } from './Field';
@@ -14,7 +15,11 @@ interface TagsFieldProps<Input extends FieldValues, Output> extends FieldBinding
 > {
   label: string;
   placeholder: string;
+  /** Offered as chips, in this order, and narrowed by the typed text. */
+  suggestions?: string[];
 }
+
+const MAX_SUGGESTION_COUNT = 8;
 
 /** Appends the comma-separated entries of `text`, except blanks and case-insensitive repeats. */
 export function appendTags(tags: string[], text: string): string[] {
@@ -23,12 +28,24 @@ export function appendTags(tags: string[], text: string): string[] {
   return candidates.filter((tag, index) => tag !== '' && keys.indexOf(tag.toLowerCase()) === index);
 }
 
+function filterSuggestions(suggestions: string[], tags: string[], text: string): string[] {
+  const tagKeys = tags.map(normalizeSearchText);
+  const search = normalizeSearchText(text);
+  return suggestions
+    .filter((suggestion) => {
+      const key = normalizeSearchText(suggestion);
+      return key.includes(search) && !tagKeys.includes(key);
+    })
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
 /** A list of short labels. The form's value includes text that is typed but not yet added. */
 export function TagsField<Input extends FieldValues, Output>({
   control,
   name,
   label,
   placeholder,
+  suggestions = [],
 }: TagsFieldProps<Input, Output>): ReactElement {
   const {
     field: { ref, value, onChange },
@@ -36,6 +53,7 @@ export function TagsField<Input extends FieldValues, Output>({
   } = useController({ control, name });
   const [tags, setTags] = useState<string[]>(value);
   const [draft, setDraft] = useState('');
+  const offeredTags = filterSuggestions(suggestions, tags, draft);
 
   function updateTags(nextTags: string[], nextDraft: string): void {
     setTags(nextTags);
@@ -78,6 +96,23 @@ export function TagsField<Input extends FieldValues, Output>({
               }
             />
           ))}
+        </View>
+      )}
+      {offeredTags.length > 0 && (
+        <View className="pt-1.5">
+          <Field label="Suggestions">
+            <View className="flex-row flex-wrap gap-2">
+              {offeredTags.map((tag) => (
+                <Chip
+                  key={tag}
+                  label={tag}
+                  accessibilityLabel={`Add ${tag}`}
+                  icon="add"
+                  onPress={() => addTags(tag)}
+                />
+              ))}
+            </View>
+          </Field>
         </View>
       )}
     </Field>

@@ -6,6 +6,7 @@ export class PublicReportSummaryDto {
   businessId: string;
   businessName: string;
   homeWaters: string;
+  websiteUrl: string;
   title: string;
   date: string;
   species: string[];

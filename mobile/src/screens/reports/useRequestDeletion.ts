@@ -1,0 +1,32 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useDeleteReport } from '@/services/reportService';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { reportOutcome } from '@/utils/feedback';
+
+const DRAFT_TEXT = {
+  title: 'Delete this draft?',
+  message: 'Its text is deleted for good. Its photos stay in Photos.',
+  confirmLabel: 'Delete draft',
+  cancelLabel: 'Keep it',
+};
+
+const PUBLISHED_TEXT = {
+  title: 'Delete this report?',
+  message:
+    'Its link stops working, and its views and shares leave Insights. Its photos stay in Photos.',
+  confirmLabel: 'Delete report',
+  cancelLabel: 'Keep it',
+};
+
+/** Returns a function that asks first, deletes the report and goes back to the tabs. */
+export function useRequestDeletion(reportId: string, isPublished: boolean): () => Promise<void> {
+  const navigation = useNavigation();
+  const deleteReport = useDeleteReport(reportId);
+  return async () => {
+    if (!(await requestConfirmation(isPublished ? PUBLISHED_TEXT : DRAFT_TEXT))) return;
+    const successMessage = isPublished ? 'Report deleted' : 'Draft deleted';
+    if (await reportOutcome(deleteReport.mutateAsync(), successMessage)) {
+      navigation.dispatch(StackActions.popToTop());
+    }
+  };
+}

@@ -1,0 +1,34 @@
+import {
+  findReportDraft,
+  removeReportDraft,
+  saveLastTargets,
+  setReportDraftState,
+} from '@/stores/reportDraftStore';
+import type { Report, ReportValues } from '@/types/reports';
+import { callApi } from '../apiClient';
+import { waitForUploads } from '../uploads/waitForUploads';
+import { putReport, serializeWrite } from './reportRequests';
+
+async function sendPublication(id: string, values: ReportValues): Promise<Report> {
+  const savedReport = await putReport(id, values, { draftOnly: false });
+  if (savedReport.status === 'published') return savedReport;
+
+  const { targets } = values;
+  await saveLastTargets(targets);
+  return callApi((api) =>
+    api.POST('/api/v1/reports/{id}/publish', { params: { path: { id } }, body: { targets } }),
+  );
+}
+
+/** Waits for the photos, then sets `values` live: as a first publication, or as an update. */
+export async function publishReport(id: string, values: ReportValues): Promise<Report> {
+  const submittedValues = findReportDraft(id)?.values;
+  await waitForUploads(values.photoIds);
+  return serializeWrite(async () => {
+    const report = await sendPublication(id, values);
+    // Text that was typed during the wait is kept as a revision.
+    if (findReportDraft(id)?.values === submittedValues) await removeReportDraft(id);
+    else await setReportDraftState(id, 'revision');
+    return report;
+  });
+}

@@ -1,7 +1,8 @@
 import {
   applyDecorators,
+  type CallHandler,
+  type ExecutionContext,
   FileTypeValidator,
-  type NestInterceptor,
   ParseFilePipe,
   PayloadTooLargeException,
   UploadedFile,
@@ -9,30 +10,37 @@ import {
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import { catchError } from 'rxjs';
+import type { Observable } from 'rxjs';
+import { BadRequestError } from '../common/errors/api-error.js';
 import { PhotoUploadDto } from './dto/save-photo.dto.js';
 import { InvalidImageError, PhotoTooLargeError } from './photo-errors.js';
 
 const MAX_MEGABYTES = 20;
+const LIMITS = { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 10, fieldSize: 100 };
 
-/** multer's own error for an oversized file does not name the limit. */
-const sizeErrorInterceptor: NestInterceptor = {
-  intercept: (_context, next) =>
-    next.handle().pipe(
-      catchError((error: unknown) => {
-        if (error instanceof PayloadTooLargeException) {
-          throw new PhotoTooLargeError(`${MAX_MEGABYTES} MB`);
-        }
-        throw error;
-      }),
-    ),
-};
+/** Nest's own interceptor omits the size limit from its error, and lets some parse errors be 500s. */
+class PhotoFileInterceptor extends FileInterceptor('file', { limits: LIMITS }) {
+  override async intercept(
+    context: ExecutionContext,
+    next: CallHandler,
+  ): Promise<Observable<unknown>> {
+    try {
+      return await super.intercept(context, next);
+    } catch (error) {
+      if (error instanceof PayloadTooLargeException)
+        throw new PhotoTooLargeError(`${MAX_MEGABYTES} MB`);
+      throw new BadRequestError(
+        'VALIDATION_FAILED',
+        `Invalid multipart body: ${(error as Error).message}`,
+      );
+    }
+  }
+}
 
 /** The route takes a multipart body with one file, in the field `file`. */
 export function AcceptPhotoUpload(): MethodDecorator {
-  const limits = { fileSize: MAX_MEGABYTES * 1024 * 1024, files: 1, fields: 10, fieldSize: 100 };
   return applyDecorators(
-    UseInterceptors(sizeErrorInterceptor, FileInterceptor('file', { limits })),
+    UseInterceptors(new PhotoFileInterceptor()),
     ApiConsumes('multipart/form-data'),
     ApiBody({ type: PhotoUploadDto }),
   );

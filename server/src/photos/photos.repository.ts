@@ -46,6 +46,12 @@ export class PhotosRepository {
       WHERE business_id = ${businessId} AND id = ANY (${photoIds}) AND trip_id IS NULL`);
   }
 
+  async replaceGallery(businessId: string, photoIds: string[]): Promise<void> {
+    await this.database.executeStatement(sql`
+      UPDATE photos SET gallery_order = array_position(${photoIds}::uuid[], id) - 1
+      WHERE business_id = ${businessId} AND (in_gallery OR id = ANY (${photoIds}))`);
+  }
+
   async deletePhoto(businessId: string, photoId: string): Promise<void> {
     await this.database.executeStatement(sql`
       DELETE FROM photos WHERE business_id = ${businessId} AND id = ${photoId}`);

@@ -44,6 +44,10 @@ export class PhotosService {
     await this.photosRepository.linkUnlinkedPhotos(businessId, photoIds, tripId);
   }
 
+  replaceGallery(businessId: string, photoIds: string[]): Promise<void> {
+    return this.photosRepository.replaceGallery(businessId, photoIds);
+  }
+
   async deletePhoto(member: Member, photoId: string): Promise<void> {
     const { id, storagePath } = await this.photoQueriesService.getPhoto(member, photoId);
     await this.database.runInTransaction(async () => {

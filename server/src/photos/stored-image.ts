@@ -29,6 +29,15 @@ export function selectImages(businessId: Sql, photoIds: Sql): Sql {
     WHERE photo.id = ANY (${photoIds}) AND photo.business_id = ${businessId})`;
 }
 
+/** A subquery that yields the first `limit` images of the gallery, as StoredImage[]. */
+export function selectGalleryImages(businessId: Sql, limit: number): Sql {
+  return sql`to_json(ARRAY(
+    SELECT ${STORED_IMAGE_JSON} FROM photos photo
+    WHERE photo.business_id = ${businessId} AND photo.in_gallery
+    ORDER BY photo.gallery_order
+    LIMIT ${limit}))`;
+}
+
 /** The StoredImage[] of the row with the table alias `trip`, cover first. */
 export const TRIP_IMAGES = selectImages(
   sql`trip.business_id`,

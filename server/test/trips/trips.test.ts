@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createOwnerFixture } from '../support/account-fixtures.js';
 import {
   buildTripRequest,
@@ -6,6 +6,7 @@ import {
   createBusinessFixture,
   createTripFixture,
 } from '../support/booking-fixtures.js';
+import { createPhotoFixture } from '../support/photo-fixtures.js';
 import { createTestApp } from '../support/test-app.js';
 
 const app = await createTestApp();
@@ -85,4 +86,72 @@ it('deactivates a trip with bookings instead of deleting it', async () => {
   await owner.api.delete(`/trips/${trip.id}`);
 
   expect((await owner.api.get('/trips')).body).toMatchObject([{ active: false }]);
+});
+
+describe('photos', () => {
+  async function createTripWithPhotos() {
+    const owner = await createOwnerFixture(app);
+    const first = await createPhotoFixture(owner);
+    const cover = await createPhotoFixture(owner);
+    const trip = await createTripFixture(owner, {
+      photoIds: [first.id, cover.id],
+      coverPhotoId: cover.id,
+    });
+    return { owner, trip, first, cover };
+  }
+
+  it('lists the cover first', async () => {
+    const { trip, first, cover } = await createTripWithPhotos();
+
+    expect(trip.photos).toMatchObject([{ url: cover.url }, { url: first.url }]);
+  });
+
+  it('falls back to the next photo when the cover is deleted', async () => {
+    const { owner, trip, first, cover } = await createTripWithPhotos();
+
+    await owner.api.delete(`/photos/${cover.id}`);
+
+    expect((await owner.api.get(`/trips/${trip.id}`)).body.photos).toMatchObject([
+      { id: first.id },
+    ]);
+  });
+
+  it('links an unlinked photo to the trip', async () => {
+    const { owner, trip, first } = await createTripWithPhotos();
+
+    expect((await owner.api.get(`/photos/${first.id}`)).body.tripId).toBe(trip.id);
+  });
+
+  it('keeps the link of a photo that a second trip shows', async () => {
+    const { owner, trip, first } = await createTripWithPhotos();
+
+    await createTripFixture(owner, { photoIds: [first.id] });
+
+    expect((await owner.api.get(`/photos/${first.id}`)).body.tripId).toBe(trip.id);
+  });
+
+  it('does not publish a photo that is only linked to the trip', async () => {
+    const { owner, trip } = await createBusinessFixture(app);
+
+    await createPhotoFixture(owner, { tripId: trip.id });
+
+    expect((await owner.api.get(`/trips/${trip.id}`)).body.photos).toEqual([]);
+  });
+
+  it('keeps the photos of a deleted trip', async () => {
+    const { owner, trip, cover } = await createTripWithPhotos();
+
+    await owner.api.delete(`/trips/${trip.id}`);
+
+    expect((await owner.api.get(`/photos/${cover.id}`)).body.tripId).toBeNull();
+  });
+
+  it('returns 404 for the photo of another business', async () => {
+    const { cover } = await createTripWithPhotos();
+    const { owner, trip } = await createBusinessFixture(app);
+
+    const response = await owner.api.patch(`/trips/${trip.id}`, { coverPhotoId: cover.id });
+
+    expect(response.status).toBe(404);
+  });
 });

@@ -1,13 +1,16 @@
 import { callApi, createBookingFixture, createBusinessFixture } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
+import { saveHours } from '../support/availability';
 import { expect, test } from '../support/fixtures';
 
 const LONG_PRESS = { delay: 800 };
+const WEDNESDAYS = { rules: [{ weekday: 3, start: '06:00', end: '18:00' }] };
 
 /** Opens Wednesday, 10 June 2099, which has a booking from 08:00 to 12:00. */
-async function openCalendar(app: AppDriver, view: string) {
+async function openCalendar(app: AppDriver, view: string, hours?: object) {
   const { owner, trip } = await createBusinessFixture();
   await createBookingFixture(owner, trip, { localStart: '2099-06-10T08:00' });
+  if (hours) await saveHours(owner, hours);
   await app.openAs(owner, `/calendar?view=${view}&date=2099-06-10`);
 }
 
@@ -69,4 +72,22 @@ test('the list finds a booking by phone number', async ({ app }) => {
   await expect(app.page.getByRole('button', { name: /Half-Day Inshore/ })).toHaveText([
     /Dana Whitfield/,
   ]);
+});
+
+test('one tap closes the selected day, and says that its booking stays', async ({ app }) => {
+  await openCalendar(app, 'month', WEDNESDAYS);
+
+  await app.toggleSwitch('Open for online booking');
+
+  await expect(app.findText('Wed, Jun 10, 2099 closed. 1 booking stays.')).toBeVisible();
+  await expect(app.findControl('radio', 'Wednesday, June 10, 1 booking, closed')).toBeVisible();
+});
+
+test('one tap reopens a closed day', async ({ app }) => {
+  await openCalendar(app, 'week', WEDNESDAYS);
+  await app.selectOption('Thursday, June 11, closed');
+
+  await app.toggleSwitch('Open for online booking');
+
+  await expect(app.findText('6 AM – 6 PM')).toBeVisible();
 });

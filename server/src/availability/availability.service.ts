@@ -44,11 +44,10 @@ export class AvailabilityService {
   }
 
   private async loadAvailability(scope: HoursScope): Promise<AvailabilityDto> {
-    const [settings, rules, overrides] = await Promise.all([
-      this.availabilityRepository.getSettings(scope.businessId),
-      this.availabilityRepository.listRules(scope),
-      this.overridesRepository.listCurrentOverrides(scope),
-    ]);
-    return { ...settings, rules, overrides };
+    return {
+      ...(await this.availabilityRepository.getSettings(scope.businessId)),
+      rules: await this.availabilityRepository.listRules(scope),
+      overrides: await this.overridesRepository.listCurrentOverrides(scope),
+    };
   }
 }

@@ -66,7 +66,9 @@ export function buildCsv<Row>(columns: CsvColumns<Row>, rows: Row[]): string {
     bom: true,
     record_delimiter: 'windows',
     escape_formulas: true,
-    // Spreadsheets also end a row or cell at these characters, which would start an unescaped cell.
-    quoted_match: /[\n\r\t;]/,
+    // By default only CRLF is quoted, but a spreadsheet also ends a row at a bare line feed.
+    quoted_match: /[\n\r]/,
+    // Where the list separator is a semicolon, a spreadsheet starts new cells inside the text.
+    cast: { string: (text) => text.replace(/(?<=[;\t\n\r][ "]*)[=+\-@]/g, "'$&") },
   });
 }

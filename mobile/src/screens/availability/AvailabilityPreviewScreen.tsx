@@ -40,7 +40,7 @@ function TripPreviews({ trips }: Pick<AvailabilityPreview, 'trips'>): ReactEleme
           icon="time-outline"
           tone="warning"
           title="Guests can’t book this trip"
-          message="It has to fit inside your hours from start to finish. Check its length and departure times against them."
+          message="It needs free time that fits it from start to finish. Check its length and departure times against your hours and booking limits."
         />
       )}
     </>

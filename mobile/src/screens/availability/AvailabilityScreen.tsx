@@ -28,7 +28,7 @@ const PILLS_BY_STATUS = {
 } satisfies Record<string, PillProps>;
 
 function describeSaveError(error: unknown): string {
-  return `That change wasn’t saved. ${describeError(error)}`;
+  return `Your last change wasn’t saved. ${describeError(error)}`;
 }
 
 export function AvailabilityScreen(): ReactElement {

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/form/DateTimeField';
-import { Field } from '@/components/form/Field';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SegmentedField } from '@/components/form/SegmentedField';
@@ -95,14 +94,10 @@ export function DateOverrideEditorScreen({
         hint={
           kind === 'closed'
             ? `Guests can’t book ${guide?.displayName ?? 'any trip'} on your website.`
-            : 'These hours apply on every one of the days, even one that’s usually closed.'
+            : 'Every day gets these hours, even one that’s usually closed.'
         }
       />
-      {kind === 'special' && (
-        <Field label="Hours">
-          <WindowsEditor windows={windows} onChange={setWindows} />
-        </Field>
-      )}
+      {kind === 'special' && <WindowsEditor windows={windows} onChange={setWindows} />}
       <OverrideNotices
         overrideId={overrideId}
         userId={userId}

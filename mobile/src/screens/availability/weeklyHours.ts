@@ -1,7 +1,7 @@
 import type { AvailabilityRule } from '@/services/availabilityService';
-import { sortWindows, type TimeWindow } from '@/utils/openHours';
 import { formatLocal } from '@/utils/formatTime';
 import { shiftDate } from '@/utils/localTime';
+import { sortWindows, type TimeWindow } from '@/utils/openHours';
 
 export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 export const TYPICAL_WINDOW: TimeWindow = { start: '06:00', end: '18:00' };

@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { useQuickBookAction } from '@/hooks/useQuickBookAction';
 import type { TabRoutes } from '@/navigation/types';
+import { useMembers } from '@/services/memberService';
 import { getDatePart } from '@/utils/localTime';
 import { BookingListView } from './components/BookingListView';
 import { CalendarHeader } from './components/CalendarHeader';
@@ -28,7 +29,8 @@ export function CalendarScreen({
 }: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
   const today = getDatePart(useLocalNow());
   const { view = 'month', date = today, filter = 'upcoming', member } = route.params ?? {};
-  const userId = member === ALL_MEMBERS ? undefined : member;
+  // A filter on someone who has left the team falls back to everyone.
+  const userId = useMembers().data?.find((other) => other.userId === member)?.userId;
   const quickBookAction = useQuickBookAction({ localStart: date });
   const selection: DateSelection = {
     date,
@@ -56,7 +58,7 @@ export function CalendarScreen({
           value={view}
           onChange={(nextView) => navigation.setParams({ view: nextView })}
         />
-        {member ? <MemberFilter member={member} onChange={selectMember} /> : null}
+        {member ? <MemberFilter member={userId ?? ALL_MEMBERS} onChange={selectMember} /> : null}
       </View>
       {view === 'month' && <MonthView {...selection} userId={userId} />}
       {view === 'week' && <WeekView {...selection} userId={userId} />}

@@ -50,7 +50,7 @@ export function WeeklyHoursSection({
         <EmptyState
           scene="sunrise"
           title="No hours yet"
-          message={`${purpose} Start with Monday to Saturday, ${formatWindow(TYPICAL_WINDOW)}, or switch days on below.`}
+          message={`${purpose} Switch days on below, or start with ${formatWindow(TYPICAL_WINDOW)}, Monday to Saturday.`}
           action={{
             label: 'Use a typical week',
             icon: 'sparkles',

@@ -9,38 +9,43 @@ import { addWindow, findWindowError, MAX_WINDOW_COUNT } from '../windowEditing';
 
 interface WindowRowProps {
   window: TimeWindow;
+  hasLabels: boolean;
   error: string | undefined;
   onChange: (window: TimeWindow) => void;
   onRemove: (() => void) | undefined;
 }
 
-function WindowRow({ window, error, onChange, onRemove }: WindowRowProps): ReactElement {
+function WindowRow({ window, hasLabels, error, onChange, onRemove }: WindowRowProps): ReactElement {
   return (
     <Field error={error}>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-end gap-2">
         <View className="flex-1">
-          <DateTimeBox
-            mode="time"
-            label="From"
-            value={window.start}
-            isInvalid={error !== undefined}
-            onChange={(start) => onChange({ ...window, start })}
-          />
+          <Field label={hasLabels ? 'From' : undefined}>
+            <DateTimeBox
+              mode="time"
+              label="From"
+              value={window.start}
+              isInvalid={error !== undefined}
+              onChange={(start) => onChange({ ...window, start })}
+            />
+          </Field>
         </View>
         <View className="flex-1">
           {/* A picker has no 24:00, so midnight as an end means the end of the day. */}
-          <DateTimeBox
-            mode="time"
-            label="Until"
-            value={window.end === END_OF_DAY ? START_OF_DAY : window.end}
-            isInvalid={error !== undefined}
-            onChange={(end) =>
-              onChange({ ...window, end: end === START_OF_DAY ? END_OF_DAY : end })
-            }
-          />
+          <Field label={hasLabels ? 'Until' : undefined}>
+            <DateTimeBox
+              mode="time"
+              label="Until"
+              value={window.end === END_OF_DAY ? START_OF_DAY : window.end}
+              isInvalid={error !== undefined}
+              onChange={(end) =>
+                onChange({ ...window, end: end === START_OF_DAY ? END_OF_DAY : end })
+              }
+            />
+          </Field>
         </View>
         {onRemove && (
-          <View className="-ml-2 -mr-2.5">
+          <View className="-ml-2 -mr-2.5 mb-1">
             <IconButton
               isPlain
               icon="trash-outline"
@@ -71,6 +76,7 @@ export function WindowsEditor({ windows, onChange }: WindowsEditorProps): ReactE
         <WindowRow
           key={index}
           window={window}
+          hasLabels={index === 0}
           error={error?.index === index ? error.message : undefined}
           onChange={(nextWindow) => replaceWindow(index, [nextWindow])}
           onRemove={windows.length > 1 ? (): void => replaceWindow(index, []) : undefined}

@@ -66,7 +66,10 @@ export function DayHoursRow({ date, filteredUserId }: DayHoursRowProps): ReactEl
       />
       <View className="flex-1 py-1.5">
         <Text variant="action">
-          {isOpen ? `Open ${formatWindows(windows)}` : 'Closed to online booking'}
+          {isOpen ? 'Open for online booking' : 'Closed to online booking'}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {isOpen ? formatWindows(windows) : 'Quick Book still works'}
         </Text>
       </View>
       {(canEditAllHours || userId === ownUserId) && (

@@ -26,7 +26,7 @@ export function StatTile({
   formatValue,
 }: StatTileProps): ReactElement {
   const change = describeChange(value, previousValue);
-  const previousText = `was ${formatValue(previousValue)}`;
+  const previousText = `${formatValue(previousValue)} before`;
   const labelParts = [label, formatValue(value), change?.description, previousText];
   return (
     <Card className="flex-1 p-3.5">
@@ -38,14 +38,13 @@ export function StatTile({
         <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {formatValue(value)}
         </Text>
-        <View className="flex-row flex-wrap justify-between gap-x-1.5">
-          <Text variant="tag" color="neutral">
-            {label}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {previousText}
-          </Text>
-        </View>
+
+        <Text variant="tag" color="neutral">
+          {label}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {previousText}
+        </Text>
       </View>
     </Card>
   );

@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '@/types/models';
 import { callApi } from './apiClient';
 import { type Mutation, queryClient } from './queryClient';
@@ -50,6 +45,8 @@ export function usePhoto(id: string): UseQueryResult<Photo> {
   return useQuery({
     queryKey: ['photo', id],
     queryFn: () => callApi((api) => api.GET('/api/v1/photos/{id}', { params: { path: { id } } })),
+    // The editor keeps the values that it opens with, so it must not open with outdated ones.
+    gcTime: 0,
   });
 }
 
@@ -57,7 +54,6 @@ export function usePhotoMap(query: PhotoFilter): UseQueryResult<Schemas['PhotoMa
   return useQuery({
     queryKey: ['photoMap', query],
     queryFn: () => callApi((api) => api.GET('/api/v1/photos/map', { params: { query } })),
-    placeholderData: keepPreviousData,
   });
 }
 

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useZodForm } from '@/components/form/useZodForm';
+import { PhotoImage } from '@/components/photo/PhotoImage';
+import { type Photo, useUpdatePhoto } from '@/services/photoService';
+import { showSuccess } from '@/utils/feedback';
+import { getCoordinates } from '@/utils/mapRegion';
+import { PHOTO_SCHEMA } from '../photoForm';
+import { usePhotoDeletion } from '../usePhotoDeletion';
+import { PinField } from './PinField';
+import { TripLinkField } from './TripLinkField';
+
+export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
+  const navigation = useNavigation();
+  const updatePhoto = useUpdatePhoto(photo.id);
+  const { requestDeletion, isDeleting } = usePhotoDeletion(() => navigation.goBack());
+  const form = useZodForm({
+    schema: PHOTO_SCHEMA,
+    defaultValues: { tripId: photo.tripId, pin: getCoordinates(photo) },
+    onSubmit: async ({ tripId, pin }) => {
+      await updatePhoto.mutateAsync({ tripId, lat: null, lng: null, ...pin });
+      showSuccess('Photo saved');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} title="Edit photo" submitLabel="Save photo">
+      <PhotoImage
+        photoId={photo.id}
+        size="medium"
+        style={{ aspectRatio: 3 / 2, borderRadius: 16 }}
+      />
+      <TripLinkField control={form.control} name="tripId" />
+      <PinField control={form.control} name="pin" hint="Guests never see your pins." />
+      <Button
+        label="Delete photo"
+        icon="trash-outline"
+        variant="dangerTonal"
+        className="mt-2"
+        isLoading={isDeleting}
+        onPress={() => requestDeletion(photo.id)}
+      />
+    </FormScreen>
+  );
+}

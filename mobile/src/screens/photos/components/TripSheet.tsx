@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { IconWell } from '@/components/IconWell';
+import { ListCard } from '@/components/ListCard';
+import { QueryView } from '@/components/query/QueryView';
+import { Sheet } from '@/components/Sheet';
+import { TripThumbnail } from '@/components/trip/TripCover';
+import { useTrips } from '@/services/tripService';
+import { OptionRow } from './OptionRow';
+
+interface TripSheetProps {
+  tripId: string | null;
+  /** Names the choice of null. */
+  noTripLabel: string;
+  onSelect: (tripId: string | null) => void;
+  onClose: () => void;
+}
+
+export function TripSheet({
+  tripId,
+  noTripLabel,
+  onSelect,
+  onClose,
+}: TripSheetProps): ReactElement {
+  const tripsQuery = useTrips();
+  return (
+    <Sheet title="Trip" onClose={onClose}>
+      <QueryView query={tripsQuery} subject="your trips" skeletonHeights={[240]}>
+        {(trips) => (
+          <ListCard>
+            <OptionRow
+              title={noTripLabel}
+              leading={<IconWell icon="images-outline" />}
+              isSelected={tripId === null}
+              onPress={() => onSelect(null)}
+            />
+            {trips.map((trip) => (
+              <OptionRow
+                key={trip.id}
+                title={trip.title}
+                leading={<TripThumbnail tripId={trip.id} size={40} />}
+                isSelected={trip.id === tripId}
+                onPress={() => onSelect(trip.id)}
+              />
+            ))}
+          </ListCard>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

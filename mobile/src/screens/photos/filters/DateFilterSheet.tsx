@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { useAdapters } from '@/adapters/Adapters';
+import { ListCard } from '@/components/ListCard';
+import { QueryView } from '@/components/query/QueryView';
+import { Sheet } from '@/components/Sheet';
+import { useLocalNow } from '@/hooks/useLocalNow';
+import { type PhotoFilter, usePhotoMonths } from '@/services/photoService';
+import { formatCount } from '@/utils/formatText';
+import { formatLongDate, formatMonth } from '@/utils/formatTime';
+import { getDatePart, getMonthDates, getMonthPart } from '@/utils/localTime';
+import { OptionRow } from '../components/OptionRow';
+
+type Dates = Pick<PhotoFilter, 'startDate' | 'endDate'>;
+
+interface DateFilterSheetProps {
+  /** One day, one month, or neither. */
+  dates: Dates;
+  onSelect: (dates: Dates) => void;
+  onClose: () => void;
+}
+
+export function DateFilterSheet({
+  dates: { startDate, endDate },
+  onSelect,
+  onClose,
+}: DateFilterSheetProps): ReactElement {
+  const { DateTimePicker } = useAdapters();
+  const today = getDatePart(useLocalNow());
+  const monthsQuery = usePhotoMonths();
+  const [isPickingDay, setIsPickingDay] = useState(false);
+  const selectedDay = startDate === endDate ? startDate : undefined;
+  const selectedMonth = startDate && !selectedDay ? getMonthPart(startDate) : undefined;
+
+  if (isPickingDay) {
+    return (
+      <DateTimePicker
+        mode="date"
+        title="Pick a day"
+        value={startDate ?? today}
+        onConfirm={(date) => onSelect({ startDate: date, endDate: date })}
+        onDismiss={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title="Date" onClose={onClose}>
+      <ListCard>
+        <OptionRow title="Any date" isSelected={!startDate} onPress={() => onSelect({})} />
+        <OptionRow
+          title="Pick a day"
+          subtitle={selectedDay && formatLongDate(selectedDay)}
+          isSelected={selectedDay !== undefined}
+          onPress={() => setIsPickingDay(true)}
+        />
+      </ListCard>
+      <QueryView query={monthsQuery} subject="the months" skeletonHeights={[180]}>
+        {(months) => (
+          <ListCard>
+            {months.map(({ month, photoCount }) => (
+              <OptionRow
+                key={month}
+                title={formatMonth(month)}
+                subtitle={formatCount(photoCount, 'photo')}
+                isSelected={month === selectedMonth}
+                onPress={() => onSelect(getMonthDates(month))}
+              />
+            ))}
+          </ListCard>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { IconWell } from '@/components/IconWell';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/query/QueryView';
+import { ScrollBody } from '@/components/screen/ScrollBody';
+import { usePhotoMap } from '@/services/photoService';
+import { formatCount } from '@/utils/formatText';
+import type { PhotoViewProps } from '../PhotoViewProps';
+import { ClusterMap } from './ClusterMap';
+
+function describePins(pinCount: number, photoCount: number): { title: string; subtitle: string } {
+  if (photoCount === 0) {
+    return { title: 'No photos here', subtitle: 'Add some, or try another trip or date.' };
+  }
+  if (pinCount === 0) {
+    return { title: 'No pins yet', subtitle: 'Open a photo in the grid and tap Edit to pin it.' };
+  }
+  const share = pinCount < photoCount ? `${pinCount} of ` : '';
+  return {
+    title: `${share}${formatCount(photoCount, 'photo')} on the map`,
+    subtitle: 'Guests never see your pins.',
+  };
+}
+
+export function PhotoMapView({ filter, filterBar }: PhotoViewProps): ReactElement {
+  const mapQuery = usePhotoMap(filter);
+  if (!mapQuery.data) {
+    return (
+      <ScrollBody>
+        {filterBar}
+        <QueryView query={mapQuery} subject="the map" skeletonHeights={[560]}>
+          {() => null}
+        </QueryView>
+      </ScrollBody>
+    );
+  }
+
+  const { pins, photoCount } = mapQuery.data;
+  return (
+    <View className="flex-1">
+      {/* A new key fits the map to the pins of a new filter. */}
+      <ClusterMap key={JSON.stringify(filter)} pins={pins} />
+      <Card className="absolute inset-x-3 bottom-8 px-3 pb-3">
+        <ListRow
+          {...describePins(pins.length, photoCount)}
+          leading={<IconWell icon="location" tone="info" />}
+        />
+        {filterBar}
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import type { DevicePhoto } from '@/services/uploads/queuePhotos';
+import { formatCount } from '@/utils/formatText';
+import { getCoordinates } from '@/utils/mapRegion';
+
+export const PHOTO_SCHEMA = z.object({
+  tripId: z.string().nullable(),
+  pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+});
+
+export const NEW_PHOTOS_SCHEMA = PHOTO_SCHEMA.extend({
+  photos: z
+    .array(z.custom<DevicePhoto>())
+    .min(1, 'Take a photo, or choose some from your library.'),
+});
+
+export type NewPhotosValues = z.infer<typeof NEW_PHOTOS_SCHEMA>;
+
+/** Sets the trip of every photo, and the pin of those that have no location of their own. */
+export function applyTripAndPin({ photos, tripId, pin }: NewPhotosValues): DevicePhoto[] {
+  return photos.map(({ uri, fields }) => ({ uri, fields: { ...pin, ...fields, tripId } }));
+}
+
+export function countUnlocatedPhotos(photos: DevicePhoto[]): number {
+  return photos.filter(({ fields }) => !getCoordinates(fields)).length;
+}
+
+export function describePinUse(unlocatedCount: number): string {
+  const subject = unlocatedCount === 0 ? 'photos' : `the ${formatCount(unlocatedCount, 'photo')}`;
+  return `For ${subject} without a location. Guests never see your pins.`;
+}

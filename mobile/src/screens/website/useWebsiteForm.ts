@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { useZodForm, type ZodForm } from '@/components/form/useZodForm';
+import { waitForUploads } from '@/services/uploads/waitForUploads';
+import { type SitePage, useUpdateSitePage } from '@/services/websiteService';
+import { showSuccess } from '@/utils/feedback';
+import { createTextSchema } from '@/utils/fieldSchemas';
+
+const WEBSITE_SCHEMA = z.object({
+  heroPhotoId: z.string().nullable(),
+  headline: createTextSchema(100),
+  about: createTextSchema(5000),
+  galleryPhotoIds: z.array(z.string()),
+});
+
+type WebsiteValues = z.infer<typeof WEBSITE_SCHEMA>;
+
+export type WebsiteForm = ZodForm<WebsiteValues, WebsiteValues>;
+
+function getWebsiteValues({
+  heroPhotoId,
+  headline,
+  about,
+  galleryPhotos,
+}: SitePage): WebsiteValues {
+  return { heroPhotoId, headline, about, galleryPhotoIds: galleryPhotos.map(({ id }) => id) };
+}
+
+/** One form for the Home and Gallery tabs, so that both are published together. */
+export function useWebsiteForm(sitePage: SitePage): WebsiteForm {
+  const updateSitePage = useUpdateSitePage();
+  const form: WebsiteForm = useZodForm({
+    schema: WEBSITE_SCHEMA,
+    defaultValues: getWebsiteValues(sitePage),
+    onSubmit: async (values) => {
+      await waitForUploads(values.galleryPhotoIds.concat(values.heroPhotoId ?? []));
+      form.reset(getWebsiteValues(await updateSitePage.mutateAsync(values)));
+      showSuccess('Your website is up to date');
+    },
+  });
+  return form;
+}

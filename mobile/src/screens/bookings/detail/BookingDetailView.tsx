@@ -7,6 +7,7 @@ import { QueuedWriteCard } from '@/components/offline/QueuedWriteCard';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { MessagesRow } from '@/screens/messages/components/MessagesRow';
+import { BookingReview } from '@/screens/reviews/components/BookingReview';
 import { useQueuedBooking, useQueuedPayments } from '@/stores/writeQueueStore';
 import type { Booking, BookingDetail } from '@/types/models';
 import { describeOverlap } from '@/utils/describeConflict';
@@ -59,6 +60,7 @@ export function BookingDetailView({ booking, detail }: BookingDetailViewProps): 
           <QueuedWriteCard key={write.id} write={write} />
         ))}
         {booking.notes ? <NotesCard notes={booking.notes} /> : null}
+        {detail?.status === 'completed' && <BookingReview booking={detail} />}
         {detail && (
           <ListCard>
             <CrewRow booking={detail} />

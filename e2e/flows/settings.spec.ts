@@ -27,7 +27,7 @@ test('a new website address is saved after its effect is explained', async ({ ap
   await app.pressButton('Save details');
   await app.findText(/already shared stop working/).waitFor();
 
-  await app.answerDialog('Save changes');
+  await app.answerDialog('Change address');
 
   await expect(app.findText('Business details saved')).toBeVisible();
 });

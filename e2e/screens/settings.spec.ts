@@ -12,7 +12,7 @@ defineScreen('settings-business-effects', async (app) => {
   await app.fillFields({ Search: 'chicago' });
   await app.pressButton(/^Chicago/);
   await app.pressButton('Save details');
-  await app.findText('Before you save').waitFor();
+  await app.findText('Change the time zone?').waitFor();
 });
 
 defineScreen('settings-public-contact', async (app) => {

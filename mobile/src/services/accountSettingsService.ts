@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { endSession } from '@/stores/sessionStore';
+import { removeUserWrites } from '@/stores/writeQueueStore';
 import type { Schemas } from '@/types/models';
 import { callApi } from './apiClient';
 import type { Mutation } from './queryClient';
@@ -22,9 +23,10 @@ export function useChangePassword(): Mutation<Schemas['ChangePasswordDto']> {
   });
 }
 
-export function useDeleteAccount(): Mutation<Schemas['PasswordConfirmationDto']> {
+export function useDeleteAccount(userId: string): Mutation<Schemas['PasswordConfirmationDto']> {
   return useMutation({
     mutationFn: (body) =>
       callApi((api) => api.DELETE('/api/v1/account', { body })).then(endSession),
+    onSuccess: () => removeUserWrites(userId),
   });
 }

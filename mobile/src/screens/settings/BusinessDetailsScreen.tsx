@@ -10,19 +10,23 @@ import { useBusinessOptions, useUpdateBusiness } from '@/services/businessServic
 import { requestConfirmation } from '@/stores/confirmationStore';
 import type { Schemas } from '@/types/models';
 import { showSuccess } from '@/utils/feedback';
-import { listChangeEffects } from './listChangeEffects';
+import { type ChangeEffect, listChangeEffects } from './listChangeEffects';
 
 const TITLE = 'Business details';
 
-async function confirmEffects(effects: string[]): Promise<boolean> {
-  if (effects.length === 0) return true;
-  return requestConfirmation({
-    title: 'Before you save',
-    message: effects.join('\n\n'),
-    confirmLabel: 'Save changes',
-    cancelLabel: 'Keep editing',
-    isDestructive: false,
-  });
+/** Asks about one effect at a time, and stops at the first refusal. */
+async function confirmEffects(effects: ChangeEffect[]): Promise<boolean> {
+  for (const { subject, message } of effects) {
+    const isConfirmed = await requestConfirmation({
+      title: `Change the ${subject}?`,
+      message,
+      confirmLabel: `Change ${subject}`,
+      cancelLabel: 'Keep editing',
+      isDestructive: false,
+    });
+    if (!isConfirmed) return false;
+  }
+  return true;
 }
 
 function BusinessDetailsEditor({

@@ -38,7 +38,7 @@ export function PublicContactScreen({ navigation }: ScreenProps<'PublicContact'>
         tone="info"
         icon="eye"
         title="Guests see these"
-        message="They appear on your website and on each guest’s booking page. Leave one blank to hide it."
+        message="They appear on your website and booking pages. Leave one blank to hide it."
       />
       <TextField
         control={form.control}

@@ -4,6 +4,12 @@ import { convertToLocalTime, countMinutes, shiftTime } from '@/utils/localTime';
 
 type BusinessSettings = Pick<Business, 'slug' | 'timeZone' | 'currency'>;
 
+export interface ChangeEffect {
+  /** Completes "Change the …". */
+  subject: string;
+  message: string;
+}
+
 const EXAMPLE_START = '2000-01-01T07:00';
 
 function describeTimeZoneChange(currentZone: string, newZone: string): string {
@@ -21,20 +27,28 @@ function describeTimeZoneChange(currentZone: string, newZone: string): string {
 }
 
 /** Explains, in the user's words, the changes that affect existing links, bookings or prices. */
-export function listChangeEffects(current: BusinessSettings, revised: BusinessSettings): string[] {
-  const effects: string[] = [];
+export function listChangeEffects(
+  current: BusinessSettings,
+  revised: BusinessSettings,
+): ChangeEffect[] {
+  const effects: ChangeEffect[] = [];
   if (revised.slug !== current.slug) {
-    effects.push(
-      `Your website’s link will end in “${revised.slug}”. Links to your site and reports that you’ve already shared stop working. Guests’ booking links still work.`,
-    );
+    effects.push({
+      subject: 'address',
+      message: `Your website’s link will end in “${revised.slug}”. Links to your site that you’ve already shared stop working. Guests’ booking links still work.`,
+    });
   }
   if (revised.timeZone !== current.timeZone) {
-    effects.push(describeTimeZoneChange(current.timeZone, revised.timeZone));
+    effects.push({
+      subject: 'time zone',
+      message: describeTimeZoneChange(current.timeZone, revised.timeZone),
+    });
   }
   if (revised.currency !== current.currency) {
-    effects.push(
-      `Trip prices aren’t converted: 400 ${current.currency} becomes 400 ${revised.currency}.`,
-    );
+    effects.push({
+      subject: 'currency',
+      message: `Trip prices aren’t converted: 400 ${current.currency} becomes 400 ${revised.currency}.`,
+    });
   }
   return effects;
 }

@@ -66,7 +66,7 @@ export function BusinessFields({
           <ListCard>
             <ListRow
               title={fixedCurrency}
-              subtitle="Fixed, because you have bookings in this currency"
+              subtitle="Fixed since your first booking"
               leading={<IconWell icon="lock-closed-outline" />}
             />
           </ListCard>

@@ -9,6 +9,7 @@ import { useSyncSummary } from '@/screens/connections/useSyncSummary';
 export function SetupRows(): ReactElement {
   const navigation = useNavigation();
   const canManageTeam = usePermission('manageTeam');
+  const canManagePayments = usePermission('managePayments');
   const syncSummary = useSyncSummary();
   return (
     <ListCard>
@@ -23,6 +24,13 @@ export function SetupRows(): ReactElement {
           title="Team"
           leading={<IconWell icon="people-outline" />}
           onPress={() => navigation.navigate('Team')}
+        />
+      )}
+      {canManagePayments && (
+        <ListRow
+          title="Payments setup"
+          leading={<IconWell icon="card-outline" />}
+          onPress={() => navigation.navigate('PaymentsSetup')}
         />
       )}
     </ListCard>

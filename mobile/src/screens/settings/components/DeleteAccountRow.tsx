@@ -11,8 +11,9 @@ import { DeletionSheet } from './DeletionSheet';
 import { DestructiveRow } from './DestructiveRow';
 
 export function DeleteAccountRow(): ReactElement {
-  const ownerMemberships = useAccount().memberships.filter(({ role }) => role === 'owner');
-  const deleteAccount = useDeleteAccount();
+  const { user, memberships } = useAccount();
+  const ownerMemberships = memberships.filter(({ role }) => role === 'owner');
+  const deleteAccount = useDeleteAccount(user.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
 

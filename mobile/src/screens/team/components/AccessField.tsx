@@ -18,13 +18,13 @@ const ROLE_OPTIONS = [
     role: 'guide',
     icon: 'boat-outline',
     tone: 'info',
-    description: 'Sees every booking, runs their own trips and sets their own hours',
+    description: 'Sees every booking and runs their own trips',
   },
   {
     role: 'mate',
     icon: 'help-buoy-outline',
     tone: 'success',
-    description: 'Sees and works only the trips that you assign to them',
+    description: 'Sees only the trips you assign',
   },
 ] as const;
 

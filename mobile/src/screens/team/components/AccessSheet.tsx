@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { FormError } from '@/components/form/FormError';
 import { SubmitButton } from '@/components/form/SubmitButton';
@@ -18,7 +19,7 @@ interface AccessSheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** `children` are further actions, below the submit button. */
+/** `children` are further actions. Save replaces them after an edit, which they would discard. */
 export function AccessSheet({
   title,
   email,
@@ -36,12 +37,12 @@ export function AccessSheet({
       showSuccess('Changes saved');
     },
   });
+  const { isDirty } = useFormState({ control: form.control });
   return (
     <Sheet title={title} subtitle={email ?? undefined} onClose={onClose}>
       <AccessField control={form.control} name="access" />
       <FormError form={form} />
-      <SubmitButton form={form} label="Save changes" />
-      {children}
+      {isDirty ? <SubmitButton form={form} label="Save changes" /> : children}
     </Sheet>
   );
 }

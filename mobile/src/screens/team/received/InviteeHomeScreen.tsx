@@ -44,7 +44,7 @@ export function InviteeHomeScreen(): ReactElement {
           <ListCard>
             <ListRow
               title="Create a business"
-              subtitle="Take bookings and get your own website"
+              subtitle="Take bookings on your own website"
               leading={<IconWell icon="boat-outline" tone="info" />}
               onPress={() => navigation.navigate('CreateBusiness')}
             />

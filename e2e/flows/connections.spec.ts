@@ -29,7 +29,7 @@ async function openConnectionsFromCalendar(app: AppDriver) {
   await app.pressButton(/^Calendar connections/i);
 }
 
-test('acceptance check 5: an external busy time refuses a public request', async ({ app }) => {
+test('acceptance 5: an external busy time refuses a public request', async ({ app }) => {
   const owner = await createOwnerFixture();
   const trip = await createTripFixture(owner, { durationHours: 2 });
   const rules = [{ weekday: new Date(BUSY_DATE).getUTCDay(), start: '06:00', end: '20:00' }];
@@ -57,9 +57,7 @@ test('acceptance check 5: an external busy time refuses a public request', async
   await expect(publicRequest).rejects.toThrow('"statusCode":409');
 });
 
-test('acceptance check 6: switching a Google calendar off removes its busy times', async ({
-  app,
-}) => {
+test('acceptance 6: switching a Google calendar off removes its busy times', async ({ app }) => {
   const owner = await createOwnerFixture();
   await app.openAs(owner, `/calendar?date=${BUSY_DATE}`);
   await openConnectionsFromCalendar(app);

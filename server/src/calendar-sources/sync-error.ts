@@ -14,6 +14,8 @@ const DESCRIPTIONS_BY_CODE = {
   UNKNOWN_TIME_ZONE: 'An event uses a time zone that we don’t know. Fix it on the other calendar.',
   TOO_MANY_OCCURRENCES:
     'This calendar has too many events, or one that repeats too often. The limit is 20,000.',
+  PARSE_TIMEOUT:
+    'This calendar took more than 20 seconds to read. It may have too many repeating events.',
   GOOGLE_RECONNECT: 'Google signed Skiffbook out. Reconnect to keep this calendar in sync.',
   GOOGLE_FORBIDDEN: 'Your Google account no longer has access to this calendar.',
   GOOGLE_UNAVAILABLE: 'Google Calendar isn’t answering. We’ll keep trying.',

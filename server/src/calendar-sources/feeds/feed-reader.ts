@@ -14,7 +14,7 @@ export class FeedReader implements OnApplicationShutdown {
   private readonly pool = new Piscina<ParseTask, ParseResult>({
     filename: new URL('./parse-feed.worker.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: 2,
+    maxThreads: 4,
     idleTimeout: 20 * 60_000,
     resourceLimits: { maxOldGenerationSizeMb: 512 },
   });
@@ -25,7 +25,7 @@ export class FeedReader implements OnApplicationShutdown {
     const body = await downloadFeed(url, this.options.calendars);
     const signal = AbortSignal.timeout(PARSE_TIMEOUT_MS);
     const result = await this.pool.run({ body, settings }, { signal }).catch((error: unknown) => {
-      throw signal.aborted ? new SyncError('TOO_MANY_OCCURRENCES') : error;
+      throw signal.aborted ? new SyncError('PARSE_TIMEOUT') : error;
     });
     if (!Array.isArray(result)) throw new SyncError(result.code, result.detail);
     return result;

@@ -25,7 +25,7 @@ const DURATION_PATTERN =
 /** Parses a DATE or DATE-TIME by its shape, because feeds often omit or misstate VALUE. */
 export function parseLocalTime(value: string): LocalTime & { isUtc: boolean } {
   const [, year, month, day, hours, minutes = '00', seconds = '00', utcMark] =
-    TIME_PATTERN.exec(value) ?? [];
+    TIME_PATTERN.exec(value.replaceAll(' ', '')) ?? [];
   const dateMs = Date.parse(`${year}-${month}-${day}T00:00Z`);
   const timeMs = Date.parse(`1970-01-01T${hours ?? '00'}:${minutes}Z`) + Number(seconds) * 1000;
   // Date.parse accepts 30 February, as a day in March.

@@ -47,14 +47,25 @@ export class SyncRepository {
     return rowCount > 0;
   }
 
+  /** Writes only the difference, because most polls find a calendar unchanged. */
   async replaceBusyTimes(sourceId: string, periods: BusyPeriod[]): Promise<void> {
     await this.database.executeStatement(sql`
-      WITH deleted AS (DELETE FROM busy_times WHERE source_id = ${sourceId})
+      WITH fetched AS (
+        SELECT "externalId" AS external_id, "allDay" AS all_day,
+          to_timestamp("startMs" / 1000) AS start_at, to_timestamp("endMs" / 1000) AS end_at
+        FROM json_to_recordset(${JSON.stringify(periods)})
+          AS ("externalId" text, "startMs" float8, "endMs" float8, "allDay" boolean)
+      ), compared AS (
+        SELECT stored.id AS stored_id, fetched.*
+        FROM (SELECT * FROM busy_times WHERE source_id = ${sourceId}) stored
+        FULL JOIN fetched USING (external_id, start_at, end_at, all_day)
+      ), deleted AS (
+        DELETE FROM busy_times
+        WHERE id IN (SELECT stored_id FROM compared WHERE external_id IS NULL)
+      )
       INSERT INTO busy_times (source_id, external_id, start_at, end_at, all_day)
-      SELECT ${sourceId}, "externalId",
-        to_timestamp("startMs" / 1000), to_timestamp("endMs" / 1000), "allDay"
-      FROM json_to_recordset(${JSON.stringify(periods)})
-        AS ("externalId" text, "startMs" float8, "endMs" float8, "allDay" boolean)`);
+      SELECT ${sourceId}, external_id, start_at, end_at, all_day
+      FROM compared WHERE stored_id IS NULL`);
   }
 
   async recordFailure(attempt: SyncAttempt, lastError: string): Promise<void> {

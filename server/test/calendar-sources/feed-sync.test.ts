@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import sql from 'sql-template-tag';
 import { describe, expect, it, vi } from 'vitest';
 import { SyncScheduler } from '../../src/calendar-sources/sync/sync-scheduler.js';

@@ -35,6 +35,7 @@ it.each([
   ['a DURATION in hours', ['DTSTART:20270313T120000', 'DURATION:PT24H'], '13T17:00/14T17:00'],
   ['ISO separators', ['DTSTART:2027-03-10T12:00:00Z', 'DURATION:PT1H'], NOON_RANGE],
   ['lower-case names', ['dtstart:20270310T120000Z', 'duration:PT1H'], NOON_RANGE],
+  ['a space before a fold', ['DTSTART:202703 ', ' 10T120000Z', 'DURATION:PT1H'], NOON_RANGE],
   [
     'a prefixed TZID',
     ['DTSTART;TZID=/a.test/America/Denver:20270310T050000', 'DURATION:PT1H'],

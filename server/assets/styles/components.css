@@ -110,6 +110,7 @@
   .fact {
     display: flex;
     gap: 14px;
+    font-size: 0.9375rem;
     line-height: 1.5;
   }
 

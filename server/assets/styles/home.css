@@ -1,10 +1,10 @@
 .hero {
   --link: var(--on-primary);
+  --picture-height: clamp(300px, 88vw, 480px);
   position: relative;
   display: flex;
   align-items: flex-end;
-  min-height: clamp(480px, 41vw, 620px);
-  padding-block: 150px clamp(32px, 6vw, 84px);
+  padding-block: calc(var(--picture-height) - 56px) clamp(32px, 6vw, 84px);
   background: var(--navy);
   color: var(--on-primary);
   isolation: isolate;
@@ -14,9 +14,9 @@
 .hero::after {
   position: absolute;
   z-index: -1;
-  inset: 0;
+  top: 0;
   width: 100%;
-  height: 100%;
+  height: var(--picture-height);
   object-fit: cover;
 }
 
@@ -24,8 +24,8 @@
 .hero::after {
   content: '';
   background:
-    linear-gradient(rgb(15 27 69 / 75%), rgb(15 27 69 / 55%) 90px, transparent 190px),
-    linear-gradient(transparent 15%, rgb(15 27 69 / 62%) 50%, rgb(15 27 69 / 88%));
+    linear-gradient(rgb(15 27 69 / 75%), rgb(15 27 69 / 58%) 80px, transparent 150px),
+    linear-gradient(transparent 66%, rgb(15 27 69 / 75%) 84%, var(--navy) 99%);
 }
 
 .hero-content {
@@ -96,11 +96,13 @@
 }
 
 .search-form {
-  --link: var(--primary);
+  --link: var(--info);
   display: flex;
   gap: 6px;
+  max-width: 420px;
   margin-top: 8px;
   padding: 6px;
+  border: 1px solid var(--input-border);
   border-radius: 18px;
   background: var(--surface);
 }
@@ -120,7 +122,44 @@
   margin: 24px auto 0;
 }
 
+/* One, two or four cards would leave most of a three-column row empty. */
+@media (min-width: 720px) {
+  .card-grid:has(> .listing:is(:nth-child(2), :nth-child(4)):last-child) {
+    grid-template-columns: repeat(2, 1fr);
+  }
+
+  .listing:only-child {
+    grid-column: 1 / -1;
+    grid-template: auto / 1fr 1fr;
+  }
+
+  .listing:only-child .card-cover {
+    height: 100%;
+  }
+
+  .listing:only-child .card-body {
+    gap: 10px;
+    padding: clamp(20px, 3vw, 40px);
+  }
+
+  .listing:only-child h3 {
+    font-size: 1.5rem;
+  }
+}
+
+@media (min-width: 1240px) {
+  .card-grid:has(> .listing:nth-child(4):last-child) {
+    grid-template-columns: repeat(4, 1fr);
+  }
+}
+
 @media (min-width: 900px) {
+  .hero {
+    --picture-height: 100%;
+    min-height: clamp(480px, 39vw, 620px);
+    padding-top: 140px;
+  }
+
   .hero::after {
     background:
       linear-gradient(rgb(15 27 69 / 75%), rgb(15 27 69 / 55%) 60px, transparent 170px),

@@ -151,6 +151,8 @@
     padding-inline: 10px;
   }
 
+  /* Booking pages have no button after the links, and show only the way back. */
+  .site-nav:last-child,
   .site-nav:has(a:only-child) {
     display: none;
   }

@@ -9,6 +9,7 @@ import { StylesheetController } from './assets/stylesheet.controller.js';
 import { BookingFormController } from './booking-form/booking-form.controller.js';
 import { DirectoryController } from './directory/directory.controller.js';
 import { DirectoryRepository } from './directory/directory.repository.js';
+import { GalleryModule } from './gallery/gallery.module.js';
 import { GuestBookingModule } from './guest-booking/guest-booking.module.js';
 import { GuidesModule } from './guides/guides.module.js';
 import { GuideHomeController } from './home/guide-home.controller.js';
@@ -27,6 +28,7 @@ import { TripPageController } from './trips/trip-page.controller.js';
     AvailabilityModule,
     BookingsModule,
     CalendarSourcesModule,
+    GalleryModule,
     GuestBookingModule,
     GuidesModule,
     PublicBookingsModule,

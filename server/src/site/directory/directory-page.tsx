@@ -71,7 +71,7 @@ export function DirectoryPage({ url, search, guides, children }: DirectoryPagePr
       metadata={{ url, description: DESCRIPTION, structuredData }}
       hasHero
     >
-      <Hero image={null} scene="dusk">
+      <Hero image={null} scene="offshore">
         <h1>{TITLE}</h1>
         <p>{DESCRIPTION}</p>
         <form class="search-form" role="search" action="/#guides">
@@ -81,7 +81,7 @@ export function DirectoryPage({ url, search, guides, children }: DirectoryPagePr
             name="q"
             value={search}
             maxLength={MAX_SEARCH_LENGTH}
-            placeholder="Place, fish or guide"
+            placeholder="Place or species"
             aria-label="Search guides"
           />
           <button class="button">Search</button>

@@ -3,6 +3,7 @@ import type { VNode } from 'preact';
 import { Hero } from '../components/hero.js';
 import { HomeWaters } from '../components/home-waters.js';
 import { Icon } from '../components/icon.js';
+import { GallerySection } from '../gallery/gallery-section.js';
 import { GuideLayout } from '../layout/guide-layout.js';
 import { LatestReportsSection } from '../reports/latest-reports-section.js';
 import { LatestReviewsSection } from '../reviews/latest-reviews-section.js';
@@ -44,6 +45,7 @@ export function GuideHomePage({
       </Hero>
       <TripsSection guide={guide} trips={content.trips} nextOpenDates={nextOpenDates} />
       <AboutSection guide={guide} content={content} />
+      <GallerySection guide={guide} images={content.galleryImages} />
       <LatestReportsSection guide={guide} reports={reports} />
       <LatestReviewsSection guide={guide} reviews={reviews} />
     </GuideLayout>

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../common/database/database.js';
-import { selectImage, type StoredImage } from '../../photos/stored-image.js';
+import { selectGalleryImages, selectImage, type StoredImage } from '../../photos/stored-image.js';
 import type { RatingDto } from '../../reviews/dto/review-summary.dto.js';
 import { RATING_COLUMNS } from '../../reviews/rating-columns.js';
+import { GALLERY_SECTION_SIZE } from '../gallery/gallery-section.js';
 import { PUBLIC_TRIP_COLUMNS, type PublicTrip } from '../trips/public-trip.js';
 
 export interface HomeContent extends RatingDto {
@@ -11,6 +12,7 @@ export interface HomeContent extends RatingDto {
   headline: string | null;
   about: string | null;
   heroImage: StoredImage | null;
+  galleryImages: StoredImage[];
   trips: PublicTrip[];
 }
 
@@ -22,6 +24,7 @@ export class GuideHomeRepository {
     return this.database.queryRow(sql`
       SELECT rating.*, nullif(page.headline, '') AS headline, nullif(page.about, '') AS about,
         ${selectImage(sql`page.hero_photo_id`)} AS "heroImage",
+        ${selectGalleryImages(sql`${businessId}`, GALLERY_SECTION_SIZE)} AS "galleryImages",
         (
           SELECT coalesce(json_agg(public_trip ORDER BY trip.created_at), '[]')
           FROM trips trip CROSS JOIN LATERAL (SELECT ${PUBLIC_TRIP_COLUMNS}) public_trip

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { NextOpenDate } from '../../availability/slots.repository.js';
+import type { NextOpenDateDto } from '../../availability/dto/slot.dto.js';
 import { SlotsService } from '../../availability/slots.service.js';
 import { createGuestActor } from '../../common/access/create-guest-actor.js';
 import type { PublicReportSummary } from '../../reports/public-reports.repository.js';
@@ -17,7 +17,7 @@ const EMPTY_PAGE = { items: [] };
 export interface GuideHome {
   guide: Guide;
   content: HomeContent;
-  nextOpenDates: NextOpenDate[];
+  nextOpenDates: NextOpenDateDto[];
   reports: PublicReportSummary[];
   reviews: ReviewDto[];
 }

@@ -1,6 +1,6 @@
 import { calendarOutline, flash } from 'ionicons/icons';
 import type { VNode } from 'preact';
-import type { NextOpenDate } from '../../availability/slots.repository.js';
+import type { NextOpenDateDto } from '../../availability/dto/slot.dto.js';
 import { formatMoney } from '../../common/format/format-money.js';
 import { formatDate } from '../../common/format/format-time.js';
 import { ContactButtons } from '../components/contact-buttons.js';
@@ -20,7 +20,7 @@ import type { GuideTrip } from '../trips/public-trips.service.js';
 interface TripsSectionProps {
   guide: Guide;
   trips: PublicTrip[];
-  nextOpenDates: NextOpenDate[];
+  nextOpenDates: NextOpenDateDto[];
 }
 
 function TripCard({
@@ -65,7 +65,7 @@ export function TripsSection({ guide, trips, nextOpenDates }: TripsSectionProps)
   return (
     <Section id="trips" title="Trips">
       {trips.length > 0 ? (
-        <div class="card-grid trip-grid">
+        <div class="card-grid">
           {trips.map((trip) => (
             <TripCard guide={guide} trip={trip} nextOpenDate={datesByTripId.get(trip.id)} />
           ))}

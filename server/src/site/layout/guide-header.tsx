@@ -1,4 +1,6 @@
+import { chevronBack } from 'ionicons/icons';
 import type { VNode } from 'preact';
+import { Icon } from '../components/icon.js';
 import type { Guide } from '../guides/guide.js';
 
 type GuideSection = 'Trips' | 'Reports' | 'Gallery' | 'Reviews';
@@ -23,10 +25,12 @@ function listLinks(guide: Guide): { label: GuideSection; href: string }[] {
 }
 
 export function GuideHeader({ guide, section, hasHero }: GuideHeaderProps): VNode {
+  const isBooking = section === 'Trips';
   return (
     <header class={hasHero ? 'site-header site-header-overlay' : 'site-header'}>
       <div class="container site-header-row">
         <a class="brand" href={guide.path}>
+          {isBooking && <Icon icon={chevronBack} />}
           <span>{guide.name}</span>
         </a>
         <nav class="site-nav" aria-label="Website">
@@ -36,7 +40,7 @@ export function GuideHeader({ guide, section, hasHero }: GuideHeaderProps): VNod
             </a>
           ))}
         </nav>
-        {section !== 'Trips' && (
+        {!isBooking && (
           <a class="button button-small" href={`${guide.path}#trips`}>
             Book a trip
           </a>

@@ -2,6 +2,7 @@ import { flash } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { Cover, getCoverPreviewPath } from '../components/cover.js';
 import { Pill } from '../components/pill.js';
+import { PhotoGrid } from '../gallery/photo-grid.js';
 import type { PageMetadata } from '../layout/document.js';
 import { GuideLayout } from '../layout/guide-layout.js';
 import { buildTripAddress, formatTripFacts } from './public-trip.js';
@@ -35,6 +36,7 @@ function buildTripMetadata({ guide, trip }: GuideTrip): PageMetadata {
 
 export function TripPage(props: SlotPickerProps): VNode {
   const { guide, trip } = props;
+  const [coverImage, ...otherImages] = trip.images;
   return (
     <GuideLayout
       guide={guide}
@@ -44,7 +46,7 @@ export function TripPage(props: SlotPickerProps): VNode {
     >
       <div class="container trip-layout">
         <div class="stack">
-          <Cover image={trip.images[0]} scene={trip.coverScene} variant="trip" />
+          <Cover image={coverImage} scene={trip.coverScene} variant="trip" />
           <div class="stack tight">
             <div class="cluster spread">
               <h1>{trip.title}</h1>
@@ -62,6 +64,7 @@ export function TripPage(props: SlotPickerProps): VNode {
         </div>
         <div class="stack trip-about">
           {trip.description && <p class="multiline">{trip.description}</p>}
+          {otherImages.length > 0 && <PhotoGrid images={otherImages} subject={trip.title} />}
           <TripDetails guide={guide} trip={trip} />
         </div>
       </div>

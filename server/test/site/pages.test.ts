@@ -1,0 +1,231 @@
+import { gzipSync } from 'node:zlib';
+import { describe, expect, it } from 'vitest';
+import { seedEmptyDatabase } from '../../dev/seed/seed-database.js';
+import { createOwnerFixture } from '../support/account-fixtures.js';
+import { createBusinessFixture, createTripFixture } from '../support/booking-fixtures.js';
+import {
+  createWebsiteFixture,
+  getPage,
+  listMatches,
+  postPublicBooking,
+} from '../support/site-fixtures.js';
+import { createTestApp } from '../support/test-app.js';
+
+const app = await createTestApp({ environment: { PUBLIC_URL: 'http://skiffbook.test' } });
+await seedEmptyDatabase(app.nestApp);
+
+const CARD_TITLE_PATTERN = /class="card-link" href="\/guides\/[^/"]+(?:\/trips\/[^"]+)?">([^<]+)/g;
+
+async function listSitemapPaths() {
+  const { text } = await getPage(app, '/sitemap.xml').buffer().expect(200);
+  return [...text.matchAll(/(?<=<loc>)[^<]+/g)].map(([url]) => new URL(url).pathname);
+}
+
+async function getStructuredData(path: string) {
+  const { text } = await getPage(app, path).expect(200);
+  const [json = ''] = listMatches(text, /<script type="application\/ld\+json">(.*?)<\/script>/g);
+  return JSON.parse(json);
+}
+
+async function getCompressedSize(path: string) {
+  return gzipSync((await getPage(app, path).expect(200)).text).length;
+}
+
+describe("a guide's home page", () => {
+  it('has a headline before anything is edited', async () => {
+    const { business } = await createOwnerFixture(app);
+
+    const { text } = await getPage(app, `/guides/${business.slug}`);
+
+    expect(text).toContain('<h1>Go fishing with Pine Island Charters</h1>');
+  });
+
+  it('lists only active trips', async () => {
+    const { owner, homePath } = await createWebsiteFixture(app);
+    await createTripFixture(owner, { title: 'Winter Sheepshead', active: false });
+
+    const { text } = await getPage(app, homePath);
+
+    expect(listMatches(text, CARD_TITLE_PATTERN)).toEqual(['Half-Day Inshore']);
+  });
+
+  it('ignores the case of the slug', async () => {
+    await createOwnerFixture(app, { slug: 'boca-grande' });
+
+    expect((await getPage(app, '/guides/Boca-Grande')).status).toBe(200);
+  });
+
+  it('has an absolute raster image for link previews', async () => {
+    const { homePath } = await createWebsiteFixture(app);
+
+    const { text } = await getPage(app, homePath);
+
+    expect(listMatches(text, /property="og:image" content="([^"]+)"/g)).toEqual([
+      'http://skiffbook.test/assets/art/sunrise.jpg',
+    ]);
+  });
+
+  it('keeps markup in a name inside the structured data', async () => {
+    const { business } = await createOwnerFixture(app, { name: 'Hook </script> & Line' });
+
+    expect(await getStructuredData(`/guides/${business.slug}`)).toMatchObject({
+      '@type': 'LocalBusiness',
+      name: 'Hook </script> & Line',
+    });
+  });
+});
+
+describe('a trip page', () => {
+  it('has its price in major units in the structured data', async () => {
+    const { tripPath } = await createWebsiteFixture(app);
+
+    expect((await getStructuredData(tripPath)).offers).toMatchObject({
+      price: 400,
+      priceCurrency: 'USD',
+    });
+  });
+
+  it('omits the meeting point and instructions', async () => {
+    const { owner, homePath } = await createWebsiteFixture(app);
+    const trip = await createTripFixture(owner, {
+      meetingPoint: 'Private dock',
+      guestInstructions: 'Gate code',
+    });
+
+    const { text } = await getPage(app, `${homePath}/trips/${trip.id}`).expect(200);
+
+    expect(text).not.toMatch(/Private dock|Gate code/);
+  });
+
+  it('is a 404 for an inactive trip', async () => {
+    const { owner, homePath } = await createWebsiteFixture(app);
+    const trip = await createTripFixture(owner, { active: false });
+
+    expect((await getPage(app, `${homePath}/trips/${trip.id}`)).status).toBe(404);
+  });
+
+  it("is a 404 under another guide's slug", async () => {
+    const { homePath } = await createWebsiteFixture(app);
+    const { trip } = await createBusinessFixture(app);
+
+    expect((await getPage(app, `${homePath}/trips/${trip.id}`)).status).toBe(404);
+  });
+});
+
+describe('the directory', async () => {
+  const owner = await createOwnerFixture(app, {
+    name: 'O’Brien Drift Boats',
+    homeWaters: 'Río Limay, Argentina',
+  });
+  await createTripFixture(owner, { title: 'Canyon Float', species: ['Steelhead'] });
+
+  it.each(["o'brien", '  RIO limay ', 'Argentina, steelhead', 'canyon'])(
+    'finds a guide by "%s"',
+    async (search) => {
+      const { text } = await getPage(app, '/').query({ q: search });
+
+      expect(listMatches(text, CARD_TITLE_PATTERN)).toEqual(['O’Brien Drift Boats']);
+    },
+  );
+
+  it.each(['walleye', '%', '\\'])('has no match for "%s"', async (search) => {
+    expect((await getPage(app, '/').query({ q: search })).text).toContain('No guides match');
+  });
+
+  it('omits a guide without an active trip', async () => {
+    await createOwnerFixture(app, { name: 'Kodiak Halibut' });
+
+    expect((await getPage(app, '/?q=kodiak')).text).toContain('No guides match');
+  });
+
+  it('continues a search on the next page after 12 guides', async () => {
+    for (const letter of 'abcdefghijklm') {
+      await createBusinessFixture(app, { name: `Yukon ${letter}`, slug: `yukon-${letter}` });
+    }
+    const [nextPath = ''] = listMatches(
+      (await getPage(app, '/?q=yukon')).text,
+      /rel="next" href="([^#]+)/g,
+    );
+
+    const { text } = await getPage(app, nextPath.replace('&amp;', '&'));
+
+    expect(listMatches(text, CARD_TITLE_PATTERN)).toEqual(['Yukon m']);
+  });
+});
+
+describe('search engines', () => {
+  it('get the home page and active trips of a guide in the sitemap', async () => {
+    const { owner, homePath, tripPath } = await createWebsiteFixture(app);
+    await createTripFixture(owner, { active: false });
+
+    const paths = await listSitemapPaths();
+
+    expect(paths.filter((path) => path.startsWith(homePath))).toEqual([homePath, tripPath]);
+  });
+
+  it('find the sitemap in robots.txt', async () => {
+    expect((await getPage(app, '/robots.txt')).text).toContain(
+      'Sitemap: http://skiffbook.test/sitemap.xml',
+    );
+  });
+
+  it('may not index a booking page, which sends no referrer', async () => {
+    const { trip } = await createWebsiteFixture(app);
+    const { body } = await postPublicBooking(app, trip);
+
+    const { headers } = await getPage(app, new URL(body.url).pathname);
+
+    expect(headers).toMatchObject({
+      'x-robots-tag': 'noindex, nofollow',
+      'referrer-policy': 'no-referrer',
+    });
+  });
+});
+
+describe('every page', () => {
+  it('is under 40 KB compressed with its stylesheet', async () => {
+    const paths = (await listSitemapPaths()).filter(
+      (path) => path === '/' || path.startsWith('/guides/pine-island-charters'),
+    );
+
+    const pageSizes = await Promise.all(paths.map(getCompressedSize));
+
+    expect(paths.length).toBeGreaterThan(6);
+    expect(Math.max(...pageSizes) + (await getCompressedSize('/assets/site.css'))).toBeLessThan(
+      40_000,
+    );
+  });
+
+  it('is sent compressed', async () => {
+    expect((await getPage(app, '/')).headers['content-encoding']).toBe('gzip');
+  });
+
+  it('is not upgraded to HTTPS when PUBLIC_URL is plain HTTP', async () => {
+    const { headers } = await getPage(app, '/');
+
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+  });
+
+  it('loads its fonts from this server', async () => {
+    const { text } = await getPage(app, '/assets/site.css');
+    const [fontPath] = listMatches(text, /url\(\.(\/files\/[^)]+\.woff2)\)/g);
+
+    expect((await getPage(app, `/assets${fontPath}`)).type).toBe('font/woff2');
+  });
+});
+
+it.each([
+  '/unknown',
+  '/guides/unknown',
+  '/guides/pine-island-charters/trips/1',
+  '/assets/art/unknown.svg',
+])('renders the 404 page for %s', async (path) => {
+  expect((await getPage(app, path).expect(404)).text).toContain('<h1>Page not found</h1>');
+});
+
+it.each(['/guides/%E0%A4', '/guides/%00', '/guides/pine-island-charters/reviews?cursor=x'])(
+  'renders the 400 page for %s',
+  async (path) => {
+    expect((await getPage(app, path).expect(400)).text).toContain('We could not read that request');
+  },
+);

@@ -3,6 +3,7 @@ import { MAIL_INBOX_URL } from './environment';
 
 interface ReceivedEmail {
   to: { address: string }[];
+  replyTo?: { address: string }[];
   subject: string;
   text: string;
   html: string;

@@ -41,6 +41,12 @@ export class DateOverridesRepository {
       WHERE id = ${id} AND business_id = ${businessId}`);
   }
 
+  async existsOutsideScope(scope: HoursScope, id: string): Promise<boolean> {
+    const rowCount = await this.database.executeStatement(sql`
+      SELECT FROM date_overrides WHERE id = ${id} AND NOT (${matchHoursScope(scope)})`);
+    return rowCount > 0;
+  }
+
   countBookings(scope: HoursScope, dates: DateRangeQueryDto): Promise<BookingCountDto> {
     const range = convertDatesToSqlRange(dates, scope.timeZone);
     return this.database.queryRow(countBookings(scope, range));

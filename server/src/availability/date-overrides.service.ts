@@ -45,6 +45,9 @@ export class DateOverridesService {
     const scope = await this.availabilityService.resolveScope(member, userId);
     assertDateOrder(request);
     assertValidWindows(windows, `startDate ${startDate}`);
+    if (await this.overridesRepository.existsOutsideScope(scope, id)) {
+      throw new NotFoundError('DateOverride', id);
+    }
     return this.database.runInTransaction(async () => {
       await this.overridesRepository.deleteOverride(scope, id);
       const override = { id, startDate, endDate, windows: sortWindows(windows) };

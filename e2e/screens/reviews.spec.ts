@@ -1,8 +1,6 @@
 import { createBusinessFixture, createOwnerFixture } from '../support/api';
 import { defineScreen } from '../support/defineScreen';
-import { createCompletedBookingFixture, getSeedWebsiteUrl } from '../support/website';
-
-const PAGE_OPTIONS = { widths: [1440, 390, 320], fullPage: true };
+import { createCompletedBookingFixture, getSeedWebsiteUrl, PAGE_OPTIONS } from '../support/website';
 
 defineScreen('reviews', async (app) => {
   await app.openAsSeedOwner('/reviews');

@@ -6,9 +6,8 @@ import {
   fillGuestDetails,
   getSeedWebsiteUrl,
   OPEN_DATE,
+  PAGE_OPTIONS,
 } from '../support/website';
-
-const PAGE_OPTIONS = { widths: [1440, 390, 320], fullPage: true };
 
 defineScreen('site-directory', ({ page }) => page.goto(SERVER_URL), PAGE_OPTIONS);
 

@@ -3,12 +3,15 @@ import {
   type Account,
   callApi,
   createBookingFixture,
-  createBusinessFixture,
   generateEmail,
   getRelativeDate,
   getSeedAccount,
 } from './api';
+import { createOpenBusinessFixture } from './availability';
 import { SERVER_URL } from './environment';
+
+/** The screenshot options of a web page. */
+export const PAGE_OPTIONS = { widths: [1440, 390, 320], fullPage: true };
 
 /** A date that is past the default notice period. */
 export const OPEN_DATE = getRelativeDate(10);
@@ -20,13 +23,7 @@ export async function getSeedWebsiteUrl(): Promise<string> {
 
 /** A business with one four-hour trip, open every day from 06:00 to 12:00. */
 export async function createWebsiteFixture({ instantBook = true } = {}) {
-  const { owner, trip } = await createBusinessFixture();
-  const rules = Array.from({ length: 7 }, (_, weekday) => ({
-    weekday,
-    start: '06:00',
-    end: '12:00',
-  }));
-  await callApi(owner, 'PUT', '/availability', { instantBook, rules });
+  const { owner, trip } = await createOpenBusinessFixture({ instantBook });
   const websiteUrl = `${SERVER_URL}/guides/${owner.slug}`;
   const tripUrl = `${websiteUrl}/trips/${trip.id}`;
   return {
@@ -50,5 +47,6 @@ export async function createCompletedBookingFixture(owner: Account, trip: { id: 
   const { id } = await createBookingFixture(owner, trip, {
     localStart: `${getRelativeDate(-2)}T08:00`,
   });
-  return callApi(owner, 'POST', `/bookings/${id}/complete`);
+  await callApi(owner, 'POST', `/bookings/${id}/complete`);
+  return callApi(owner, 'GET', `/bookings/${id}`);
 }

@@ -1,0 +1,68 @@
+import { callApi, createOwnerFixture, getSeedAccount } from '../support/api';
+import { defineScreen } from '../support/defineScreen';
+import { SERVER_URL } from '../support/environment';
+
+const PAGE_OPTIONS = { widths: [1280, 390, 320], fullPage: true };
+
+defineScreen('reports', async (app) => {
+  const { items } = await callApi(await getSeedAccount('sam'), 'GET', '/reports?status=published');
+  await app.openAsSeedOwner(`/reports?liveReportId=${items[0].id}`);
+  await app.findText('Your report is live').waitFor();
+});
+
+defineScreen('reports-empty', async (app) => {
+  await app.openAs(await createOwnerFixture(), '/reports');
+  await app.findButton('Write a report').waitFor();
+});
+
+defineScreen('reports-drafts', async (app) => {
+  await app.openAsSeedOwner('/reports?view=drafts');
+  await app.findText('Trout on topwater at sunrise').waitFor();
+});
+
+defineScreen('reports-feed', async (app) => {
+  await app.openAsSeedOwner('/reports?view=feed');
+  await app.pressButton('Search');
+  await app.fillFields({ 'Search reports': 'pine island' });
+  await app.findText('Snook are back under the lights').waitFor();
+});
+
+defineScreen('report-detail', async (app) => {
+  await app.openAsSeedOwner('/reports');
+  await app.pressButton(/^Tailing reds/);
+  await app.findText('What worked').waitFor();
+});
+
+defineScreen('report-feed-reading', async (app) => {
+  const { items } = await callApi(await getSeedAccount('sam'), 'GET', '/reports?status=published');
+  await app.openAsSeedOwner(`/feed/${items[0].id}`);
+  await app.findText('The week ahead').scrollIntoViewIfNeeded();
+});
+
+defineScreen('report-editor', async (app) => {
+  await app.openAsSeedOwner('/reports?view=drafts');
+  await app.pressButton(/^Trout on topwater/);
+  await app.findText('three strikes').waitFor();
+});
+
+defineScreen('report-editor-invalid', async (app) => {
+  await app.openAsSeedOwner('/report-editor');
+  await app.pressButton('Publish');
+  await app.findText('Give your report a title.').waitFor();
+});
+
+defineScreen(
+  'site-reports',
+  ({ page }) => page.goto(`${SERVER_URL}/guides/pine-island-charters/reports`),
+  PAGE_OPTIONS,
+);
+
+defineScreen(
+  'site-report',
+  async ({ page }) => {
+    await page.goto(`${SERVER_URL}/guides/pine-island-charters/reports`);
+    await page.getByRole('link', { name: 'Tailing reds on the morning low' }).click();
+    await page.getByRole('heading', { name: 'What worked' }).waitFor();
+  },
+  PAGE_OPTIONS,
+);

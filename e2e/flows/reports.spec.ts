@@ -2,7 +2,6 @@ import { EventEmitter, once } from 'node:events';
 import { join } from 'node:path';
 import { createOwnerFixture } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
-import { SERVER_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import {
   createDraftFixture,
@@ -31,8 +30,10 @@ test('acceptance 8: a draft published to the website is in its preview', async (
 
   await expect(app.findText('On your website')).toBeVisible();
   await expect(app.findButton(/^Snook on the bar/)).toContainText('Published');
-  await page.goto(`${SERVER_URL}/guides/${owner.slug}`);
-  await expect(page.getByRole('link', { name: 'Snook on the bar' })).toBeVisible();
+  await page.goto('/website');
+  await app.selectOption('Preview');
+  const preview = page.frameLocator('iframe[title="Website preview"]');
+  await expect(preview.getByRole('link', { name: 'Snook on the bar' })).toBeVisible();
 });
 
 test('one tap waits for the photo, publishes and opens the share sheet', async ({ app, page }) => {

@@ -15,11 +15,15 @@ function isAnySyncing(sources: CalendarSource[] = []): boolean {
   return sources.some((source) => source.isSyncing);
 }
 
+function serializeSyncResults(sources: CalendarSource[]): string {
+  return JSON.stringify(sources.map(({ lastSyncAt, lastError }) => [lastSyncAt, lastError]));
+}
+
 /** A sync that ends in the background changes busy times, so it refreshes the other queries. */
 async function fetchSources(): Promise<CalendarSource[]> {
-  const wasSyncing = isAnySyncing(queryClient.getQueryData(SOURCES_QUERY_KEY));
+  const cachedSources = queryClient.getQueryData<CalendarSource[]>(SOURCES_QUERY_KEY);
   const sources = await callApi((api) => api.GET('/api/v1/calendar-sources'));
-  if (wasSyncing && !isAnySyncing(sources)) {
+  if (cachedSources && serializeSyncResults(cachedSources) !== serializeSyncResults(sources)) {
     void queryClient.invalidateQueries({
       predicate: ({ queryKey }) => queryKey[0] !== SOURCES_QUERY_KEY[0],
     });

@@ -22,7 +22,7 @@ export function ConnectGoogleCard({ needsReconnect }: { needsReconnect: boolean 
           message="New events won’t block bookings until you reconnect."
         />
       ) : (
-        <Text color="textMuted">We read only when you’re busy, and never change an event.</Text>
+        <Text color="textMuted">We use only the times of your events, and never change them.</Text>
       )}
       <Button
         label={needsReconnect ? 'Reconnect Google' : 'Connect Google'}

@@ -57,7 +57,7 @@ export function FeedForm({ source, onSave }: FeedFormProps): ReactElement {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        trailing={<LinkButton label="Paste" onPress={pasteUrl} className="px-3" />}
+        trailing={<LinkButton label="Paste" onPress={pasteUrl} />}
       />
       <TextField
         control={form.control}

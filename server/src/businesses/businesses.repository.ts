@@ -17,7 +17,7 @@ const BUSINESS_COLUMNS = sql`
   business.currency_exponent AS "currencyExponent", business.home_waters AS "homeWaters",
   business.instant_book AS "instantBook", business.payment_account_id AS "paymentAccountId",
   business.contact_phone AS "contactPhone", business.contact_email AS "contactEmail",
-  business.cancellation_policy AS "cancellationPolicy", business.created_at AS "createdAt",
+  business.created_at AS "createdAt",
   EXISTS (SELECT FROM bookings WHERE business_id = business.id) AS "isCurrencyFixed"`;
 
 @Injectable()
@@ -60,7 +60,7 @@ export class BusinessesRepository {
       SET name = ${row.name}, slug = ${row.slug}, time_zone = ${row.timeZone},
         currency = ${row.currency}, currency_exponent = ${row.currencyExponent},
         home_waters = ${row.homeWaters}, contact_phone = ${row.contactPhone},
-        contact_email = ${row.contactEmail}, cancellation_policy = ${row.cancellationPolicy}
+        contact_email = ${row.contactEmail}
       WHERE business.id = ${row.id}
         AND NOT EXISTS (SELECT FROM businesses WHERE slug = ${row.slug} AND id <> ${row.id})
       RETURNING ${BUSINESS_COLUMNS}`);

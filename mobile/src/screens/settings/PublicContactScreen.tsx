@@ -13,7 +13,6 @@ import { createTextSchema, optionalEmailSchema } from '@/utils/fieldSchemas';
 const schema = z.object({
   contactPhone: createTextSchema(40),
   contactEmail: optionalEmailSchema,
-  cancellationPolicy: createTextSchema(2000),
 });
 
 export function PublicContactScreen({ navigation }: ScreenProps<'PublicContact'>): ReactElement {
@@ -24,7 +23,6 @@ export function PublicContactScreen({ navigation }: ScreenProps<'PublicContact'>
     defaultValues: {
       contactPhone: business.contactPhone ?? '',
       contactEmail: business.contactEmail ?? '',
-      cancellationPolicy: business.cancellationPolicy ?? '',
     },
     onSubmit: async (values) => {
       await updateBusiness.mutateAsync(values);
@@ -53,13 +51,6 @@ export function PublicContactScreen({ navigation }: ScreenProps<'PublicContact'>
         label="Email"
         autoComplete="email"
         {...EMAIL_INPUT_PROPS}
-      />
-      <TextField
-        multiline
-        control={form.control}
-        name="cancellationPolicy"
-        label="Cancellation policy"
-        placeholder="When a deposit is refunded, and what happens in bad weather"
       />
     </FormScreen>
   );

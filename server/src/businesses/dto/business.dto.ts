@@ -42,10 +42,6 @@ export class UpdateBusinessDto extends PartialType(CreateBusinessDto, {
   @IsNullable()
   @IsEmailAddress()
   contactEmail?: string | null;
-
-  @IsNullable()
-  @IsText({ maxLength: 2000, multiline: true })
-  cancellationPolicy?: string | null;
 }
 
 export class BusinessDto {
@@ -59,10 +55,9 @@ export class BusinessDto {
   /** True once a booking exists. */
   isCurrencyFixed: boolean;
   homeWaters: string;
-  /** Shown to guests, like `contactEmail` and `cancellationPolicy`. */
+  /** Shown to guests, like `contactEmail`. */
   contactPhone: string | null;
   contactEmail: string | null;
-  cancellationPolicy: string | null;
   instantBook: boolean;
   websiteUrl: string;
   paymentAccountId: string | null;

@@ -7,7 +7,15 @@ import { RadioRow } from '@/components/RadioRow';
 import { Sheet } from '@/components/Sheet';
 import { ROLE_LABELS } from '@/constants/roles';
 import { useAccount } from '@/hooks/useAccount';
+import { isOffline } from '@/stores/connectivityStore';
 import { selectBusiness } from '@/stores/sessionStore';
+import { showToast } from '@/utils/feedback';
+
+/** A switch drops the offline data of the current business, so it needs a connection. */
+function switchBusiness(businessId: string): void {
+  if (isOffline()) showToast('error', 'You need a signal to switch businesses.');
+  else selectBusiness(businessId);
+}
 
 export function BusinessSheet({ onClose }: { onClose: () => void }): ReactElement {
   const navigation = useNavigation();
@@ -24,7 +32,7 @@ export function BusinessSheet({ onClose }: { onClose: () => void }): ReactElemen
             isSelected={id === membership?.id}
             onSelect={() => {
               onClose();
-              selectBusiness(business.id);
+              if (id !== membership?.id) switchBusiness(business.id);
             }}
           />
         ))}

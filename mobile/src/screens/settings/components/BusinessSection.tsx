@@ -20,7 +20,7 @@ export function BusinessSection(): ReactElement {
         />
         <ListRow
           title="Public contact"
-          subtitle="Phone, email and cancellation policy"
+          subtitle="The phone and email guests see"
           leading={<IconWell icon="call-outline" tone="accent" />}
           onPress={() => navigation.navigate('PublicContact')}
         />

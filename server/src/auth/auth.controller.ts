@@ -11,14 +11,10 @@ import {
   SignInDto,
   SignUpDto,
 } from './dto/auth.dto.js';
-import { SessionsService } from './sessions.service.js';
 
 @Controller('api/v1/auth')
 export class AuthController {
-  constructor(
-    private readonly authService: AuthService,
-    private readonly sessionsService: SessionsService,
-  ) {}
+  constructor(private readonly authService: AuthService) {}
 
   /** Creates an account and emails a verification code. */
   @Post('signup')
@@ -40,7 +36,7 @@ export class AuthController {
   @SessionOnly()
   @HttpCode(HttpStatus.NO_CONTENT)
   signOut(@CurrentSession() session: Session): Promise<void> {
-    return this.sessionsService.revokeSession(session);
+    return this.authService.signOut(session);
   }
 
   @Post('resend-verification')

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { HttpStatus, Injectable } from '@nestjs/common';
+import type { Session } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { ApiError, BadRequestError } from '../common/errors/api-error.js';
 import { JobQueue } from '../common/jobs/job-queue.js';
@@ -54,6 +55,12 @@ export class AuthService {
     return this.startSession(userId);
   }
 
+  /** Also clears the push token, so that the signed-out device receives no notifications. */
+  async signOut(session: Session): Promise<void> {
+    await this.usersService.clearPushToken(session.userId);
+    await this.sessionsService.revokeSession(session);
+  }
+
   async resendVerificationCode(userId: string): Promise<void> {
     const user = await this.usersService.getUser(userId);
     if (!user.emailVerified) await this.sendCode(userId, user.email, 'verify_email');
@@ -79,6 +86,7 @@ export class AuthService {
     return this.database.runInTransaction(async () => {
       await this.usersService.setPassword(userId, password);
       await this.usersService.markEmailVerified(userId, email);
+      await this.usersService.clearPushToken(userId);
       await this.sessionsService.revokeUserSessions(userId);
       return this.startSession(userId);
     });

@@ -74,6 +74,11 @@ export class UsersRepository {
       RETURNING ${USER_COLUMNS}`);
   }
 
+  async clearPushToken(userId: string): Promise<void> {
+    await this.database.executeStatement(sql`
+      UPDATE users SET push_token = NULL WHERE id = ${userId}`);
+  }
+
   async anonymizeUser(userId: string): Promise<void> {
     await this.database.executeStatement(sql`
       UPDATE users

@@ -78,6 +78,10 @@ export class UsersService {
     return user;
   }
 
+  clearPushToken(userId: string): Promise<void> {
+    return this.usersRepository.clearPushToken(userId);
+  }
+
   /** Removes the personal data and frees the email. The row stays for the records that refer to it. */
   anonymizeUser(userId: string): Promise<void> {
     return this.usersRepository.anonymizeUser(userId);

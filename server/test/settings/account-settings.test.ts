@@ -29,6 +29,15 @@ it('updates displayName', async () => {
   expect((await user.api.get('/account')).body.user.displayName).toBe('Capt. Sam');
 });
 
+it('clears pushToken on sign-out', async () => {
+  const user = await createUserFixture(app);
+  await user.api.put('/account/push-token', { pushToken: 'device-token' }).expect(204);
+
+  await user.api.post('/auth/logout');
+
+  expect((await signIn(user.email)).body.user.pushToken).toBeNull();
+});
+
 it.each([
   ['put', '/account/email', { email: 'new@example.com' }],
   ['put', '/account/password', { newPassword: 'another password' }],

@@ -6,8 +6,9 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import type { Schemas } from '@/types/models';
+import type { Booking, Schemas } from '@/types/models';
 import { callApi } from './apiClient';
+import { getBookingQuery } from './bookingService';
 import { type Mutation, queryClient, type QueryDefinition } from './queryClient';
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
@@ -78,6 +79,10 @@ function mergeThreadPages({ pages }: InfiniteData<Thread>): Thread {
 
 export function useThread(guestId: string): ThreadQuery {
   return useInfiniteQuery({ ...getThreadQuery(guestId), select: mergeThreadPages });
+}
+
+export function useThreadBooking(bookingId: string = ''): Booking | undefined {
+  return useQuery({ ...getBookingQuery(bookingId), enabled: bookingId !== '' }).data;
 }
 
 export function findCachedConversation(guestId: string): Conversation | undefined {

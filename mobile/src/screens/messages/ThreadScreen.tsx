@@ -11,23 +11,21 @@ import { openLink, toDialString } from '@/utils/contactLinks';
 import { Chat } from './components/Chat';
 import { NoEmailBanner } from './components/NoEmailBanner';
 import { ThreadBookingCard } from './components/ThreadBookingCard';
-import { findThreadContext } from './findThreadContext';
+import { useThreadContext } from './useThreadContext';
 import { useMarkThreadRead } from './useMarkThreadRead';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   const threadQuery = useThread(route.params.guestId);
   const { data: thread, error, refetch } = threadQuery;
   useMarkThreadRead(thread);
-  const context = hasErrorCode(error, 'NOT_FOUND')
-    ? undefined
-    : findThreadContext(route.params, thread);
+  const context = useThreadContext(route.params, thread);
   const dialString = toDialString(context?.guest.phone ?? '');
 
   return (
     <QueryScreen
       kind="detail"
       title="Messages"
-      query={{ data: context, error, refetch }}
+      query={{ data: hasErrorCode(error, 'NOT_FOUND') ? undefined : context, error, refetch }}
       subject="these messages"
     >
       {({ guest, booking }) => (

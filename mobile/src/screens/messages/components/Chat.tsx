@@ -8,7 +8,7 @@ import type { ThreadQuery } from '@/services/messageService';
 import { setMessageDraft } from '@/stores/messageDraftStore';
 import { queueMessage } from '@/stores/writeQueueStore';
 import { showError } from '@/utils/feedback';
-import type { ThreadContext } from '../findThreadContext';
+import type { ThreadContext } from '../useThreadContext';
 import { type ChatMessage, useChatMessages } from '../useChatMessages';
 import { MessageComposer } from './MessageComposer';
 import { MessageItem } from './MessageItem';

@@ -9,7 +9,7 @@ import { useColors } from '@/hooks/useColors';
 import { setMessageDraft, useMessageDraft } from '@/stores/messageDraftStore';
 import { formatCount, getFirstName } from '@/utils/formatText';
 import { openTextMessage } from '@/utils/openTextMessage';
-import type { Recipient } from '../findThreadContext';
+import type { Recipient } from '../useThreadContext';
 
 const MAX_BODY_LENGTH = 5000;
 

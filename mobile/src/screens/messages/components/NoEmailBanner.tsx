@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { usePermission } from '@/hooks/useAccount';
-import type { Recipient } from '../findThreadContext';
+import type { Recipient } from '../useThreadContext';
 
 interface NoEmailBannerProps {
   guest: Recipient;

@@ -4,7 +4,7 @@ import { IconWell } from '@/components/IconWell';
 import { QueryView } from '@/components/query/QueryView';
 import { Text } from '@/components/Text';
 import type { ThreadQuery } from '@/services/messageService';
-import type { Recipient } from '../findThreadContext';
+import type { Recipient } from '../useThreadContext';
 
 interface ThreadPlaceholderProps {
   guest: Recipient;

@@ -1,7 +1,5 @@
-import { getBookingQuery } from '@/services/bookingService';
-import { findCachedConversation, type Thread } from '@/services/messageService';
+import { findCachedConversation, type Thread, useThreadBooking } from '@/services/messageService';
 import { listCachedBookings } from '@/services/offline/cachedBookings';
-import { queryClient } from '@/services/queryClient';
 import type { Booking, Guest } from '@/types/models';
 import type { MessageRoutes } from './routes';
 
@@ -28,13 +26,11 @@ function findCachedRecipient(guestId: string, booking: Booking | null): Recipien
 }
 
 /** Without `thread`, other cached data identifies the guest, so that the guide can still write. */
-export function findThreadContext(
+export function useThreadContext(
   { guestId, bookingId }: MessageRoutes['Thread'],
   thread: Thread | undefined,
 ): ThreadContext | undefined {
-  const selectedBooking = bookingId
-    ? queryClient.getQueryData<Booking>(getBookingQuery(bookingId).queryKey)
-    : undefined;
+  const selectedBooking = useThreadBooking(bookingId);
   const booking = selectedBooking ?? thread?.nextBooking ?? null;
   const guest = thread?.guest ?? findCachedRecipient(guestId, booking);
   return guest && { guest, booking };

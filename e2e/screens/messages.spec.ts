@@ -23,7 +23,7 @@ defineScreen('thread', async (app) => {
   await app.failRequests('conversations/*/read');
   await app.openAsSeedOwner('/inbox');
   await app.pressButton(/^Dana Whitfield · 1 unread/);
-  await app.fillFields({ 'Message Dana by email': 'Yes, right behind the bait shop.' });
+  await app.fillFields({ 'Message Dana by email': 'Yes, by the bait shop.' });
 });
 
 defineScreen('thread-attachment', async (app) => {

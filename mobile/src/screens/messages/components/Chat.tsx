@@ -26,10 +26,11 @@ export function Chat({ guest, booking, threadQuery, canWrite }: ChatProps): Reac
   const messages = useChatMessages(guest.id, threadQuery.data);
   const { data: thread, hasNextPage, isFetchingNextPage, fetchNextPage } = threadQuery;
 
-  async function sendMessage({ _id: id, text: body }: ChatMessage): Promise<void> {
-    // Cleared first, so that a second press cannot queue the text twice.
+  function sendMessage({ _id: id, text: body }: ChatMessage): void {
+    queueMessage({ id, guestId: guest.id, bookingId: booking?.id, body }).catch(showError);
+    // Cleared at once, so that a second press cannot queue the text again. Storage writes run in
+    // order, so the stored draft outlasts the write of the queue.
     setMessageDraft(guest.id, '');
-    await queueMessage({ id, guestId: guest.id, bookingId: booking?.id, body }).catch(showError);
   }
 
   return (
@@ -80,12 +81,12 @@ export function Chat({ guest, booking, threadQuery, canWrite }: ChatProps): Reac
             </>
           ),
         }}
-        renderInputToolbar={({ onSend }: SendProps<ChatMessage>) =>
+        renderInputToolbar={(toolbar: SendProps<ChatMessage>) =>
           canWrite && (
             <MessageComposer
               guest={guest}
               bottomInset={insets.bottom}
-              onSendEmail={(text) => onSend?.({ text }, false)}
+              onSendEmail={(text) => toolbar.onSend?.({ text }, false)}
             />
           )
         }

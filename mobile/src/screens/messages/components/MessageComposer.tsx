@@ -64,7 +64,7 @@ export function MessageComposer({
         <Touchable
           aria-label={guest.email ? 'Send' : 'Open text message'}
           disabled={!canSend}
-          onPress={submitDraft}
+          onPress={() => void submitDraft()}
           className={`size-[52px] items-center justify-center rounded-full bg-primary ${canSend ? '' : 'opacity-50'}`}
         >
           <Icon name={guest.email ? 'arrow-up' : 'open-outline'} size={22} color="onPrimary" />

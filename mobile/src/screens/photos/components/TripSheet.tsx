@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { IconWell } from '@/components/IconWell';
-import { ListCard } from '@/components/ListCard';
 import { QueryView } from '@/components/query/QueryView';
+import { RadioCard } from '@/components/RadioCard';
+import { RadioRow } from '@/components/RadioRow';
 import { Sheet } from '@/components/Sheet';
 import { TripThumbnail } from '@/components/trip/TripCover';
 import { useTrips } from '@/services/tripService';
-import { OptionRow } from './OptionRow';
 
 interface TripSheetProps {
   tripId: string | null;
@@ -26,23 +26,23 @@ export function TripSheet({
     <Sheet title="Trip" onClose={onClose}>
       <QueryView query={tripsQuery} subject="your trips" skeletonHeights={[240]}>
         {(trips) => (
-          <ListCard>
-            <OptionRow
+          <RadioCard label="Trip">
+            <RadioRow
               title={noTripLabel}
               leading={<IconWell icon="images-outline" />}
               isSelected={tripId === null}
-              onPress={() => onSelect(null)}
+              onSelect={() => onSelect(null)}
             />
             {trips.map((trip) => (
-              <OptionRow
+              <RadioRow
                 key={trip.id}
                 title={trip.title}
                 leading={<TripThumbnail tripId={trip.id} size={40} />}
                 isSelected={trip.id === tripId}
-                onPress={() => onSelect(trip.id)}
+                onSelect={() => onSelect(trip.id)}
               />
             ))}
-          </ListCard>
+          </RadioCard>
         )}
       </QueryView>
     </Sheet>

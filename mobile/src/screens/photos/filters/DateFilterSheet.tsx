@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useAdapters } from '@/adapters/Adapters';
-import { ListCard } from '@/components/ListCard';
 import { QueryView } from '@/components/query/QueryView';
+import { RadioCard } from '@/components/RadioCard';
+import { RadioRow } from '@/components/RadioRow';
 import { Sheet } from '@/components/Sheet';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { type PhotoFilter, usePhotoMonths } from '@/services/photoService';
 import { formatCount } from '@/utils/formatText';
 import { formatLongDate, formatMonth } from '@/utils/formatTime';
 import { getDatePart, getMonthDates, getMonthPart } from '@/utils/localTime';
-import { OptionRow } from '../components/OptionRow';
 
 type Dates = Pick<PhotoFilter, 'startDate' | 'endDate'>;
 
@@ -44,28 +44,28 @@ export function DateFilterSheet({
   }
   return (
     <Sheet title="Date" onClose={onClose}>
-      <ListCard>
-        <OptionRow title="Any date" isSelected={!startDate} onPress={() => onSelect({})} />
-        <OptionRow
+      <RadioCard label="Date">
+        <RadioRow title="Any date" isSelected={!startDate} onSelect={() => onSelect({})} />
+        <RadioRow
           title="Pick a day"
           subtitle={selectedDay && formatLongDate(selectedDay)}
           isSelected={selectedDay !== undefined}
-          onPress={() => setIsPickingDay(true)}
+          onSelect={() => setIsPickingDay(true)}
         />
-      </ListCard>
+      </RadioCard>
       <QueryView query={monthsQuery} subject="the months" skeletonHeights={[180]}>
         {(months) => (
-          <ListCard>
+          <RadioCard label="Month">
             {months.map(({ month, photoCount }) => (
-              <OptionRow
+              <RadioRow
                 key={month}
                 title={formatMonth(month)}
                 subtitle={formatCount(photoCount, 'photo')}
                 isSelected={month === selectedMonth}
-                onPress={() => onSelect(getMonthDates(month))}
+                onSelect={() => onSelect(getMonthDates(month))}
               />
             ))}
-          </ListCard>
+          </RadioCard>
         )}
       </QueryView>
     </Sheet>

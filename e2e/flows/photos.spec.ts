@@ -15,7 +15,7 @@ async function openAddPhotos(app: AppDriver, account: Account) {
   await app.pressButton('Add photos');
 }
 
-test('acceptance 12: a photo with GPS metadata is on the map and under its trip', async ({
+test('acceptance check 12: a photo with GPS metadata is on the map and under its trip', async ({
   app,
   page,
 }) => {

@@ -1,8 +1,11 @@
 import { createOwnerFixture } from '../support/api';
+import type { AppDriver } from '../support/AppDriver';
 import { defineScreen } from '../support/defineScreen';
-import { SERVER_URL } from '../support/environment';
+import { getSeedWebsiteUrl } from '../support/website';
 
-const GALLERY_URL = `${SERVER_URL}/guides/pine-island/gallery`;
+async function openGalleryPage({ page }: AppDriver) {
+  await page.goto(`${await getSeedWebsiteUrl()}/gallery`);
+}
 
 defineScreen('website-editor-home', async (app) => {
   await app.openAsSeedOwner('/website');
@@ -26,10 +29,10 @@ defineScreen('website-editor-preview', async (app) => {
   await app.findControl('progressbar', 'Loading').waitFor({ state: 'hidden' });
 });
 
-defineScreen('site-gallery', ({ page }) => page.goto(GALLERY_URL), { widths: [1280, 390, 320] });
+defineScreen('site-gallery', openGalleryPage, { widths: [1280, 390, 320] });
 
 defineScreen('site-gallery-photo', async (app) => {
-  await app.page.goto(GALLERY_URL);
+  await openGalleryPage(app);
   await app.pressButton(/, 1 of 9$/);
   await app.findButton('Close photo').waitFor();
 });

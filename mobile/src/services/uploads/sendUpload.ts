@@ -11,6 +11,7 @@ function postPhoto(files: PhotoFiles, { id, fields }: QueuedUpload): Promise<Pho
 
   // `fetch` reports no upload progress, so the file adapter builds and sends the multipart body.
   function fetchWithProgress({ url, headers, signal }: Request): Promise<Response> {
+    headers.delete('Content-Type');
     return files.uploadFile(id, {
       url,
       headers: Object.fromEntries(headers),

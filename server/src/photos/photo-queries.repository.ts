@@ -27,7 +27,8 @@ function listPhotoColumns({ timeZone }: Member): Sql {
     photo.in_gallery AS "inGallery", photo.gallery_order AS "galleryOrder"`;
 }
 
-function matchVisiblePhotos(member: Member): Sql {
+/** A condition on the table alias `photo`: the photos that `member` may see and change. */
+export function matchVisiblePhotos(member: Member): Sql {
   const isInBusiness = sql`photo.business_id = ${member.businessId}`;
   if (hasPermission(member, 'manageAllContent')) return isInBusiness;
   return sql`${isInBusiness} AND photo.uploaded_by = ${member.userId}`;

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Text } from 'react-native';
+import { Image, Text } from 'react-native';
 import NativeMap from 'react-native-maps';
 import type { MapViewProps } from '../MediaAdapters';
 import { nativeMediaAdapters } from './nativeMediaAdapters';
@@ -133,6 +133,7 @@ it('shares a photo as a downloaded JPEG file', async () => {
 
 it('opens ImageViewer at initialIndex, with its header', () => {
   jest.useFakeTimers();
+  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation();
   const onIndexChange = jest.fn();
 
   render(

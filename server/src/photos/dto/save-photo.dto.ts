@@ -6,7 +6,7 @@ import { IsInstant, IsLocalDateTime } from '../../common/validation/time-validat
 import { IsId, IsNullable, IsOmittable } from '../../common/validation/value-validators.js';
 
 /** Degrees from `-limit` to `limit`. A multipart field carries the number as text. */
-function IsDegrees(limit: number): PropertyDecorator {
+export function IsDegrees(limit: number): PropertyDecorator {
   return applyDecorators(
     Transform(({ value }: { value: unknown }) =>
       typeof value === 'string' && value.trim() !== '' ? Number(value) : value,

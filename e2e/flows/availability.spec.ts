@@ -7,9 +7,10 @@ import {
 } from '../support/api';
 import { createOpenBusinessFixture } from '../support/availability';
 import { expect, test } from '../support/fixtures';
+import { createMemberFixture } from '../support/team';
 
-function getAvailability(owner: Account) {
-  return callApi(owner, 'GET', '/availability');
+function getAvailability(account: Account) {
+  return callApi(account, 'GET', '/availability');
 }
 
 test('a typical week gives guests open times in one tap', async ({ app }) => {
@@ -100,4 +101,17 @@ test('special dates are removed from their editor', async ({ app }) => {
   await app.answerDialog('Remove');
 
   await expect(app.findText('None coming up')).toBeVisible();
+});
+
+test('the owner gives a guide hours of their own', async ({ app }) => {
+  const { owner } = await createOpenBusinessFixture();
+  const guide = await createMemberFixture(owner, 'guide');
+  await app.openAs(owner, '/availability');
+
+  await app.selectOption('Alex Moreno');
+  await app.toggleSwitch('Open on Saturdays');
+
+  await expect
+    .poll(() => getAvailability(guide))
+    .toMatchObject({ rules: [{ weekday: 6, start: '06:00', end: '18:00' }] });
 });

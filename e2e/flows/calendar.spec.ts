@@ -1,7 +1,13 @@
-import { callApi, createBookingFixture, createBusinessFixture } from '../support/api';
+import {
+  callApi,
+  createBookingFixture,
+  createBusinessFixture,
+  getRelativeDate,
+} from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
 import { saveHours } from '../support/availability';
 import { expect, test } from '../support/fixtures';
+import { createMemberFixture } from '../support/team';
 
 const LONG_PRESS = { delay: 800 };
 const WEDNESDAYS = { rules: [{ weekday: 3, start: '06:00', end: '18:00' }] };
@@ -90,4 +96,26 @@ test('one tap reopens a closed day', async ({ app }) => {
   await app.toggleSwitch('Open for online booking');
 
   await expect(app.findText('6 AM – 6 PM')).toBeVisible();
+});
+
+test('Quick Book hints that a time is outside the hours', async ({ app }) => {
+  await openCalendar(app, 'week', WEDNESDAYS);
+
+  await app.pressButton('Book Wednesday, June 10 at 3:00 PM');
+
+  await expect(app.findText(/^This runs outside your hours \(6 AM – 6 PM\)/)).toBeVisible();
+});
+
+test('the member filter shows only that person’s bookings', async ({ app }) => {
+  const { owner, trip } = await createBusinessFixture();
+  const { userId: assignedUserId } = await createMemberFixture(owner, 'guide');
+  await createBookingFixture(owner, trip);
+  await createBookingFixture(owner, trip, { assignedUserId, guest: { name: 'Lee Park' } });
+  await app.openAs(owner, `/calendar?date=${getRelativeDate(1)}`);
+
+  await app.pressButton('Calendar options');
+  await app.pressButton(/Filter by team member/);
+  await app.selectOption('Alex Moreno');
+
+  await expect(app.page.getByRole('button', { name: /Half-Day Inshore/ })).toHaveText([/Lee Park/]);
 });

@@ -32,6 +32,5 @@ CREATE TABLE date_overrides (
     UNIQUE NULLS NOT DISTINCT (business_id, end_date, start_date, user_id)
 );
 
--- Insights count bookings by the day on which they were made.
-CREATE INDEX ON bookings (business_id, created_at) INCLUDE (trip_id, source)
-  WHERE status IN ('confirmed', 'completed');
+-- Covers every booking column that Insights read.
+CREATE INDEX ON bookings (business_id, created_at) INCLUDE (id, trip_id, source, status);

@@ -32,7 +32,9 @@ const DEPARTURES = sql`
   WHERE terms.departure_times <> '{}' AND departure_time >= open_window.start_time
   UNION ALL
   SELECT generate_series(
-    open_window.date + open_window.start_time, open_window.date + open_window.end_time, '1 hour'
+    open_window.date + open_window.start_time,
+    open_window.latest_start AT TIME ZONE business.time_zone,
+    '1 hour'
   )
   WHERE terms.departure_times = '{}'`;
 

@@ -4,7 +4,7 @@ import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import type { InsightsDto } from './dto/insights.dto.js';
 
-function selectExportYears({ businessId, timeZone }: Member): Sql {
+function selectExportYears(businessId: Sql, timeZone: string): Sql {
   const selectYear = (instant: Sql): Sql =>
     sql`date_part('year', ${instant} AT TIME ZONE ${timeZone})::integer`;
   return sql`
@@ -23,7 +23,9 @@ export class InsightsRepository {
 
   /** One statement, so that all figures come from the same snapshot. */
   getInsights(member: Member, periodDays: number): Promise<InsightsDto> {
-    const { businessId, timeZone } = member;
+    const { timeZone } = member;
+    // Subqueries hide the parameters from the planner, so that it plans this statement only once.
+    const businessId = sql`(SELECT ${member.businessId}::uuid)`;
     const getDate = (dayOffset: number): Sql =>
       sql`(SELECT (now() AT TIME ZONE ${timeZone})::date + ${dayOffset}::integer)`;
     const matchPeriod = (column: Sql, endOffset: number): Sql => sql`
@@ -49,8 +51,12 @@ export class InsightsRepository {
         FROM (
           SELECT trip_id, booking_count, 0 AS revenue FROM booking_counts
           UNION ALL
-          SELECT (SELECT trip_id FROM bookings WHERE id = booking_id), 0, amount
-          ${fromPayments(currentEnd)}
+          SELECT booking.trip_id, 0, sum(payment.amount)
+          FROM (SELECT booking_id, amount ${fromPayments(currentEnd)}) payment
+          -- A full join cannot be a nested loop, which would look up one booking per payment.
+          FULL JOIN (SELECT id, trip_id FROM bookings WHERE business_id = ${businessId}) booking
+            ON booking.id = payment.booking_id
+          GROUP BY booking.trip_id HAVING sum(payment.amount) > 0
         ) activity
         GROUP BY trip_id
       )
@@ -61,7 +67,7 @@ export class InsightsRepository {
           'revenue', (SELECT coalesce(sum(amount), 0) ${fromPayments(previousEnd)})
         ) AS previous,
         to_json(sources) AS "sourceCounts",
-        ARRAY(${selectExportYears(member)}) AS "exportYears"
+        ARRAY(${selectExportYears(businessId, timeZone)}) AS "exportYears"
       FROM (
         SELECT coalesce(sum("bookingCount"), 0) AS "bookingCount",
           coalesce(sum(revenue), 0) AS revenue,

@@ -41,6 +41,10 @@
   text-wrap: balance;
 }
 
+.hero-content > p {
+  max-width: 420px;
+}
+
 .hero-content > a {
   justify-self: start;
   color: inherit;
@@ -82,6 +86,14 @@
 .listing-footer {
   margin-top: auto;
   padding-top: 8px;
+}
+
+.listing .card-body > .pill {
+  margin-top: auto;
+}
+
+.pill + .listing-footer {
+  margin-top: 0;
 }
 
 .about-layout {
@@ -164,6 +176,13 @@
     background:
       linear-gradient(rgb(15 27 69 / 75%), rgb(15 27 69 / 55%) 60px, transparent 170px),
       linear-gradient(90deg, rgb(15 27 69 / 90%), rgb(15 27 69 / 52%) 45%, transparent 72%);
+  }
+
+  /* The directory's picture has its subject in the middle, where the text would cover it. */
+  .hero:has(.search-form) .hero-cover {
+    right: 0;
+    width: 62%;
+    mask: linear-gradient(90deg, transparent, black 30%);
   }
 
   .about-layout {

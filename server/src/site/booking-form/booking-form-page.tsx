@@ -56,6 +56,26 @@ function ContactFields({ form }: { form: FormState }): VNode {
   );
 }
 
+function GuestFields({ guide, trip, form }: GuideTrip & { form: FormState }): VNode {
+  return (
+    <>
+      <div class="card card-body">
+        <PartySizeField guide={guide} trip={trip} form={form} />
+      </div>
+      <ContactFields form={form} />
+      {guide.cancellationPolicy && (
+        <p class="caption multiline">
+          <strong>Cancellation policy.</strong> {guide.cancellationPolicy}
+        </p>
+      )}
+      <button class="button">{guide.instantBook ? 'Book now' : 'Send request'}</button>
+      <p class="caption booking-footnote">
+        {describeConfirmation(guide)} You pay nothing on this page.
+      </p>
+    </>
+  );
+}
+
 export function BookingFormPage({
   guide,
   trip,
@@ -65,6 +85,7 @@ export function BookingFormPage({
   const { localStart, idempotencyKey } = form.values;
   const tripPath = buildTripAddress(guide.path, trip.id);
   const calendarPath = `${tripPath}?date=${getDatePart(localStart ?? guide.today)}#${CALENDAR_ANCHOR}`;
+  const hasOpenTime = !alternativeTimes || alternativeTimes.length > 0;
   const title = guide.instantBook ? 'Book your trip' : 'Request your trip';
   return (
     <GuideLayout guide={guide} section="Trips" title={title}>
@@ -89,19 +110,7 @@ export function BookingFormPage({
             ) : (
               <input type="hidden" name="localStart" value={localStart} />
             )}
-            <div class="card card-body">
-              <PartySizeField guide={guide} trip={trip} form={form} />
-            </div>
-            <ContactFields form={form} />
-            {guide.cancellationPolicy && (
-              <p class="caption multiline">
-                <strong>Cancellation policy.</strong> {guide.cancellationPolicy}
-              </p>
-            )}
-            <button class="button">{guide.instantBook ? 'Book now' : 'Send request'}</button>
-            <p class="caption booking-footnote">
-              {describeConfirmation(guide)} You pay nothing on this page.
-            </p>
+            {hasOpenTime && <GuestFields guide={guide} trip={trip} form={form} />}
           </form>
         </div>
       </div>

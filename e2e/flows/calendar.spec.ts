@@ -119,3 +119,13 @@ test('the member filter shows only that person’s bookings', async ({ app }) =>
 
   await expect(app.page.getByRole('button', { name: /Half-Day Inshore/ })).toHaveText([/Lee Park/]);
 });
+
+test('offline, the list shows the bookings of the cached calendar', async ({ app, context }) => {
+  await openCalendar(app, 'month');
+  await app.findText('Dana Whitfield').waitFor();
+  await context.setOffline(true);
+
+  await app.selectOption('List');
+
+  await expect(app.findButton(/Jun 10.*Dana Whitfield/)).toBeVisible();
+});

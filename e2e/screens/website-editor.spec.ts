@@ -20,7 +20,7 @@ defineScreen('website-editor-new', async (app) => {
 defineScreen('website-editor-gallery', async (app) => {
   await app.openAsSeedOwner('/website');
   await app.selectOption('Gallery');
-  await app.findButton('Gallery photo 9').hover();
+  await app.findButton('Gallery photo 9').waitFor();
 });
 
 defineScreen('website-editor-preview', async (app) => {

@@ -52,6 +52,5 @@ export const MAP_LABELS = [
   { text: 'Gulf', lat: 26.47, lng: -82.26, isWater: true },
   { text: 'Pine Island', lat: 26.6, lng: -82.108, isWater: false },
   { text: 'Sanibel', lat: 26.443, lng: -82.085, isWater: false },
-  { text: 'Cape Coral', lat: 26.62, lng: -81.99, isWater: false },
-  { text: 'Punta Gorda', lat: 26.88, lng: -82, isWater: false },
+  { text: 'Cape Coral', lat: 26.7, lng: -82.015, isWater: false },
 ];

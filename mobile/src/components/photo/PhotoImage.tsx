@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/useColors';
 import { usePhotoImage } from '@/services/photoService';
 import { useIsQueued } from '@/stores/uploadQueueStore';
 import { Icon } from '../Icon';
+import { useImageFailure } from './useImageFailure';
 
 export interface PhotoImageProps {
   photoId: string;
@@ -26,8 +27,10 @@ export function PhotoImage({ photoId, size = 'thumbnail', style }: PhotoImagePro
     enabled: isQueued,
     staleTime: 'static',
   });
+  const uri = isQueued ? fileUri : imageQuery.data?.[`${size}Url`];
+  const { hasFailed, recordFailure } = useImageFailure(uri);
 
-  if (imageQuery.isError) {
+  if (hasFailed || (imageQuery.isError && !uri)) {
     return (
       <View className="items-center justify-center bg-neutralTint" style={style}>
         <Icon name="image-outline" size={28} />
@@ -38,7 +41,8 @@ export function PhotoImage({ photoId, size = 'thumbnail', style }: PhotoImagePro
     <Image
       accessibilityLabel=""
       recyclingKey={photoId}
-      source={isQueued ? fileUri : imageQuery.data?.[`${size}Url`]}
+      source={uri}
+      onError={recordFailure}
       style={[{ backgroundColor: colors.neutralTint }, style]}
     />
   );

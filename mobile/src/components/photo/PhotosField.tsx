@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Field } from '../form/Field';
 import type { FieldBinding } from '../form/useZodForm';
 import { Pill } from '../Pill';
@@ -34,33 +34,37 @@ export function PhotosField<Input extends FieldValues, Output>({
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-        contentContainerClassName="h-[104px] grow gap-2 px-4"
-      >
-        {photoIds.map((photoId, index) => (
-          <PhotoTile
-            key={photoId}
-            photoId={photoId}
-            label={index === 0 ? 'Cover photo' : `Photo ${index + 1}`}
-            className={index === 0 ? 'w-[150px]' : 'w-[104px]'}
-            onPress={() => setMenuPhotoId(photoId)}
+      <View className="h-[104px] flex-row gap-2">
+        {photoIds.length > 0 && (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            className="shrink grow-0 rounded-control"
+            contentContainerClassName="gap-2"
           >
-            {index === 0 && <Pill tone="neutral" label="Cover" />}
-          </PhotoTile>
-        ))}
+            {photoIds.map((photoId, index) => (
+              <PhotoTile
+                key={photoId}
+                photoId={photoId}
+                label={index === 0 ? 'Cover photo' : `Photo ${index + 1}`}
+                className={index === 0 ? 'w-[150px]' : 'w-[104px]'}
+                onPress={() => setMenuPhotoId(photoId)}
+              >
+                {index === 0 && <Pill tone="neutral" label="Cover" />}
+              </PhotoTile>
+            ))}
+          </ScrollView>
+        )}
         {photoIds.length < maxCount && (
           <AddPhotoTile
             label={photoIds.length === 0 ? 'Add photos' : 'Add'}
             accessibilityLabel="Add photos"
-            className="min-w-[88px] grow"
+            className="min-w-16 grow"
             onPress={() => setIsPickerOpen(true)}
           />
         )}
-      </ScrollView>
+      </View>
       {isPickerOpen && (
         <PhotoPicker
           excludedIds={photoIds}

@@ -6,7 +6,7 @@ import { Text } from '../Text';
 export function SelectionBadge({ index }: { index: number }): ReactElement {
   return (
     <View
-      className={`min-h-7 min-w-7 items-center justify-center rounded-full border-2 border-onPrimary ${index < 0 ? 'bg-onPrimaryTint' : 'bg-primary'}`}
+      className={`min-h-7 min-w-7 items-center justify-center rounded-full border-2 border-onPrimary ${index < 0 ? 'bg-scrim' : 'bg-primary'}`}
     >
       {index >= 0 && (
         <Text variant="tag" color="onPrimary">

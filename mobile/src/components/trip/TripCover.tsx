@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SCENE_IMAGES } from '@/constants/scenes';
 import { useColors } from '@/hooks/useColors';
 import { useTrip } from '@/services/tripService';
+import { useImageFailure } from '../photo/useImageFailure';
 
 interface TripCoverProps {
   tripId: string | null;
@@ -10,14 +11,17 @@ interface TripCoverProps {
   style: ImageStyle;
 }
 
-/** The trip's first photo, or its illustration while it has none. */
+/** The trip's first photo, or its illustration while no photo can be shown. */
 export function TripCover({ tripId, size = 'medium', style }: TripCoverProps): ReactElement {
   const colors = useColors();
   const trip = useTrip(tripId);
+  const photoUrl = trip?.photos[0]?.[`${size}Url`];
+  const { hasFailed, recordFailure } = useImageFailure(photoUrl);
   return (
     <Image
       accessibilityLabel=""
-      source={trip && (trip.photos[0]?.[`${size}Url`] ?? SCENE_IMAGES[trip.coverScene])}
+      source={photoUrl && !hasFailed ? photoUrl : trip && SCENE_IMAGES[trip.coverScene]}
+      onError={recordFailure}
       style={[{ backgroundColor: colors.neutralTint }, style]}
     />
   );

@@ -26,6 +26,6 @@ export function countUnlocatedPhotos(photos: DevicePhoto[]): number {
 }
 
 export function describePinUse(unlocatedCount: number): string {
-  const subject = unlocatedCount === 0 ? 'photos' : `the ${formatCount(unlocatedCount, 'photo')}`;
-  return `For ${subject} without a location. Guests never see your pins.`;
+  const subject = unlocatedCount === 0 ? 'photos' : formatCount(unlocatedCount, 'photo');
+  return `For ${subject} with no location. Guests never see pins.`;
 }

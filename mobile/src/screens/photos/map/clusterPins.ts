@@ -3,9 +3,9 @@ import type { Coordinates, MapRegion } from '@/adapters/MediaAdapters';
 import type { PhotoPin } from '@/services/photoService';
 
 const TILE_SIZE = 256;
-/** In points. It exceeds a marker's diameter, so markers do not overlap. */
-const CLUSTER_RADIUS = 64;
-/** Pins that share a cluster at this zoom, about 70 meters, are one spot. */
+/** In points. Half a zoom level further out, it still exceeds a marker's diameter. */
+const CLUSTER_RADIUS = 72;
+/** Pins that share a cluster at this zoom, about 80 meters, are one spot. */
 const MAX_ZOOM = 17;
 
 export type PinIndex = Supercluster<{ pin: PhotoPin }>;
@@ -39,14 +39,13 @@ export function listClusters(index: PinIndex, region: MapRegion, mapWidth: numbe
   function getExpansionRegion(clusterId: number, center: Coordinates): MapRegion | null {
     const expansionZoom = index.getClusterExpansionZoom(clusterId);
     if (expansionZoom > MAX_ZOOM) return null;
-    // A quarter of a level further, because a map rounds the region that it is given.
-    const scale = 2 ** (zoom - expansionZoom - 0.25);
+    const scale = 2 ** (zoom - expansionZoom);
     return { ...center, latSpan: latSpan * scale, lngSpan: lngSpan * scale };
   }
 
   const features = index.getClusters(
     [region.lng - lngSpan, region.lat - latSpan, region.lng + lngSpan, region.lat + latSpan],
-    Math.min(Math.floor(zoom), MAX_ZOOM),
+    Math.min(Math.round(zoom), MAX_ZOOM),
   );
   return features.map(({ properties, geometry }): PinCluster => {
     const [lng, lat] = geometry.coordinates as [number, number];

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,13 +9,22 @@ import { PhotoImage } from '@/components/photo/PhotoImage';
 import { PhotoPicker } from '@/components/photo/PhotoPicker';
 import { Text } from '@/components/Text';
 import { SCENE_IMAGES } from '@/constants/scenes';
+import { DARK_COLORS } from '@/constants/tokens';
 import type { WebsiteForm } from '../useWebsiteForm';
 
 interface HeroFieldProps extends Pick<WebsiteForm, 'control'> {
   defaultHeadline: string;
 }
 
-const IMAGE_STYLE = { height: 210 };
+const IMAGE_STYLE = { height: 220 };
+const HEADLINE_GRADIENT = ['transparent', DARK_COLORS.scrim, DARK_COLORS.background] as const;
+const HEADLINE_STYLE = {
+  position: 'absolute',
+  bottom: 0,
+  width: '100%',
+  padding: 12,
+  paddingTop: 32,
+} as const;
 
 /** The hero photo with the headline over it, as guests see them. */
 export function HeroField({ control, defaultHeadline }: HeroFieldProps): ReactElement {
@@ -32,11 +42,11 @@ export function HeroField({ control, defaultHeadline }: HeroFieldProps): ReactEl
         ) : (
           <Image accessibilityLabel="" source={SCENE_IMAGES.sunrise} style={IMAGE_STYLE} />
         )}
-        <View className="absolute inset-x-0 bottom-0 bg-scrim px-4 py-2">
+        <LinearGradient colors={HEADLINE_GRADIENT} locations={[0, 0.4, 1]} style={HEADLINE_STYLE}>
           <Text variant="section" color="onPrimary" numberOfLines={2}>
             {headline.trim() || defaultHeadline}
           </Text>
-        </View>
+        </LinearGradient>
       </View>
       <View className="flex-row gap-2 p-3">
         <Button

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { FormScrollView } from '@/components/form/FormScrollView';
 import { TextField } from '@/components/form/TextField';
+import { FailedUploadsBanner } from '@/components/photo/FailedUploadsBanner';
 import type { SitePage } from '@/services/websiteService';
 import type { WebsiteForm } from '../useWebsiteForm';
 import { HeroField } from './HeroField';
@@ -14,6 +15,7 @@ export function HomeTab({ control, sitePage }: HomeTabProps): ReactElement {
   return (
     <FormScrollView>
       <View className="gap-3 px-4 pb-6">
+        <FailedUploadsBanner />
         <HeroField control={control} defaultHeadline={sitePage.defaultHeadline} />
         <TextField
           control={control}

@@ -106,3 +106,16 @@ test('Trip Editor saves a photo from the library as the cover', async ({ app }) 
   const [photo] = await listPhotos(owner);
   expect((await callApi(owner, 'GET', `/trips/${trip.id}`)).coverPhotoId).toBe(photo.id);
 });
+
+test('the date filter shows the photos of one month', async ({ app, page }) => {
+  const owner = await createOwnerFixture();
+  await createPhotoFixture(owner, { localTakenAt: '2026-05-31T23:00' });
+  await createPhotoFixture(owner, { localTakenAt: '2026-06-01T06:00' });
+  await app.openAs(owner, '/photos');
+
+  await app.pressButton('Filter by date, Any date');
+  await app.selectOption(/^May 2026/);
+
+  await expect(app.findButton('Photo from May 31, 2026')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Photo from/ })).toHaveCount(1);
+});

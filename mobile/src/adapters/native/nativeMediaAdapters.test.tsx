@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Image, Text } from 'react-native';

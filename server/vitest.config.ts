@@ -8,6 +8,7 @@ export default defineConfig({
     execArgv: ['--import', new URL('test/support/register-worker-loader.js', import.meta.url).href],
     // Each worker opens up to 20 connections; PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    chaiConfig: { truncateThreshold: 120 },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },

@@ -17,9 +17,13 @@ import { AppConfig } from '../config/app-config.js';
 import { createPool } from '../database/create-pool.js';
 import type { JobAttempt, JobDefinition } from './job-definition.js';
 
-// Jobs mostly wait on other servers, and hold no connection of this pool while they do.
+// Jobs mostly wait on other servers, so a stalled one must not hold up the rest.
 const CONCURRENCY = 20;
-const POOL_SIZE = 4;
+
+/** Fetching and completing jobs in batches keeps all workers on about three connections. */
+const BATCHING_PRESET = {
+  worker: { localQueue: { size: CONCURRENCY + 1 }, completeJobBatchDelay: 0, failJobBatchDelay: 0 },
+};
 
 /** Runs queued and scheduled jobs. Handlers register themselves in `onModuleInit`. */
 @Injectable()
@@ -31,7 +35,7 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   private runner?: Runner;
 
   constructor(config: AppConfig) {
-    this.pool = createPool(config.databaseUrl, POOL_SIZE, this.logger);
+    this.pool = createPool(config.databaseUrl, CONCURRENCY, this.logger);
   }
 
   /** A handler that rejects is retried, so it must be safe to run twice. */
@@ -54,6 +58,7 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
     this.runner = await run({
       pgPool: this.pool,
       concurrency: CONCURRENCY,
+      preset: BATCHING_PRESET,
       noHandleSignals: true,
       taskList: this.taskList,
       parsedCronItems: parseCronItems(this.cronItems),

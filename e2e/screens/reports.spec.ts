@@ -51,6 +51,13 @@ defineScreen('report-editor-invalid', async (app) => {
   await app.findText('Give your report a title.').waitFor();
 });
 
+defineScreen('report-editor-species', async (app) => {
+  await app.openAsSeedOwner('/reports?view=drafts');
+  await app.pressButton(/^Trout on topwater/);
+  await app.pressButton(/Add species$/);
+  await app.findButton('Add Redfish').waitFor();
+});
+
 defineScreen(
   'site-reports',
   ({ page }) => page.goto(`${SERVER_URL}/guides/pine-island-charters/reports`),

@@ -4,6 +4,7 @@ import {
   saveLastTargets,
   setReportDraftState,
 } from '@/stores/reportDraftStore';
+import { useSessionStore } from '@/stores/sessionStore';
 import type { Report, ReportValues } from '@/types/reports';
 import { callApi } from '../apiClient';
 import { waitForUploads } from '../uploads/waitForUploads';
@@ -22,9 +23,14 @@ async function sendPublication(id: string, values: ReportValues): Promise<Report
 
 /** Waits for the photos, then sets `values` live: as a first publication, or as an update. */
 export async function publishReport(id: string, values: ReportValues): Promise<Report> {
+  const session = useSessionStore.getState();
   const submittedValues = findReportDraft(id)?.values;
   await waitForUploads(values.photoIds);
   return serializeWrite(async () => {
+    const { userId, businessId } = useSessionStore.getState();
+    if (userId !== session.userId || businessId !== session.businessId) {
+      throw new Error(`The session changed while report ${id} was waiting for its uploads`);
+    }
     const report = await sendPublication(id, values);
     // Text that was typed during the wait is kept as a revision.
     if (findReportDraft(id)?.values === submittedValues) await removeReportDraft(id);

@@ -116,6 +116,16 @@ describe('publishReport', () => {
     expect(getLastTargets()).toEqual(['feed']);
   });
 
+  it('sends nothing to a business that was selected during the wait', async () => {
+    stubApi(PUBLICATION_ROUTES);
+    const publication = publishReport('reds', VALUES);
+
+    useSessionStore.setState({ businessId: 'other' });
+
+    await expect(publication).rejects.toThrow('The session changed');
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
   it('keeps text that was typed during the request', async () => {
     stubApi({ ...PUBLICATION_ROUTES, 'PUT /reports/reds': respondAfterEdit });
     await saveDraftFixture();

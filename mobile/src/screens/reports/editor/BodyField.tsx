@@ -9,19 +9,23 @@ import { RevealViewContext } from '@/components/form/FormScrollView';
 import { FormatToolbar } from './FormatToolbar';
 import type { ReportFieldProps } from './reportForm';
 
-const DEFAULT_HEIGHT = 180;
+/** Leaves room for the targets on the first screen. */
+const SHORT_BODY_HEIGHT = 140;
+const SHORT_BODY_LENGTH = 160;
+const LONG_BODY_HEIGHT = 300;
 const MIN_HEIGHT = 96;
 /** The screen header, the toolbar, the Publish button and the gaps between them. */
 const RESERVED_HEIGHT = 214;
 
 /** With the keyboard open, the text fills the space above it, and the toolbar stays in view. */
-function useEditorHeight(): number {
+function useEditorHeight(bodyHtml: string): number {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  return keyboardHeight > 0
-    ? Math.max(MIN_HEIGHT, height - insets.top - keyboardHeight - RESERVED_HEIGHT)
-    : DEFAULT_HEIGHT;
+  if (keyboardHeight > 0) {
+    return Math.max(MIN_HEIGHT, height - insets.top - keyboardHeight - RESERVED_HEIGHT);
+  }
+  return bodyHtml.length > SHORT_BODY_LENGTH ? LONG_BODY_HEIGHT : SHORT_BODY_HEIGHT;
 }
 
 export function BodyField({ control }: ReportFieldProps): ReactElement {
@@ -30,7 +34,7 @@ export function BodyField({ control }: ReportFieldProps): ReactElement {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: 'bodyHtml' });
-  const height = useEditorHeight();
+  const height = useEditorHeight(value);
   const frameRef = useRef<View>(null);
   const revealView = useContext(RevealViewContext);
 

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import type { RichTextControls, TextFormat } from '@/adapters/RichTextEditor';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -25,7 +25,7 @@ interface ToggleButtonProps extends PropsWithChildren {
 
 interface FormatToolbarProps {
   controls: RichTextControls;
-  /** Called once the editor has the focus and the keyboard is open. */
+  /** Called when the editor has the focus and the keyboard is open. */
   onTypingStart: () => void;
 }
 
@@ -53,7 +53,11 @@ export function FormatToolbar({ controls, onTypingStart }: FormatToolbarProps): 
   const [isLinkSheetOpen, setIsLinkSheetOpen] = useState(false);
 
   useEffect(() => {
-    if (isTyping) onTypingStart();
+    if (!isTyping) return undefined;
+    onTypingStart();
+    // A keyboard that is still rising has not yet extended the form's scroll range.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', onTypingStart);
+    return (): void => subscription.remove();
   }, [isTyping, onTypingStart]);
 
   function editLink(): void {

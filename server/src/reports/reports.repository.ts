@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import sql, { empty, raw } from 'sql-template-tag';
-import { hasPermission, type Member } from '../common/access/member.js';
+import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
+import { matchVisiblePhotos } from '../photos/photo-queries.repository.js';
 import type { StoredImage } from '../photos/stored-image.js';
 import type { ReportBody } from './body/sanitize-body.js';
 import type { ListReportsQueryDto } from './dto/list-reports-query.dto.js';
@@ -75,10 +76,7 @@ export class ReportsRepository {
   findForeignPhoto(member: Member, photoIds: string[]): Promise<{ id: string } | undefined> {
     return this.database.queryOptionalRow(sql`
       SELECT id FROM photos photo
-      WHERE id = ANY (${photoIds}) AND (
-        business_id = ${member.businessId}
-        AND (uploaded_by = ${member.userId} OR ${hasPermission(member, 'manageAllContent')})
-      ) IS NOT TRUE
+      WHERE id = ANY (${photoIds}) AND (${matchVisiblePhotos(member)}) IS NOT TRUE
       LIMIT 1`);
   }
 

@@ -1,13 +1,4 @@
-import {
-  ArrayNotEmpty,
-  IsArray,
-  IsBoolean,
-  IsIn,
-  IsNumber,
-  IsOptional,
-  Max,
-  Min,
-} from 'class-validator';
+import { ArrayNotEmpty, IsArray, IsBoolean, IsIn } from 'class-validator';
 import { IsLocalDate } from '../../common/validation/time-validators.js';
 import {
   IsNullable,
@@ -16,6 +7,7 @@ import {
   IsText,
 } from '../../common/validation/value-validators.js';
 import { IsPhotoIdList } from '../../photos/dto/is-photo-id-list.js';
+import { IsDegrees } from '../../photos/dto/save-photo.dto.js';
 import { REPORT_TARGETS, type ReportTarget } from './report.dto.js';
 
 export class SaveReportDto {
@@ -35,16 +27,12 @@ export class SaveReportDto {
   @IsPhotoIdList(20)
   photoIds: string[];
 
-  @IsOptional()
-  @Max(90)
-  @Min(-90)
-  @IsNumber()
+  @IsNullable()
+  @IsDegrees(90)
   lat?: number | null;
 
-  @IsOptional()
-  @Max(180)
-  @Min(-180)
-  @IsNumber()
+  @IsNullable()
+  @IsDegrees(180)
   lng?: number | null;
 
   @IsNullable()

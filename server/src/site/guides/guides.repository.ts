@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { Database } from '../../common/database/database.js';
 import { matchListedReports } from '../../reports/report-sql.js';
 import type { Guide } from './guide.js';
@@ -15,7 +15,8 @@ export const SECTION_COLUMNS = sql`
   EXISTS (SELECT FROM photos WHERE business_id = business.id AND in_gallery) AS "hasGallery",
   EXISTS (SELECT FROM reviews WHERE business_id = business.id) AS "hasReviews"`;
 
-const GUIDE_COLUMNS = sql`
+/** The fields of GuideRow, for the table alias `business`. */
+export const GUIDE_COLUMNS = sql`
   business.id, business.name, business.slug, business.time_zone AS "timeZone",
   (now() AT TIME ZONE business.time_zone)::date AS today,
   (now() AT TIME ZONE business.time_zone)::date + business.max_advance_days AS "lastBookableDate",
@@ -24,13 +25,18 @@ const GUIDE_COLUMNS = sql`
   business.contact_phone AS "contactPhone", business.contact_email AS "contactEmail",
   business.cancellation_policy AS "cancellationPolicy", ${SECTION_COLUMNS}`;
 
+/** A condition on the table alias `business` that ignores the case of `slug`. */
+export function matchSlug(slug: string): Sql {
+  return sql`business.slug = ${slug.trim().toLowerCase()}`;
+}
+
 @Injectable()
 export class GuidesRepository {
   constructor(private readonly database: Database) {}
 
   findGuideBySlug(slug: string): Promise<GuideRow | undefined> {
     return this.database.queryOptionalRow(sql`
-      SELECT ${GUIDE_COLUMNS} FROM businesses business WHERE business.slug = ${slug}`);
+      SELECT ${GUIDE_COLUMNS} FROM businesses business WHERE ${matchSlug(slug)}`);
   }
 
   getGuideById(businessId: string): Promise<GuideRow> {

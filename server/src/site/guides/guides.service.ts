@@ -13,7 +13,7 @@ export class GuidesService {
 
   /** The case of `slug` is ignored. An unknown slug is a 404. */
   async getGuideBySlug(slug: string): Promise<Guide> {
-    const row = await this.guidesRepository.findGuideBySlug(slug.trim().toLowerCase());
+    const row = await this.guidesRepository.findGuideBySlug(slug);
     if (!row) throw new NotFoundError('Business', slug);
     return this.toGuide(row);
   }
@@ -22,7 +22,7 @@ export class GuidesService {
     return this.toGuide(await this.guidesRepository.getGuideById(businessId));
   }
 
-  private toGuide(row: GuideRow): Guide {
+  toGuide(row: GuideRow): Guide {
     const url = this.publicUrls.buildWebsiteUrl(row.slug);
     return { ...row, url, path: new URL(url).pathname };
   }

@@ -5,6 +5,7 @@ import { selectGalleryImages, selectImage, type StoredImage } from '../../photos
 import type { RatingDto } from '../../reviews/dto/review-summary.dto.js';
 import { RATING_COLUMNS } from '../../reviews/rating-columns.js';
 import { GALLERY_SECTION_SIZE } from '../gallery/gallery-section.js';
+import { GUIDE_COLUMNS, type GuideRow, matchSlug } from '../guides/guides.repository.js';
 import { PUBLIC_TRIP_COLUMNS, type PublicTrip } from '../trips/public-trip.js';
 
 export interface HomeContent extends RatingDto {
@@ -20,17 +21,23 @@ export interface HomeContent extends RatingDto {
 export class GuideHomeRepository {
   constructor(private readonly database: Database) {}
 
-  getContent(businessId: string): Promise<HomeContent> {
-    return this.database.queryRow(sql`
-      SELECT rating.*, nullif(page.headline, '') AS headline, nullif(page.about, '') AS about,
+  findHome(slug: string): Promise<(HomeContent & { guide: GuideRow }) | undefined> {
+    return this.database.queryOptionalRow(sql`
+      SELECT to_json(guide) AS guide, rating.*,
+        nullif(page.headline, '') AS headline, nullif(page.about, '') AS about,
         ${selectImage(sql`page.hero_photo_id`)} AS "heroImage",
-        ${selectGalleryImages(sql`${businessId}`, GALLERY_SECTION_SIZE)} AS "galleryImages",
+        ${selectGalleryImages(sql`business.id`, GALLERY_SECTION_SIZE)} AS "galleryImages",
         (
           SELECT coalesce(json_agg(public_trip ORDER BY trip.created_at), '[]')
           FROM trips trip CROSS JOIN LATERAL (SELECT ${PUBLIC_TRIP_COLUMNS}) public_trip
-          WHERE trip.business_id = ${businessId} AND trip.active
+          WHERE trip.business_id = business.id AND trip.active
         ) AS trips
-      FROM (SELECT ${RATING_COLUMNS} FROM reviews WHERE business_id = ${businessId}) rating
-      LEFT JOIN site_pages page ON page.business_id = ${businessId}`);
+      FROM businesses business
+      LEFT JOIN site_pages page ON page.business_id = business.id
+      CROSS JOIN LATERAL (SELECT ${GUIDE_COLUMNS}) guide
+      CROSS JOIN LATERAL (
+        SELECT ${RATING_COLUMNS} FROM reviews WHERE business_id = business.id
+      ) rating
+      WHERE ${matchSlug(slug)}`);
   }
 }

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { NextOpenDateDto } from '../../availability/dto/slot.dto.js';
 import { SlotsService } from '../../availability/slots.service.js';
 import { createGuestActor } from '../../common/access/create-guest-actor.js';
+import { NotFoundError } from '../../common/errors/api-error.js';
 import type { PublicReportSummary } from '../../reports/public-reports.repository.js';
 import { PublicReportsService } from '../../reports/public-reports.service.js';
 import type { ReviewDto } from '../../reviews/dto/review.dto.js';
@@ -33,10 +34,11 @@ export class GuideHomeService {
   ) {}
 
   async getGuideHome(slug: string): Promise<GuideHome> {
-    const guide = await this.guidesService.getGuideBySlug(slug);
+    const content = await this.guideHomeRepository.findHome(slug);
+    if (!content) throw new NotFoundError('Business', slug);
+    const guide = this.guidesService.toGuide(content.guide);
     const actor = createGuestActor(guide.id, guide.timeZone);
-    const [content, nextOpenDates, reports, reviews] = await Promise.all([
-      this.guideHomeRepository.getContent(guide.id),
+    const [nextOpenDates, reports, reviews] = await Promise.all([
       this.slotsService.listNextOpenDates(guide.id),
       guide.hasReports
         ? this.publicReportsService.listWebsiteReports(guide.id, { limit: LATEST_REPORT_COUNT })

@@ -41,11 +41,10 @@ export class PublicTripsService {
 
   /** An inactive trip, another guide's trip or a malformed `tripId` is a 404. */
   async getGuideTrip(slug: string, tripId: string): Promise<GuideTrip> {
-    const guide = await this.guidesService.getGuideBySlug(slug);
-    const trip =
-      isUUID(tripId, 'loose') && (await this.publicTripsRepository.findTrip(guide.id, tripId));
-    if (!trip) throw new NotFoundError('Trip', tripId);
-    return { guide, trip };
+    const row =
+      isUUID(tripId, 'loose') && (await this.publicTripsRepository.findGuideTrip(slug, tripId));
+    if (!row) throw new NotFoundError('Trip', tripId);
+    return { guide: this.guidesService.toGuide(row.guide), trip: row.trip };
   }
 
   /** Loads the bookable month nearest to `requestedMonth`, or else the first one with a slot. */

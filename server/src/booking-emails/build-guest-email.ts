@@ -7,7 +7,7 @@ import {
 import { listAmountRows } from '../bookings/guest-view/list-amount-rows.js';
 import { listTripDetails } from '../bookings/guest-view/list-trip-details.js';
 import { formatMoney } from '../common/format/format-money.js';
-import { formatFullDate, formatLocal, formatTime } from '../common/format/format-time.js';
+import { formatLocal, formatTime } from '../common/format/format-time.js';
 import type { BookingEvent } from './booking-event.js';
 import { describeTrip, type EmailBody, getPayment, listBookingDetails } from './email-parts.js';
 
@@ -61,7 +61,7 @@ function buildPaymentLink(booking: GuestBooking, link: GuestPayment): EmailBody 
   const isPending = booking.status === 'pending';
   const email = buildTripEmail(booking, {
     subjectPrefix: `Payment link for your ${amountDue}`,
-    heading: isPending ? 'One step to confirm your trip' : `Your ${link.purpose} is due`,
+    heading: isPending ? 'Pay to confirm your trip' : `Your ${link.purpose} is due`,
     message: isPending
       ? `${business.name} is holding this time for you. Pay the ${amountDue} to confirm it.`
       : `Here is your link to pay ${business.name} the ${amountDue}.`,
@@ -85,7 +85,7 @@ function buildReceipt(booking: GuestBooking, payment: GuestPayment): EmailBody {
   });
   const details = [
     { label: 'Payment', value: amount },
-    { label: 'Paid on', value: payment.paidDate && formatFullDate(payment.paidDate) },
+    { label: 'Paid on', value: payment.paidDate && formatLocal(payment.paidDate, 'MMM d, yyyy') },
     { label: 'Method', value: METHOD_NAMES[payment.method] },
     { label: 'Trip', value: describeTrip(booking) },
     ...listAmountRows(booking),

@@ -51,7 +51,7 @@ describe('a confirmation', () => {
 
   it('gives the time in the business time zone', async () => {
     expect((await createConfirmation())?.text).toContain(
-      'Date: Wednesday, June 10, 2099\nTime: 8:00 AM – 12:00 PM\nEastern Time',
+      'Date: Wed, Jun 10, 2099\nTime: 8:00 AM – 12:00 PM\nEastern Time',
     );
   });
 

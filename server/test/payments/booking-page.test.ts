@@ -77,6 +77,7 @@ describe('the payment state', () => {
   });
 
   it.each([
+    [5000, /Your time is held.*\$450 due/],
     [12_500, /Deposit paid.*\$375 due/],
     [50_000, /Paid in full/],
   ])('after a payment of %i matches %s', async (amount, expectedText) => {

@@ -37,7 +37,7 @@ function PaymentSetupEditor({ setup }: { setup: PaymentSetup }): ReactElement {
           name="paymentInstructions"
           label="Payment instructions"
           placeholder="Zelle to your number, cash at the dock…"
-          hint="A payment link shows these when card payment isn’t available"
+          hint="Links show these when guests can’t pay by card"
           multiline
         />
         <TextField
@@ -45,7 +45,7 @@ function PaymentSetupEditor({ setup }: { setup: PaymentSetup }): ReactElement {
           name="paymentUrl"
           label="Payment address"
           placeholder="venmo.com/u/your-name"
-          hint="Your own payment page, shown as a button with the instructions"
+          hint="Your own payment page, shown as a button"
           icon="link-outline"
           inputMode="url"
           autoCapitalize="none"

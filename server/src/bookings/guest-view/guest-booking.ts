@@ -1,4 +1,5 @@
 import type { Currency } from '../../common/format/format-money.js';
+import type { BookingAmounts } from '../../payments/calculate-amount-due.js';
 import type { PaymentDto } from '../../payments/dto/payment.dto.js';
 import type { StoredImage } from '../../photos/stored-image.js';
 import type { CoverScene } from '../../trips/dto/trip.dto.js';
@@ -27,7 +28,7 @@ export interface GuestPayment extends Pick<
 }
 
 /** A booking as emails and the guest's booking page show it. It holds none of the guide's notes. */
-export interface GuestBooking extends Assignees {
+export interface GuestBooking extends Assignees, BookingAmounts {
   id: string;
   businessId: string;
   business: GuestBookingBusiness;
@@ -49,9 +50,6 @@ export interface GuestBooking extends Assignees {
   localStart: string;
   localEnd: string;
   partySize: number;
-  totalPrice: number;
-  depositDue: number;
-  amountPaid: number;
   /** Oldest first. */
   payments: GuestPayment[];
   source: BookingSource;
@@ -65,4 +63,13 @@ export interface GuestBooking extends Assignees {
 
 export function findOpenLink(booking: GuestBooking): GuestPayment | undefined {
   return booking.payments.find((payment) => payment.status === 'open');
+}
+
+/** Whether the latest link expired with no link or payment after it. */
+export function hasExpiredLink(booking: GuestBooking): boolean {
+  return booking.payments.at(-1)?.status === 'expired';
+}
+
+export function isUnansweredRequest({ status, source, payments }: GuestBooking): boolean {
+  return status === 'pending' && source === 'public_site' && payments.length === 0;
 }

@@ -1,5 +1,5 @@
 import { formatCount } from '../../common/format/format-count.js';
-import { formatFullDate, formatTime } from '../../common/format/format-time.js';
+import { formatLocal, formatTime } from '../../common/format/format-time.js';
 import { getTimeZoneName } from '../../common/time/get-time-zone-name.js';
 import type { EmailDetail } from '../../mail/layout/email-content.js';
 import type { GuestBooking } from './guest-booking.js';
@@ -15,7 +15,7 @@ export function listTripDetails(booking: GuestBooking): EmailDetail[] {
   const timeZoneName = getTimeZoneName(booking.business.timeZone);
   return [
     { label: 'Trip', value: booking.tripTitle },
-    { label: 'Date', value: formatFullDate(booking.localStart) },
+    { label: 'Date', value: formatLocal(booking.localStart, 'EEE, MMM d, yyyy') },
     { label: 'Time', value: `${formatTimeRange(booking)}\n${timeZoneName}` },
     { label: 'Party', value: formatCount(booking.partySize, 'guest') },
   ];

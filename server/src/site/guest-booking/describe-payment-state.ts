@@ -1,4 +1,9 @@
-import { findOpenLink, type GuestBooking } from '../../bookings/guest-view/guest-booking.js';
+import {
+  findOpenLink,
+  type GuestBooking,
+  hasExpiredLink,
+  isUnansweredRequest,
+} from '../../bookings/guest-view/guest-booking.js';
 import { formatMoney } from '../../common/format/format-money.js';
 import type { Tone } from '../components/tone.js';
 
@@ -26,11 +31,11 @@ export function describePaymentState(booking: GuestBooking): PaymentState {
     return { label: 'Due now', tone: 'warning', figure };
   }
   const figure = `${formatMoney(totalPrice - amountPaid, business)} due`;
-  if (booking.payments.at(-1)?.status === 'expired') {
+  if (hasExpiredLink(booking)) {
     const message = `Your payment link expired because the amount changed. Ask ${business.name} for a new one.`;
     return { label: 'Link expired', tone: 'danger', figure, message };
   }
-  if (status === 'pending') {
+  if (isUnansweredRequest(booking)) {
     const message = `There’s nothing to pay until ${business.name} answers.`;
     return { label: 'Not due yet', tone: 'neutral', figure: 'Nothing due now', message };
   }

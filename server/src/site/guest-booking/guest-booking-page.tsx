@@ -1,5 +1,9 @@
 import type { VNode } from 'preact';
-import { findOpenLink, type GuestBooking } from '../../bookings/guest-view/guest-booking.js';
+import {
+  findOpenLink,
+  type GuestBooking,
+  hasExpiredLink,
+} from '../../bookings/guest-view/guest-booking.js';
 import type { ReviewDto } from '../../reviews/dto/review.dto.js';
 import type { Guide } from '../guides/guide.js';
 import { GuideLayout } from '../layout/guide-layout.js';
@@ -25,8 +29,9 @@ export function GuestBookingPage({
 }: GuestBookingPageProps): VNode {
   const paymentCard = <PaymentCard booking={booking} checkout={checkout} />;
   const tripCard = <TripSummaryCard booking={booking} guide={guide} />;
-  // On a phone, a guest who follows a payment link sees the button without scrolling.
-  const cards = findOpenLink(booking) ? [paymentCard, tripCard] : [tripCard, paymentCard];
+  // On a phone, a guest who follows a payment link sees its state without scrolling.
+  const isPaymentFirst = findOpenLink(booking) !== undefined || hasExpiredLink(booking);
+  const cards = isPaymentFirst ? [paymentCard, tripCard] : [tripCard, paymentCard];
   return (
     <GuideLayout guide={guide} title="Your booking">
       <div class="container section stack guest-booking">

@@ -46,7 +46,7 @@ function OwnerInstructions({ business }: { business: GuestBookingBusiness }): VN
           Open the payment page
         </a>
       )}
-      <p class="caption">This page updates when {name} marks your payment received.</p>
+      <p class="caption">Your payment shows here once {name} marks it received.</p>
     </>
   );
 }

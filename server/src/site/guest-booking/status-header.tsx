@@ -1,7 +1,11 @@
 import { checkmark, close, fishOutline, hourglassOutline, removeOutline } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import type { BookingStatus } from '../../bookings/dto/booking.dto.js';
-import { findOpenLink, type GuestBooking } from '../../bookings/guest-view/guest-booking.js';
+import {
+  findOpenLink,
+  type GuestBooking,
+  isUnansweredRequest,
+} from '../../bookings/guest-view/guest-booking.js';
 import { Icon } from '../components/icon.js';
 import type { Tone } from '../components/tone.js';
 
@@ -15,18 +19,22 @@ export const STATUS_STYLES: Record<BookingStatus, { label: string; tone: Tone; i
 
 function describeStatus(booking: GuestBooking): [heading: string, message: string] {
   const { guestName, business } = booking;
+  if (isUnansweredRequest(booking)) {
+    return [
+      'Request received',
+      `Thanks, ${guestName}. This time is held until ${business.name} answers.`,
+    ];
+  }
   switch (booking.status) {
     case 'pending':
-      return findOpenLink(booking)
-        ? ['Pay to confirm your trip', `${business.name} is holding this time for ${guestName}.`]
-        : [
-            'Request received',
-            `Thanks, ${guestName}. This time is held until ${business.name} answers.`,
-          ];
+      return [
+        findOpenLink(booking) ? 'Pay to confirm' : 'Your time is held',
+        `${business.name} is holding this trip for ${guestName}.`,
+      ];
     case 'confirmed':
       return ['You’re booked', `See you on the water, ${guestName}.`];
     case 'completed':
-      return ['Thanks for fishing with us', `We hope to see you again, ${guestName}.`];
+      return ['Thanks for coming', `We hope to see you again, ${guestName}.`];
     case 'cancelled':
       return ['This booking is cancelled', `The time is no longer held for ${guestName}.`];
     case 'no_show':

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { ActionSheet } from '@/components/ActionSheet';
-import type { IconName } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconWell } from '@/components/IconWell';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
@@ -60,12 +60,16 @@ export function PaymentRow({
             >
               {formatMoney(payment.amount, business)}
             </Text>
-            <Text variant="tag" color={status.tone}>
-              {status.label}
-            </Text>
+            <View className="flex-row items-center">
+              <Text variant="tag" color={status.tone}>
+                {status.label}
+              </Text>
+              {action && <Icon name="chevron-forward" size={14} color={status.tone} />}
+            </View>
           </View>
         }
-        onPress={action ? () => setIsSheetOpen(true) : undefined}
+        hasChevron={false}
+        onPress={action ? (): void => setIsSheetOpen(true) : undefined}
       />
       {isSheetOpen && action && (
         <ActionSheet title={title} actions={[action]} onClose={() => setIsSheetOpen(false)} />

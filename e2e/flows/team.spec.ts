@@ -5,6 +5,7 @@ import {
   createBusinessFixture,
   createOwnerFixture,
   generateEmail,
+  getRelativeDate,
   PASSWORD,
 } from '../support/api';
 import { expect, test } from '../support/fixtures';
@@ -103,4 +104,19 @@ test('the owner assigns a free guide from Booking Detail', async ({ app }) => {
 
   const email = await waitForEmail(guide.email, /^You’re assigned/);
   expect(email.text).toContain('You’re the guide on this trip');
+});
+
+test('the owner assigns a mate in Quick Book', async ({ app }) => {
+  const { owner } = await createBusinessFixture();
+  const mate = await createMemberFixture(owner, 'mate');
+  await app.openAs(owner, `/quick-book?localStart=${getRelativeDate(1)}T08:00`);
+  await app.fillFields({ Guest: 'Lee Park' });
+
+  await app.pressButton('Assign');
+  await app.selectOption(/^Jo Tran.*Free/);
+  await app.pressButton('Done');
+  await app.pressButton('Book trip');
+
+  const email = await waitForEmail(mate.email, /^You’re assigned/);
+  expect(email.text).toContain('You’re the mate on this trip');
 });

@@ -33,10 +33,11 @@ defineScreen('report-detail', async (app) => {
   await app.findText('What worked').waitFor();
 });
 
-defineScreen('report-feed-reading', async (app) => {
+defineScreen('report-feed-photo', async (app) => {
   const { items } = await callApi(await getSeedAccount('sam'), 'GET', '/reports?status=published');
   await app.openAsSeedOwner(`/feed/${items[0].id}`);
-  await app.findText('The week ahead').scrollIntoViewIfNeeded();
+  await app.pressButton('Photo 2 of 2');
+  await app.findText('2 of 2').waitFor();
 });
 
 defineScreen('report-editor', async (app) => {

@@ -1,16 +1,12 @@
-import { Image } from 'expo-image';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
-import { useColors } from '@/hooks/useColors';
 import type { FeedReport, Report } from '@/types/reports';
 import { formatDate } from '@/utils/formatTime';
 import { ReportBody } from './ReportBody';
-
-/** Taller photos are cropped, so that one never fills the screen. */
-const MIN_ASPECT_RATIO = 0.8;
+import { ReportPhoto } from './ReportPhoto';
 
 interface ReportArticleProps extends PropsWithChildren {
   report: Report | FeedReport;
@@ -18,18 +14,8 @@ interface ReportArticleProps extends PropsWithChildren {
 
 /** A report, laid out for reading. `children` come between its heading and its body. */
 export function ReportArticle({ report, children }: ReportArticleProps): ReactElement {
-  const colors = useColors();
-  const [cover, ...otherPhotos] = report.photos.map(({ id, mediumUrl, width, height }, index) => (
-    <Image
-      key={id}
-      accessibilityLabel={`Photo ${index + 1} of ${report.photos.length}`}
-      source={mediumUrl}
-      style={{
-        aspectRatio: Math.max(MIN_ASPECT_RATIO, width / height),
-        borderRadius: 16,
-        backgroundColor: colors.neutralTint,
-      }}
-    />
+  const [cover, ...otherPhotos] = report.photos.map((photo) => (
+    <ReportPhoto key={photo.id} photo={photo} photos={report.photos} />
   ));
   const facts = [
     { icon: 'calendar-outline', text: formatDate(report.date) },

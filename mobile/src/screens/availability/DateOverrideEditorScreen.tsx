@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/form/DateTimeField';
-import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { useZodForm } from '@/components/form/useZodForm';
@@ -76,16 +75,14 @@ export function DateOverrideEditorScreen({
 
   return (
     <FormScreen form={form} title="Special dates" submitLabel="Save dates">
-      <FieldRow>
-        <DateTimeField
-          control={control}
-          name="startDate"
-          mode="date"
-          label="First day"
-          onChange={adjustEndDate}
-        />
-        <DateTimeField control={control} name="endDate" mode="date" label="Last day" />
-      </FieldRow>
+      <DateTimeField
+        control={control}
+        name="startDate"
+        mode="date"
+        label="First day"
+        onChange={adjustEndDate}
+      />
+      <DateTimeField control={control} name="endDate" mode="date" label="Last day" />
       <SegmentedField
         control={control}
         name="kind"

@@ -1,11 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import {
-  findChromium,
-  PREVIEW_PORT,
-  PREVIEW_URL,
-  SERVER_PORT,
-  SERVER_URL,
-} from './support/environment';
+import { findChromium, PREVIEW_PORT, PREVIEW_URL, SERVER_URL } from './support/environment';
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -36,9 +30,8 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'npm run build:dev && node dist-dev/dev/e2e-main.js',
+      command: 'npm run start:e2e',
       cwd: '../server',
-      env: { PORT: String(SERVER_PORT) },
       url: `${SERVER_URL}/api/v1/health`,
       reuseExistingServer: !process.env.CI,
       timeout: 300_000,

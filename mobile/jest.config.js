@@ -35,6 +35,7 @@ module.exports = {
     createProject('android', [
       '<rootDir>/src/adapters/**/*.test.{ts,tsx}',
       '<rootDir>/src/*.test.tsx',
+      '<rootDir>/test/phone/*.test.tsx',
     ]),
   ],
 };

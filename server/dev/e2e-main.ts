@@ -12,6 +12,7 @@ async function bootstrap(): Promise<void> {
   await rm(mediaDirectory, { recursive: true, force: true });
   await startDevServer({
     ...process.env,
+    PORT: process.env.E2E_PORT ?? '3100',
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
   });

@@ -6,6 +6,8 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
+    // Queries that a transaction starts together share one round trip.
+    pipeline: true,
     // Idle connections stay open, because they hold the prepared statements.
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 30_000,

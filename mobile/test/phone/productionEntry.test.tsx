@@ -1,0 +1,148 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { deleteItemAsync, setItemAsync } from 'expo-secure-store';
+import type { ComponentType } from 'react';
+import { Linking } from 'react-native';
+import { queryClient } from '@/services/queryClient';
+import { sendOverHttp } from './sendOverHttp';
+import '../../index';
+
+jest.mock('../../global.css', () => ({}));
+// Its requests would outlive each test. The offline flows cover it.
+jest.mock('@/hooks/useOfflinePrefetch', () => ({ useOfflinePrefetch: () => undefined }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  registerRootComponent: (component: ComponentType) =>
+    Object.assign(globalThis, { RootComponent: component }),
+}));
+
+declare const RootComponent: ComponentType;
+
+type Name = string | RegExp;
+/** The screen, the deep link to start at, the controls to press, and what must then be on screen. */
+type Visit = [screen: string, path: string, presses: Name[], expectedName: Name];
+
+const SERVER_URL = `http://127.0.0.1:${process.env.E2E_PORT ?? 3100}`;
+
+const SIGNED_OUT_VISITS: Visit[] = [
+  ['SignIn', '', [], 'Welcome back'],
+  ['SignUp', '', ['Create an account'], 'Your name'],
+  ['ForgotPassword', '', ['Forgot password?'], 'Send code'],
+];
+
+const OWNER_VISITS: Visit[] = [
+  ['Home', '', [], 'Needs your answer'],
+  ['QuickBook', '', ['Quick Book'], 'Book trip'],
+  ['BookingDetail', '', ['Dana Whitfield'], '$125 of $500 paid'],
+  ['EditBooking', '', ['Lee Park', 'Reschedule'], 'Move booking'],
+  ['Calendar, week', 'calendar?view=week', [], /^Book .* at 6:00 AM/],
+  ['Calendar, list', 'calendar?view=list', [], 'Chris Albright'],
+  ['BlockEditor', 'calendar', ['Block time'], 'Save block'],
+  ['Availability', 'availability', [], /^Guests see \d+ open times/],
+  ['AvailabilityPreview', 'availability/preview', [], '1:00 PM'],
+  ['DateOverrideEditor', 'availability', ['Add special dates'], 'Special hours'],
+  ['CalendarConnections', 'calendar-connections', [], 'Tournaments'],
+  ['FeedEditor', 'calendar-connections', ['Add a calendar link'], 'Add calendar'],
+  ['Thread', 'inbox', ['Dana Whitfield'], /^Message/],
+  ['NewMessage', 'inbox/new', [], /trips? · /],
+  ['GuestDetail', 'guests', [/trips? · /], 'Book again'],
+  ['GuestEditor', 'guests', [/trips? · /, 'Edit guest'], 'Save guest'],
+  ['TripEditor', 'trips', ['Sunset Snook'], 'Save trip'],
+  ['ReportDetail', 'reports', [/^Tailing reds/], 'What worked'],
+  ['FeedReport', 'reports?view=feed', [/^Tailing reds/], 'What worked'],
+  ['ReportEditor', 'reports?view=drafts', [/^Trout on topwater/], 'Bold'],
+  ['Photos, map', 'photos', ['Map'], /photos? at/],
+  ['PhotoEditor', 'photos', [/^Photo from/, 'Edit'], 'Save photo'],
+  ['AddPhotos', 'photos', ['Add photos', 'Drop a pin'], 'Use this spot'],
+  ['WebsiteEditor, gallery', 'website', ['Gallery'], /^Gallery photo/],
+  ['WebsiteEditor, preview', 'website', ['Preview'], /website/],
+  ['ReviewReply', 'reviews', ['Reply'], 'Post reply'],
+  ['Insights', 'insights', [], 'Report views'],
+  ['PaymentsSetup', 'more', ['Payments setup'], 'Card payment'],
+  ['NewInvite', 'team', ['Invite'], 'Send invite'],
+  ['ProfileEditor', 'settings', ['Name'], /^Save/],
+  ['ChangeEmail', 'settings', ['Email'], 'New email'],
+  ['ChangePassword', 'settings', ['Password'], 'New password'],
+  ['BusinessDetails', 'settings', ['Business details'], 'Save details'],
+  ['PublicContact', 'settings', ['Public contact'], /^Save/],
+  ['TransferOwnership', 'settings', ['Transfer ownership'], 'Transfer business'],
+];
+
+async function storeSession(route: 'login' | 'signup', email: string) {
+  const response = await sendOverHttp(`${SERVER_URL}/api/v1/auth/${route}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ email, password: 'tight-lines' }),
+  });
+  const { token, user } = await response.json();
+  await setItemAsync(
+    'skiffbook.session',
+    JSON.stringify({ token, userId: user.id, businessId: null }),
+  );
+}
+
+function findElement(name: Name) {
+  return waitFor(() => screen.queryAllByText(name).at(-1) ?? screen.getAllByLabelText(name)[0]);
+}
+
+async function openScreen(path: string, presses: Name[]) {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`skiffbook://${path}`);
+  render(<RootComponent />);
+  for (const name of presses) fireEvent.press(await findElement(name));
+}
+
+beforeAll(async () => {
+  process.env.EXPO_PUBLIC_SERVER_URL = SERVER_URL;
+  globalThis.fetch = sendOverHttp;
+  await waitFor(() => sendOverHttp(`${SERVER_URL}/api/v1/health`), {
+    timeout: 110_000,
+    interval: 500,
+  });
+});
+
+afterEach(async () => {
+  queryClient.clear();
+  await Promise.all([AsyncStorage.clear(), deleteItemAsync('skiffbook.session')]);
+});
+
+it.each(SIGNED_OUT_VISITS)(
+  'opens %s without a session',
+  async (_screen, path, presses, expectedName) => {
+    await openScreen(path, presses);
+
+    expect(await findElement(expectedName)).toBeOnTheScreen();
+  },
+);
+
+it.each(OWNER_VISITS)('opens %s as the owner', async (_screen, path, presses, expectedName) => {
+  await storeSession('login', 'sam@skiffbook.test');
+
+  await openScreen(path, presses);
+
+  expect(await findElement(expectedName)).toBeOnTheScreen();
+});
+
+it('opens ResetPassword after a code is requested', async () => {
+  await openScreen('', ['Forgot password?']);
+
+  fireEvent.changeText(await screen.findByLabelText('Email'), 'someone@example.com');
+  fireEvent.press(await findElement('Send code'));
+
+  expect(await findElement('New password')).toBeOnTheScreen();
+});
+
+it('opens Onboarding for an invited user', async () => {
+  await storeSession('login', 'casey@skiffbook.test');
+
+  await openScreen('', []);
+
+  expect(await findElement('Accept')).toBeOnTheScreen();
+});
+
+it('opens CreateBusiness for a new user', async () => {
+  await storeSession('signup', `${crypto.randomUUID()}@example.com`);
+
+  await openScreen('', []);
+
+  expect(await findElement('Business name')).toBeOnTheScreen();
+});

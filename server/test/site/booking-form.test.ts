@@ -80,6 +80,15 @@ describe('the form', () => {
     expect(listMatches(text, /class="figure">([^<]+)/g)).toEqual(['$400', '$400', '$450', '$500']);
   });
 
+  it('has no submit button when no time is open', async () => {
+    const { formPath } = await createWebsiteFixture(app, { rules: [] });
+
+    const { text } = await getPage(app, `${formPath}?localStart=${OPEN_DATE}T08:00`);
+
+    expect(text).toContain('No other time is open near it.');
+    expect(text).not.toContain('<button');
+  });
+
   it.each(['', 'tomorrow', '2027-02-31T08:00', '2001-01-01T08:00'])(
     'offers other times when localStart is "%s"',
     async (localStart) => {

@@ -1,5 +1,8 @@
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import { formatDate } from '../../src/common/format/format-time.js';
 import { createOwnerFixture } from '../support/account-fixtures.js';
+import { OPEN_DATE, putOverride } from '../support/availability-fixtures.js';
 import { createBusinessFixture, createTripFixture } from '../support/booking-fixtures.js';
 import {
   createWebsiteFixture,
@@ -40,6 +43,26 @@ describe("a guide's home page", () => {
     const { text } = await getPage(app, homePath);
 
     expect(listMatches(text, CARD_TITLE_PATTERN)).toEqual(['Half-Day Inshore']);
+  });
+
+  it("shows a trip's next open date", async () => {
+    const { owner, homePath } = await createWebsiteFixture(app, { rules: [] });
+    await putOverride(owner, { windows: [{ start: '06:00', end: '12:00' }] }).expect(200);
+
+    const { text } = await getPage(app, homePath);
+
+    expect(text).toContain(`Next open ${formatDate(OPEN_DATE)}<`);
+  });
+
+  it.each([
+    ['(239) 555-0117 ext. 2', '2395550117'],
+    ['+44 (0)20 7946 0018', '+442079460018'],
+  ])('dials the phone number %s as %s', async (phone, expectedNumber) => {
+    const { owner, homePath } = await createWebsiteFixture(app);
+    await app.database.executeStatement(sql`
+      UPDATE businesses SET contact_phone = ${phone} WHERE id = ${owner.business.id}`);
+
+    expect((await getPage(app, homePath)).text).toContain(`href="tel:${expectedNumber}"`);
   });
 
   it('ignores the case of the slug', async () => {

@@ -3,9 +3,9 @@ import type { Coordinates, MapRegion } from '@/adapters/MediaAdapters';
 import type { PhotoPin } from '@/services/photoService';
 
 const TILE_SIZE = 256;
-/** In points. Half a zoom level further out, it still exceeds a marker's diameter. */
-const CLUSTER_RADIUS = 72;
-/** Pins that share a cluster at this zoom, about 80 meters, are one spot. */
+/** In points, a little more than a marker's diameter. */
+const CLUSTER_RADIUS = 64;
+/** Pins that share a cluster at this zoom, about 70 meters, are one spot. */
 const MAX_ZOOM = 17;
 
 export type PinIndex = Supercluster<{ pin: PhotoPin }>;

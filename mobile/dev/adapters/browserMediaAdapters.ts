@@ -14,16 +14,16 @@ const getPosition: MediaAdapters['getPosition'] = () =>
     );
   });
 
-async function downloadPhoto(url: string): Promise<void> {
-  const href = URL.createObjectURL(await (await fetch(url)).blob());
-  Object.assign(document.createElement('a'), { href, download: 'photo.jpg' }).click();
+function openPhotoInTab(url: string): Promise<void> {
+  window.open(url, '_blank', 'noopener');
+  return Promise.resolve();
 }
 
 export const browserMediaAdapters: MediaAdapters = {
   takePhoto: () => pickImageFiles(1),
   pickPhotos: pickImageFiles,
   getPosition,
-  sharePhoto: downloadPhoto,
+  sharePhoto: openPhotoInTab,
   photoFiles: browserPhotoFiles,
   MapView: BrowserMapView,
   ImageViewer: BrowserImageViewer,

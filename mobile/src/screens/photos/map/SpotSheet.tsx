@@ -42,7 +42,7 @@ export function SpotSheet({ spot, onOpenPhoto, onClose }: SpotSheetProps): React
 
   return (
     <Sheet
-      title={`${formatCount(photoCount, 'photo')} at this spot`}
+      title={`${formatCount(photoCount, 'photo')} here`}
       subtitle={formatCoordinates(spot)}
       leading={<IconWell icon="location" tone="info" />}
       onClose={onClose}

@@ -48,7 +48,7 @@ export function PhotosField<Input extends FieldValues, Output>({
                 key={photoId}
                 photoId={photoId}
                 label={index === 0 ? 'Cover photo' : `Photo ${index + 1}`}
-                className={index === 0 ? 'w-[150px]' : 'w-[104px]'}
+                className={index === 0 ? 'w-[136px]' : 'w-[88px]'}
                 onPress={() => setMenuPhotoId(photoId)}
               >
                 {index === 0 && <Pill tone="neutral" label="Cover" />}

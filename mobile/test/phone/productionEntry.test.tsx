@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteItemAsync, setItemAsync } from 'expo-secure-store';
 import type { ComponentType } from 'react';
-import { Linking } from 'react-native';
+import { Image, Linking } from 'react-native';
 import { queryClient } from '@/services/queryClient';
 import { sendOverHttp } from './sendOverHttp';
 import '../../index';
@@ -43,7 +43,7 @@ const OWNER_VISITS: Visit[] = [
   ['DateOverrideEditor', 'availability', ['Add special dates'], 'Special hours'],
   ['CalendarConnections', 'calendar-connections', [], 'Tournaments'],
   ['FeedEditor', 'calendar-connections', ['Add a calendar link'], 'Add calendar'],
-  ['Thread', 'inbox', ['Dana Whitfield'], /^Message/],
+  ['Thread', 'inbox', ['Dana Whitfield'], 'Half-Day Inshore'],
   ['NewMessage', 'inbox/new', [], /trips? · /],
   ['GuestDetail', 'guests', [/trips? · /], 'Book again'],
   ['GuestEditor', 'guests', [/trips? · /, 'Edit guest'], 'Save guest'],
@@ -94,6 +94,8 @@ async function openScreen(path: string, presses: Name[]) {
 beforeAll(async () => {
   process.env.EXPO_PUBLIC_SERVER_URL = SERVER_URL;
   globalThis.fetch = sendOverHttp;
+  // The presets' image loader lacks this method, which the photo viewer calls.
+  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation();
   await waitFor(() => sendOverHttp(`${SERVER_URL}/api/v1/health`), {
     timeout: 110_000,
     interval: 500,

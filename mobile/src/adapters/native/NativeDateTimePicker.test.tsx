@@ -11,7 +11,7 @@ function getPickerProps() {
 }
 
 function pickDate(date: Date) {
-  if (Platform.OS === 'android') return getPickerProps().onValueChange({}, date);
+  if (Platform.OS === 'android') return getPickerProps()?.onValueChange({}, date);
   fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, date);
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 }
@@ -33,7 +33,7 @@ function renderPicker(mode: 'date' | 'time', value: string) {
 it('opens at the given time of day', () => {
   renderPicker('time', '07:30');
 
-  expect(getPickerProps().value.toTimeString()).toMatch(/^07:30/);
+  expect(getPickerProps()?.value.toTimeString()).toMatch(/^07:30/);
 });
 
 it.each([

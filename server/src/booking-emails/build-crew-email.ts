@@ -25,7 +25,7 @@ const CREW_TEXTS: Partial<Record<BookingEvent['type'], CrewText>> = {
     message: 'A trip that you work has changed. Here are the new details.',
   },
   declined: { heading: 'Request declined', message: 'This time is open on your calendar again.' },
-  cancelled: { heading: 'Trip cancelled', message: 'This time is open on your calendar again.' },
+  cancelled: { heading: 'Trip canceled', message: 'This time is open on your calendar again.' },
   expired: {
     heading: 'Request expired',
     message: 'This request wasn’t answered in time. We told the guest, and the time is open again.',
@@ -36,7 +36,7 @@ function describePayment(booking: GuestBooking, payment: GuestPayment): CrewText
   const amount = formatMoney(payment.amount, booking.business);
   if (payment.isLate) {
     const cause =
-      booking.status === 'cancelled' ? 'for a cancelled booking' : 'after the link had expired';
+      booking.status === 'cancelled' ? 'for a canceled booking' : 'after the link had expired';
     return {
       heading: `Check a late payment of ${amount}`,
       message: `${booking.guestName} paid ${amount} by card ${cause}. If you refund it, mark it refunded in the Skiffbook app.`,

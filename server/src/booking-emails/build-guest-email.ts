@@ -76,7 +76,7 @@ function buildReceipt(booking: GuestBooking, payment: GuestPayment): EmailBody {
   const amount = formatMoney(payment.amount, booking.business);
   const cancellationNote =
     booking.status === 'cancelled'
-      ? ' The booking is cancelled, so reply to this email about a refund.'
+      ? ' The booking is canceled, so reply to this email about a refund.'
       : ' Thank you.';
   const email = buildTripEmail(booking, {
     subjectPrefix: `Receipt for ${amount}`,
@@ -123,21 +123,21 @@ export function buildGuestEmail(booking: GuestBooking, event: BookingEvent): Ema
       });
     case 'cancelled':
       return buildCancellation(booking, {
-        subjectPrefix: 'Booking cancelled',
-        heading: 'Your trip is cancelled',
-        message: `${businessName} cancelled this booking.`,
+        subjectPrefix: 'Booking canceled',
+        heading: 'Your trip is canceled',
+        message: `${businessName} canceled this booking.`,
       });
     case 'declined':
       return buildCancellation(booking, {
-        subjectPrefix: 'Request cancelled',
+        subjectPrefix: 'Request canceled',
         heading: 'That time didn’t work out',
-        message: `${businessName} can’t take this trip, so your request is cancelled. Another date may be open.`,
+        message: `${businessName} can’t take this trip, so your request is canceled. Another date may be open.`,
       });
     case 'expired':
       return buildCancellation(booking, {
         subjectPrefix: 'Request expired',
         heading: 'Your request has expired',
-        message: `${businessName} couldn’t answer in time, so your request is cancelled. You’re welcome to ask again.`,
+        message: `${businessName} couldn’t answer in time, so your request is canceled. You’re welcome to ask again.`,
       });
     case 'link_opened':
       return buildPaymentLink(booking, getPayment(booking, event.paymentId));

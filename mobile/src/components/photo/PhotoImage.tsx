@@ -15,7 +15,7 @@ export interface PhotoImageProps {
   style: ImageStyle;
 }
 
-/** Shows a photo from its local file while it is queued, and from the server afterwards. */
+/** Shows a photo from its local file while it is queued, and from the server afterward. */
 export function PhotoImage({ photoId, size = 'thumbnail', style }: PhotoImageProps): ReactElement {
   const colors = useColors();
   const { photoFiles } = useAdapters();

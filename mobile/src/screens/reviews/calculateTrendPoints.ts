@@ -17,7 +17,7 @@ interface PlotArea {
 }
 
 /**
- * Centres each month in an equal column, and omits months without reviews. The baseline is half a
+ * Centers each month in an equal column, and omits months without reviews. The baseline is half a
  * star below the lowest average, and at most four stars, so that small changes look small.
  */
 export function calculateTrendPoints(

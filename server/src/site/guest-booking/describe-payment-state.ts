@@ -19,7 +19,7 @@ export function describePaymentState(booking: GuestBooking): PaymentState {
   const refundMessage = `Contact ${business.name} about a refund.`;
   if (status === 'cancelled') {
     const message = amountPaid > 0 ? refundMessage : 'No payment is needed for this booking.';
-    return { label: 'Cancelled', tone: 'neutral', figure: 'Nothing due', message };
+    return { label: 'Canceled', tone: 'neutral', figure: 'Nothing due', message };
   }
   if (amountPaid >= totalPrice) {
     const message = amountPaid > totalPrice ? refundMessage : undefined;

@@ -13,7 +13,7 @@ export const STATUS_STYLES: Record<BookingStatus, { label: string; tone: Tone; i
   pending: { label: 'Pending', tone: 'warning', icon: hourglassOutline },
   confirmed: { label: 'Confirmed', tone: 'success', icon: checkmark },
   completed: { label: 'Completed', tone: 'info', icon: fishOutline },
-  cancelled: { label: 'Cancelled', tone: 'danger', icon: close },
+  cancelled: { label: 'Canceled', tone: 'danger', icon: close },
   no_show: { label: 'Missed', tone: 'neutral', icon: removeOutline },
 };
 
@@ -36,7 +36,7 @@ function describeStatus(booking: GuestBooking): [heading: string, message: strin
     case 'completed':
       return ['Thanks for coming', `We hope to see you again, ${guestName}.`];
     case 'cancelled':
-      return ['This booking is cancelled', `The time is no longer held for ${guestName}.`];
+      return ['This booking is canceled', `The time is no longer held for ${guestName}.`];
     case 'no_show':
       return ['We missed you', `Contact ${business.name} to find another date.`];
   }

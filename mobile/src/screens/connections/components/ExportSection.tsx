@@ -21,7 +21,7 @@ export function ExportSection(): ReactElement {
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Revoke your link?',
-      message: 'Sites that use it stop seeing your bookings. You can create a new link afterwards.',
+      message: 'Sites that use it stop seeing your bookings. You can create a new link afterward.',
       confirmLabel: 'Revoke link',
       cancelLabel: 'Keep it',
     });

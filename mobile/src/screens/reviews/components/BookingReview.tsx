@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { useBusiness } from '@/hooks/useAccount';
 import { useBookingReview } from '@/services/reviewService';
 import type { BookingDetail } from '@/types/models';
+import { showError } from '@/utils/feedback';
 import { getFirstName } from '@/utils/formatText';
 import { openTextMessage } from '@/utils/openTextMessage';
 import { ReviewCard } from './ReviewCard';
@@ -28,7 +29,9 @@ export function BookingReview({ booking }: { booking: BookingDetail }): ReactEle
         subtitle="No review yet"
         leading={<IconWell icon="star-outline" tone="warning" />}
         onPress={() =>
-          guestPhone ? openTextMessage(guestPhone, `${message} ${url}`) : shareLink(message, url)
+          guestPhone
+            ? openTextMessage(guestPhone, `${message} ${url}`)
+            : shareLink(message, url).catch(showError)
         }
       />
     </ListCard>

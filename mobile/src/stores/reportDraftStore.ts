@@ -36,9 +36,12 @@ function buildKey(prefix: string, id: string = ''): string {
   return `${prefix}${userId}.${businessId}.${id}`;
 }
 
+async function listKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 async function readEntries<Value>(prefix: string): Promise<Record<string, Value>> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const entries = await AsyncStorage.multiGet(keys);
+  const entries = await AsyncStorage.multiGet(await listKeys(prefix));
   return Object.fromEntries(
     entries.flatMap(([key, json]) => (json ? [[key, JSON.parse(json) as Value]] : [])),
   );
@@ -96,6 +99,14 @@ export function removeReportDraft(id: string): Promise<void> {
   const { [key]: removedDraft, ...drafts } = useReportDraftStore.getState().drafts;
   useReportDraftStore.setState({ drafts });
   return AsyncStorage.removeItem(key);
+}
+
+/** Removes the drafts and targets of `userId` in every business. */
+export async function removeUserReportDrafts(userId: string): Promise<void> {
+  const prefixes = [DRAFT_KEY_PREFIX, TARGETS_KEY_PREFIX].map((prefix) => `${prefix}${userId}.`);
+  const keys = await Promise.all(prefixes.map(listKeys));
+  await Promise.all(keys.flat().map((key) => AsyncStorage.removeItem(key)));
+  await restoreReportDrafts();
 }
 
 export function getLastTargets(): ReportTarget[] | undefined {

@@ -6,6 +6,7 @@ import {
   getLastTargets,
   listReportDrafts,
   type ReportDraft,
+  removeUserReportDrafts,
   restoreReportDrafts,
   saveReportDraft,
   useReportDraftStore,
@@ -54,6 +55,16 @@ it.each([{ userId: 'jo' }, { businessId: 'other' }])('lists no draft for %o', as
   useSessionStore.setState(session);
 
   expect(listReportDrafts()).toEqual([]);
+});
+
+it('removes the drafts of a deleted user only', async () => {
+  await saveDraftFixture();
+  useSessionStore.setState({ userId: 'jo' });
+  await saveDraftFixture();
+
+  await removeUserReportDrafts('sam');
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(['skiffbook.reportDraft.jo.business.reds']);
 });
 
 describe('syncReportDrafts', () => {

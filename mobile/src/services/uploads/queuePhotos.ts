@@ -6,6 +6,7 @@ import {
   enqueueUploads,
   type QueuedUpload,
   type UploadFields,
+  useUploadQueueStore,
 } from '@/stores/uploadQueueStore';
 import { ApiError } from '../ApiError';
 import { compressPhoto } from './compressPhoto';
@@ -37,4 +38,11 @@ export async function queuePhotos(files: PhotoFiles, photos: DevicePhoto[]): Pro
 export async function removeUpload(files: PhotoFiles, photoId: string): Promise<void> {
   await dequeueUpload(photoId);
   files.deleteFile(photoId);
+}
+
+/** Removes the queued photos of `userId` in every business. */
+export async function removeUserUploads(files: PhotoFiles, userId: string): Promise<void> {
+  for (const upload of useUploadQueueStore.getState().uploads) {
+    if (upload.userId === userId) await removeUpload(files, upload.id);
+  }
 }

@@ -9,7 +9,7 @@ import {
   useUploadStatusStore,
 } from '@/stores/uploadQueueStore';
 import { setServerUrl } from '../apiClient';
-import { queuePhotos } from './queuePhotos';
+import { queuePhotos, removeUserUploads } from './queuePhotos';
 import { waitForUploads } from './waitForUploads';
 import { watchUploadQueue } from './watchUploadQueue';
 
@@ -163,4 +163,16 @@ describe('waitForUploads', () => {
       code: 'NETWORK_ERROR',
     });
   });
+});
+
+it('removes the photos and files of a deleted user only', async () => {
+  files.uploadFile.mockRejectedValue(new Error('Network request failed'));
+  const [removedId] = await addPhotos(1);
+  await signIn('jo');
+  const [keptId] = await addPhotos(1);
+
+  await removeUserUploads(files, 'sam');
+
+  expect(useUploadQueueStore.getState().uploads).toMatchObject([{ id: keptId }]);
+  expect(files.deleteFile.mock.calls).toEqual([[removedId]]);
 });

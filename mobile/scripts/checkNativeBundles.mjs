@@ -4,8 +4,8 @@ import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 const MAX_BUNDLE_BYTES = 7_000_000;
-/** Four weights of Poppins, and Ionicons. */
-const FONT_COUNT = 5;
+/** Four weights of Poppins, two of them also in italics, and Ionicons. */
+const FONT_COUNT = 7;
 const DEVELOPMENT_SOURCE_PATTERN = /mobile\/(dev|test)\/|\.test\.tsx?$/;
 
 const outputDirectory = join(import.meta.dirname, '../dist');

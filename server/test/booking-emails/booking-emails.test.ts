@@ -92,7 +92,7 @@ describe('a public booking', () => {
 
   it.each([
     ['confirm', 'Booking confirmed'],
-    ['cancel', 'Request cancelled'],
+    ['cancel', 'Request canceled'],
   ])('emails the guest after %s', async (action, expectedSubject) => {
     const booking = await createPublicBooking(app);
 
@@ -125,8 +125,8 @@ describe('a change by the owner', () => {
 
     await booking.postAction('cancel');
 
-    expect(await booking.listSubjects()).toEqual(['Booking cancelled', 'Booking confirmed']);
-    expect(await booking.listSubjects(guide.email)).toContain('Trip cancelled');
+    expect(await booking.listSubjects()).toEqual(['Booking canceled', 'Booking confirmed']);
+    expect(await booking.listSubjects(guide.email)).toContain('Trip canceled');
   });
 
   it('is not reported to the owner', async () => {
@@ -155,8 +155,8 @@ describe('a change by the owner', () => {
 
     await booking.postAction('cancel');
 
-    expect(await app.mailSink.waitForEmail(guide.email, /^Trip cancelled/)).toMatchObject({
-      subject: 'Trip cancelled: Dana Bcc: other@example.com, Half-Day Inshore on Wed, Jun 10',
+    expect(await app.mailSink.waitForEmail(guide.email, /^Trip canceled/)).toMatchObject({
+      subject: 'Trip canceled: Dana Bcc: other@example.com, Half-Day Inshore on Wed, Jun 10',
       from: {
         value: [{ name: 'Dana Bcc: other@example.com', address: 'bookings@skiffbook.test' }],
       },
@@ -195,6 +195,6 @@ describe('an SMTP outage', () => {
 
     await endOutage(booking.guestEmail);
 
-    expect(await booking.listSubjects()).toEqual(['Booking cancelled']);
+    expect(await booking.listSubjects()).toEqual(['Booking canceled']);
   });
 });

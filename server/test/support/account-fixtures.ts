@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { hashSync } from '@node-rs/argon2';
 import sql from 'sql-template-tag';
 import { SessionsService } from '../../src/auth/sessions.service.js';
-import { UsersService } from '../../src/users/users.service.js';
 import { createApiClient } from './api-client.js';
 import type { TestApp } from './test-app.js';
 
 export const PASSWORD = 'correct horse battery';
+const PASSWORD_HASH = hashSync(PASSWORD);
 
 export type MemberFixture = Awaited<ReturnType<typeof createOwnerFixture>>;
 
@@ -15,7 +16,9 @@ export function generateEmail() {
 
 export async function createUserFixture(app: TestApp, displayName = 'Sam Rivera') {
   const email = generateEmail();
-  const user = await app.nestApp.get(UsersService).createUser(email, PASSWORD, displayName);
+  const user = await app.database.queryRow<{ id: string }>(sql`
+    INSERT INTO users (email, display_name, password_hash)
+    VALUES (${email}, ${displayName}, ${PASSWORD_HASH}) RETURNING id`);
   const token = await app.nestApp.get(SessionsService).createSession(user.id);
   return { userId: user.id, email, token, api: createApiClient(app.url, token) };
 }

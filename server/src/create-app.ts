@@ -29,7 +29,8 @@ export async function createApp(
   app.set('trust proxy', options.config.trustedProxyCount);
   app.set('etag', false);
   app.useSecurityHeaders(createSecurityHeaders(options));
-  app.use(compression());
+  // A response below the threshold already fits in a connection's first round trip.
+  app.use(compression({ level: 1, threshold: '8kb' }));
   serveStaticAssets(app);
   serveMedia(app, options.config.mediaDirectory);
   app.useBodyParser('json', { limit: BODY_LIMIT });

@@ -37,12 +37,15 @@ function matchAssignee(userId: string): Sql {
   return sql`${userId}::uuid IN (booking.assigned_user_id, booking.mate_user_id)`;
 }
 
-function matchBookingSearch(search: string): Sql {
+function matchBookingSearch(businessId: string, search: string): Sql {
   const searchText = sql`(SELECT normalize_search_text(${search}))`;
   return sql`(
     ${matchGuestSearch(search)}
     OR strpos(normalize_search_text(booking.contact_name), ${searchText}) > 0
-    OR strpos(normalize_search_text(trip.title), ${searchText}) > 0
+    OR booking.trip_id = ANY (ARRAY(
+      SELECT id FROM trips
+      WHERE business_id = ${businessId} AND strpos(normalize_search_text(title), ${searchText}) > 0
+    ))
   )`;
 }
 
@@ -63,7 +66,7 @@ export class BookingQueriesRepository {
       ${status ? sql`AND ${matchStatusFilter(status)}` : empty}
       ${guestId ? sql`AND booking.guest_id = ${guestId}` : empty}
       ${assigneeUserId ? sql`AND ${matchAssignee(assigneeUserId)}` : empty}
-      ${search ? sql`AND ${matchBookingSearch(search)}` : empty}
+      ${search ? sql`AND ${matchBookingSearch(member.businessId, search)}` : empty}
       ${buildPageClauses(query, {
         sortColumn: sql`booking.start_at`,
         idColumn: sql`booking.id`,
@@ -116,6 +119,8 @@ export class BookingQueriesRepository {
       JOIN guests guest ON guest.id = booking.guest_id
       JOIN trips trip ON trip.id = booking.trip_id
       WHERE ${matchVisibleBookings(member)} ${clauses}`);
-    return rows.map((row) => ({ ...row, allowedActions: listAllowedActions(member, row) }));
+    return rows.map((row) =>
+      Object.assign(row, { allowedActions: listAllowedActions(member, row) }),
+    );
   }
 }

@@ -42,8 +42,11 @@ export class BookingScheduler {
   scheduleBooking(actor: Actor, plan: SchedulePlan): Promise<BookingRecord> {
     return this.database.runInTransaction(async () => {
       // Lock the user rows first: concurrent inserts deadlock on the exclusion constraint.
-      const members = await this.bookingsRepository.lockMembers(actor.businessId, plan.userIds);
-      const replay = await plan.findReplay?.();
+      // The two statements share a round trip, and run in this order.
+      const [members, replay] = await Promise.all([
+        this.bookingsRepository.lockMembers(actor.businessId, plan.userIds),
+        plan.findReplay?.(),
+      ]);
       if (replay) return replay;
 
       const booking = await plan.buildBooking();

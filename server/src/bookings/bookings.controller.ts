@@ -36,12 +36,11 @@ export class BookingsController {
   /** An overlap is a 409 `BOOKING_CONFLICT`, with a list of ConflictDto in `details.conflicts`. */
   @Post()
   @RequirePermission('manageOwnBookings')
-  async createBooking(
+  createBooking(
     @CurrentMember() member: Member,
     @Body() body: CreateBookingDto,
   ): Promise<BookingDto> {
-    await this.quickBookService.createBooking(member, body);
-    return this.queriesService.getBooking(member, body.id);
+    return this.quickBookService.createBooking(member, body);
   }
 
   /** A new time or assignee is checked for conflicts like a new booking. */

@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { assertPermission, type Member } from '../common/access/member.js';
+import { Database } from '../common/database/database.js';
 import { BadRequestError, ReplayMismatchError } from '../common/errors/api-error.js';
 import { LocalTimeService } from '../common/time/local-time.service.js';
 import { GuestsService } from '../guests/guests.service.js';
+import type { TripDto } from '../trips/dto/trip.dto.js';
 import { TripsService } from '../trips/trips.service.js';
 import { BookingPaymentsService } from './booking-payments.service.js';
+import { BookingQueriesService } from './booking-queries.service.js';
 import { type Assignees, type BookingRecord, listAssigneeIds } from './booking-record.js';
 import { BookingScheduler } from './booking-scheduler.js';
 import { BookingWriter } from './booking-writer.js';
 import { BookingsRepository } from './bookings.repository.js';
 import { calculateTerms } from './calculate-terms.js';
+import type { BookingDto } from './dto/booking.dto.js';
 import type { CreateBookingDto } from './dto/save-booking.dto.js';
 import { PaymentLinksService } from './payment-links.service.js';
 
@@ -25,17 +29,19 @@ function getAssignees(member: Member, request: CreateBookingDto): Assignees {
 @Injectable()
 export class QuickBookService {
   constructor(
+    private readonly database: Database,
     private readonly bookingsRepository: BookingsRepository,
     private readonly bookingWriter: BookingWriter,
     private readonly bookingPaymentsService: BookingPaymentsService,
     private readonly guestsService: GuestsService,
     private readonly localTimeService: LocalTimeService,
     private readonly paymentLinksService: PaymentLinksService,
+    private readonly queriesService: BookingQueriesService,
     private readonly scheduler: BookingScheduler,
     private readonly tripsService: TripsService,
   ) {}
 
-  async createBooking(member: Member, request: CreateBookingDto): Promise<void> {
+  async createBooking(member: Member, request: CreateBookingDto): Promise<BookingDto> {
     const userIds = listAssigneeIds(getAssignees(member, request));
     if (userIds.some((userId) => userId !== member.userId)) {
       assertPermission(member, 'manageAllBookings');
@@ -43,12 +49,18 @@ export class QuickBookService {
     if (request.cashAmount && request.paymentChoice !== 'cash') {
       throw new BadRequestError('VALIDATION_FAILED', 'cashAmount requires paymentChoice cash');
     }
-    const start = await this.localTimeService.resolveLocalTime(request.localStart, member.timeZone);
-    await this.scheduler.scheduleBooking(member, {
-      userIds,
-      findReplay: () => this.findReplay(member, request, start),
-      buildBooking: () => this.buildBooking(member, request, start),
-      saveBooking: (booking) => this.saveBooking(booking, request),
+    return this.database.runInTransaction(async () => {
+      const [start, trip] = await Promise.all([
+        this.localTimeService.resolveLocalTime(request.localStart, member.timeZone),
+        this.tripsService.getTrip(member.businessId, request.tripId),
+      ]);
+      const { id } = await this.scheduler.scheduleBooking(member, {
+        userIds,
+        findReplay: () => this.findReplay(member, request, start),
+        buildBooking: () => this.buildBooking(member, request, trip, start),
+        saveBooking: (booking) => this.saveBooking(booking, request),
+      });
+      return this.queriesService.getBooking(member, id);
     });
   }
 
@@ -69,9 +81,9 @@ export class QuickBookService {
   private async buildBooking(
     member: Member,
     request: CreateBookingDto,
+    trip: TripDto,
     start: string,
   ): Promise<BookingRecord> {
-    const trip = await this.tripsService.getTrip(member.businessId, request.tripId);
     const terms = calculateTerms(trip, start, request.partySize);
     const guest = await this.guestsService.saveBookingGuest(member, request.guest);
     return {

@@ -13,14 +13,16 @@ export class TimeZonesService {
   constructor(private readonly businessesRepository: BusinessesRepository) {}
 
   async listTimeZones(): Promise<NamedOptionDto[]> {
-    return (await this.listIds()).map((id) => ({ id, name: getTimeZoneName(id) }));
+    return (await this.listIds())
+      .filter(isTimeZone)
+      .map((id) => ({ id, name: getTimeZoneName(id) }));
   }
 
   /** Returns the id in its canonical case, or throws a 400. */
   async resolveTimeZone(timeZone: string): Promise<string> {
     const ids = await this.listIds();
     const match = ids.find((id) => id.toLowerCase() === timeZone.toLowerCase());
-    if (!match) {
+    if (!match || !isTimeZone(match)) {
       throw new BadRequestError(
         'UNKNOWN_TIME_ZONE',
         `timeZone ${timeZone} is not an IANA id such as America/New_York`,
@@ -30,7 +32,7 @@ export class TimeZonesService {
   }
 
   private async listIds(): Promise<string[]> {
-    this.cachedIds ??= (await this.businessesRepository.listTimeZoneIds()).filter(isTimeZone);
+    this.cachedIds ??= await this.businessesRepository.listTimeZoneIds();
     return this.cachedIds;
   }
 }

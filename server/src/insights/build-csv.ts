@@ -9,7 +9,7 @@ const LABELS = {
   pending: 'Pending',
   confirmed: 'Confirmed',
   completed: 'Completed',
-  cancelled: 'Cancelled',
+  cancelled: 'Canceled',
   no_show: 'No-show',
   app_quick: 'Quick Book',
   public_site: 'Website',

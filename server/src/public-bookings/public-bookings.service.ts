@@ -8,6 +8,7 @@ import { BookingsRepository } from '../bookings/bookings.repository.js';
 import { calculateTerms } from '../bookings/calculate-terms.js';
 import { createGuestActor } from '../common/access/create-guest-actor.js';
 import { PublicUrls } from '../common/config/public-urls.js';
+import { Database } from '../common/database/database.js';
 import { ConflictError, NotFoundError, ReplayMismatchError } from '../common/errors/api-error.js';
 import { GuestsService } from '../guests/guests.service.js';
 import { TripsService } from '../trips/trips.service.js';
@@ -18,6 +19,7 @@ import { PublicBookingsRepository, type TripBusiness } from './public-bookings.r
 @Injectable()
 export class PublicBookingsService {
   constructor(
+    private readonly database: Database,
     private readonly publicBookingsRepository: PublicBookingsRepository,
     private readonly bookingsRepository: BookingsRepository,
     private readonly bookingWriter: BookingWriter,
@@ -33,14 +35,16 @@ export class PublicBookingsService {
     if (!business) throw new NotFoundError('Trip', request.tripId);
     const { businessId, timeZone } = business;
     const actor = createGuestActor(businessId, timeZone);
-    const { id, status } = await this.scheduler.scheduleBooking(actor, {
-      userIds: business.candidateUserIds,
-      findReplay: () => this.findReplay(businessId, request),
-      buildBooking: () => this.buildBooking(business, request),
-      saveBooking: (booking) => this.saveBooking(booking, request),
+    return this.database.runInTransaction(async () => {
+      const { id, status } = await this.scheduler.scheduleBooking(actor, {
+        userIds: business.candidateUserIds,
+        findReplay: () => this.findReplay(businessId, request),
+        buildBooking: () => this.buildBooking(business, request),
+        saveBooking: (booking) => this.saveBooking(booking, request),
+      });
+      const accessToken = await this.publicBookingsRepository.getAccessToken(businessId, id);
+      return { status, url: this.publicUrls.buildBookingUrl(accessToken) };
     });
-    const accessToken = await this.publicBookingsRepository.getAccessToken(businessId, id);
-    return { status, url: this.publicUrls.buildBookingUrl(accessToken) };
   }
 
   private async findReplay(
@@ -59,9 +63,11 @@ export class PublicBookingsService {
     { businessId, instantBook, candidateUserIds }: TripBusiness,
     { tripId, localStart, partySize, guest: contact, notes }: CreatePublicBookingDto,
   ): Promise<BookingRecord> {
-    const trip = await this.tripsService.getTrip(businessId, tripId);
+    const [trip, slot] = await Promise.all([
+      this.tripsService.getTrip(businessId, tripId),
+      this.slotsService.findOpenSlot(tripId, localStart),
+    ]);
     if (!trip.active) throw new NotFoundError('Trip', tripId);
-    const slot = await this.slotsService.findOpenSlot(tripId, localStart);
     // A member who got their first hours after `candidateUserIds` was read is not locked.
     if (!slot || !candidateUserIds.includes(slot.userId)) {
       throw new ConflictError(

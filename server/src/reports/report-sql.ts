@@ -7,7 +7,9 @@ import { selectImages } from '../photos/stored-image.js';
 /** At most 180 characters of the body, cut between words. */
 export const EXCERPT_COLUMN = sql`
   CASE WHEN substr(report.body_text, 181, 1) = '' THEN report.body_text
-    ELSE regexp_replace(substr(report.body_text, 1, 180), '[,.;:]? [^ ]*$', '') || '…'
+    ELSE rtrim(
+      left(report.body_text, 180 - strpos(reverse(left(report.body_text, 180)), ' ')), ',.;:'
+    ) || '…'
   END AS excerpt`;
 
 /** The path of the public page. It also needs the table alias `business`. */

@@ -14,8 +14,8 @@ export class FeedReader implements OnApplicationShutdown {
   private readonly pool = new Piscina<ParseTask, ParseResult>({
     filename: new URL('./parse-feed.worker.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: 4,
-    idleTimeout: 20 * 60_000,
+    maxThreads: 2,
+    idleTimeout: 60_000,
     resourceLimits: { maxOldGenerationSizeMb: 512 },
   });
 

@@ -38,3 +38,14 @@ it('returns to Sign in on a 401', async () => {
 
   expect(await screen.findByText('Welcome back')).toBeVisible();
 });
+
+it.each(['availability', 'insights', 'payments', 'quick-book', 'team', 'website'])(
+  'opens Home when a mate follows a link to %s',
+  async (path) => {
+    const memberships = [{ ...ACCOUNT.memberships[0], role: 'mate', permissions: [] }];
+
+    await renderApp({ path, routes: { 'GET /account': { ...ACCOUNT, memberships } } });
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  },
+);

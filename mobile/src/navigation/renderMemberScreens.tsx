@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { renderAvailabilityScreens } from '@/screens/availability/routes';
-import { renderBookingScreens } from '@/screens/bookings/routes';
+import { renderBookingEditorScreens, renderBookingScreens } from '@/screens/bookings/routes';
 import { renderCalendarScreens } from '@/screens/calendar/routes';
 import { renderConnectionScreens } from '@/screens/connections/routes';
 import { renderGuestScreens } from '@/screens/guests/routes';
@@ -14,29 +14,31 @@ import { renderSettingsScreens } from '@/screens/settings/routes';
 import { renderTeamScreens } from '@/screens/team/routes';
 import { renderTripScreens } from '@/screens/trips/routes';
 import { renderWebsiteScreens } from '@/screens/website/routes';
+import type { Membership } from '@/types/models';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
-/** The screens that need a selected business. */
-export function renderMemberScreens(): ReactElement {
+/** The screens that need a selected business. A deep link cannot open one that is left out. */
+export function renderMemberScreens({ permissions }: Membership): ReactElement {
   return (
     <>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {renderAvailabilityScreens()}
+      {permissions.includes('editOwnHours') && renderAvailabilityScreens()}
       {renderBookingScreens()}
+      {permissions.includes('manageOwnBookings') && renderBookingEditorScreens()}
       {renderCalendarScreens()}
       {renderConnectionScreens()}
       {renderGuestScreens()}
-      {renderInsightsScreens()}
+      {permissions.includes('viewInsights') && renderInsightsScreens()}
       {renderMessageScreens()}
-      {renderPaymentScreens()}
+      {permissions.includes('managePayments') && renderPaymentScreens()}
       {renderPhotoScreens()}
       {renderReportScreens()}
       {renderReviewScreens()}
       {renderSettingsScreens()}
-      {renderTeamScreens()}
+      {permissions.includes('manageTeam') && renderTeamScreens()}
       {renderTripScreens()}
-      {renderWebsiteScreens()}
+      {permissions.includes('editWebsite') && renderWebsiteScreens()}
     </>
   );
 }

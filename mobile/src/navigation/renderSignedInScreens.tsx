@@ -13,7 +13,7 @@ export function renderSignedInScreens({ membership }: ActiveAccount): ReactEleme
     // A new key closes the screens of the previous business.
     <Stack.Group navigationKey={membership?.businessId ?? 'onboarding'}>
       {membership ? (
-        renderMemberScreens()
+        renderMemberScreens(membership)
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}

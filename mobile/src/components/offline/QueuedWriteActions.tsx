@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { usePermission } from '@/hooks/useAccount';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { discardWrite, type QueuedWrite, retryWrite } from '@/stores/writeQueueStore';
 import { Button } from '../Button';
@@ -13,6 +14,7 @@ interface QueuedWriteActionsProps {
 /** Discard, and for a failed write the way to send it again. */
 export function QueuedWriteActions({ write, onDiscard }: QueuedWriteActionsProps): ReactElement {
   const navigation = useNavigation();
+  const canBook = usePermission('manageOwnBookings');
   const isFailed = write.status === 'failed';
 
   async function requestDiscard(): Promise<void> {
@@ -36,7 +38,7 @@ export function QueuedWriteActions({ write, onDiscard }: QueuedWriteActionsProps
         accessibilityLabel={`Discard ${write.kind}`}
         onPress={requestDiscard}
       />
-      {isFailed && write.kind === 'booking' && (
+      {isFailed && write.kind === 'booking' && canBook && (
         <Button
           isCompact
           label={write.errorCode === 'BOOKING_CONFLICT' ? 'Reschedule' : 'Review'}

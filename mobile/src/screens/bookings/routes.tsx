@@ -22,10 +22,13 @@ export type BookingRoutes = {
 export const BOOKING_LINKS = { QuickBook: 'quick-book', BookingDetail: 'bookings/:bookingId' };
 
 export function renderBookingScreens(): ReactElement {
+  return <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />;
+}
+
+export function renderBookingEditorScreens(): ReactElement {
   return (
     <>
       <Stack.Screen name="QuickBook" component={QuickBookScreen} options={EDITOR_OPTIONS} />
-      <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
       <Stack.Screen name="EditBooking" component={EditBookingScreen} options={EDITOR_OPTIONS} />
     </>
   );

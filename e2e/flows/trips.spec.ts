@@ -41,15 +41,16 @@ test('the list shows a trip that was switched off as hidden', async ({ app }) =>
   await expect(app.findText('Hidden from guests')).toBeVisible();
 });
 
-test('deleting the only trip leaves the empty state', async ({ app }) => {
+test('deleting an edited trip closes its editor without a second question', async ({ app }) => {
   const { owner } = await createBusinessFixture();
   await app.openAs(owner, '/trips');
   await app.pressButton(/^Half-Day Inshore/);
 
+  await app.fillFields({ 'Trip name': 'Tarpon Run' });
   await app.pressButton('Delete trip');
   await app.answerDialog('Delete trip');
 
-  await expect(app.findText('Add your first trip')).toBeVisible();
+  await expect(app.findButton('Add a trip')).toBeVisible();
 });
 
 test('leaving a changed form asks first', async ({ app }) => {

@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-interface ConfirmationText {
+export interface ConfirmationText {
   title: string;
   /** Names the consequence. */
   message: string;

@@ -1,17 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SegmentedField } from '@/components/form/SegmentedField';
+import type { Deletion } from '@/components/form/useDeletion';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeleteDateOverride, useSaveDateOverride } from '@/services/availabilityService';
 import { useMembers } from '@/services/memberService';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { reportOutcome, showSuccess } from '@/utils/feedback';
+import { showSuccess } from '@/utils/feedback';
 import { shiftDate } from '@/utils/localTime';
 import { describeClosure } from '@/utils/openHours';
 import { OverrideNotices } from './components/OverrideNotices';
@@ -60,21 +59,27 @@ export function DateOverrideEditorScreen({
     }
   }
 
-  async function removeOverride(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const deletion: Deletion = {
+    label: 'Remove special dates',
+    confirmation: {
       title: 'Remove these special dates?',
       message: 'They go back to your usual hours.',
       confirmLabel: 'Remove',
       cancelLabel: 'Keep',
-    });
-    if (!isConfirmed) return;
-    if (await reportOutcome(deleteOverride.mutateAsync(overrideId), 'Back to your usual hours')) {
-      navigation.goBack();
-    }
-  }
+    },
+    onDelete: async () => {
+      await deleteOverride.mutateAsync(overrideId);
+      showSuccess('Back to your usual hours');
+    },
+  };
 
   return (
-    <FormScreen form={form} title="Special dates" submitLabel="Save dates">
+    <FormScreen
+      form={form}
+      title="Special dates"
+      submitLabel="Save dates"
+      deletion={override && deletion}
+    >
       <DateTimeField
         control={control}
         name="startDate"
@@ -101,15 +106,6 @@ export function DateOverrideEditorScreen({
         startDate={startDate}
         endDate={endDate}
       />
-      {override && (
-        <Button
-          label="Remove special dates"
-          icon="trash-outline"
-          variant="dangerTonal"
-          isLoading={deleteOverride.isPending}
-          onPress={removeOverride}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -5,7 +5,7 @@ export const MAX_WINDOW_COUNT = 12;
 
 const NEW_WINDOW_HOURS = 4;
 
-export interface WindowError {
+interface WindowError {
   index: number;
   message: string;
 }

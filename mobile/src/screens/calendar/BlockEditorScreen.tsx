@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/form/DateTimeField';
 import { FieldRow } from '@/components/form/FieldRow';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
+import type { Deletion } from '@/components/form/useDeletion';
 import { useZodForm } from '@/components/form/useZodForm';
 import { IconWell } from '@/components/IconWell';
 import { ListCard } from '@/components/ListCard';
 import { useMembership, usePermission } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeleteBlock, useSaveBlock } from '@/services/calendarService';
-import { requestConfirmation } from '@/stores/confirmationStore';
-import { reportOutcome, showSuccess } from '@/utils/feedback';
+import { showSuccess } from '@/utils/feedback';
 import { blockSchema, getBlockRange, getBlockValues } from './blockForm';
 import { BlockOverlapWarning } from './components/BlockOverlapWarning';
 
@@ -48,19 +47,27 @@ export function BlockEditorScreen({
     if (form.getValues('endDate') < startDate) form.setValue('endDate', startDate);
   }
 
-  async function removeBlock(blockId: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  const deletion: Deletion | undefined = block && {
+    label: 'Remove block',
+    confirmation: {
       title: 'Remove this block?',
       message: 'The time can be booked again.',
       confirmLabel: 'Remove block',
       cancelLabel: 'Keep block',
-    });
-    if (isConfirmed && (await reportOutcome(deleteBlock.mutateAsync(blockId), 'Block removed')))
-      navigation.goBack();
-  }
+    },
+    onDelete: async (): Promise<void> => {
+      await deleteBlock.mutateAsync(block.id);
+      showSuccess('Block removed');
+    },
+  };
 
   return (
-    <FormScreen form={form} title={block ? 'Edit block' : 'Block time'} submitLabel="Save block">
+    <FormScreen
+      form={form}
+      title={block ? 'Edit block' : 'Block time'}
+      submitLabel="Save block"
+      deletion={deletion}
+    >
       <ListCard>
         <SwitchField
           control={control}
@@ -100,15 +107,6 @@ export function BlockEditorScreen({
         placeholder="Day off, weather, boat service"
         hint="Optional. Guests never see it."
       />
-      {block && (
-        <Button
-          label="Remove block"
-          icon="trash-outline"
-          variant="dangerTonal"
-          isLoading={deleteBlock.isPending}
-          onPress={() => removeBlock(block.id)}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -15,7 +15,7 @@ export function useBookingList(filter: BookingFilter): PagedQuery<Booking> {
   const queuedBookings = filterLocalBookings(useQueuedBookingPreviews(), filter, localNow);
 
   const isLoaded = query.data !== undefined && !query.isPlaceholderData;
-  // The calendar holds no cancelled bookings.
+  // The calendar holds no canceled bookings.
   const isCacheUsed = isOffline && !isLoaded && filter.status !== 'cancelled';
   const savedBookings = isCacheUsed
     ? filterLocalBookings(listCachedBookings(), filter, localNow)

@@ -5,7 +5,7 @@ import type { Schemas, Trip } from '@/types/models';
 import { createMoneySchema, createNumberSchema, createTextSchema } from '@/utils/fieldSchemas';
 import { type Currency, formatMoneyInput } from '@/utils/money';
 
-export interface TripFormValues {
+interface TripFormValues {
   coverScene: SceneName;
   photoIds: string[];
   title: string;

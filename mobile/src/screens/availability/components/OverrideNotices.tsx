@@ -27,7 +27,7 @@ export function OverrideNotices({ overrideId, ...range }: OverrideNoticesProps):
           tone="warning"
           icon="information-circle"
           title={`${describeKeptBookings(bookingCount)} on your calendar`}
-          message="This only affects new bookings. Nothing is cancelled."
+          message="This only affects new bookings. Nothing is canceled."
         />
       )}
       {precedingDates.length > 0 && (

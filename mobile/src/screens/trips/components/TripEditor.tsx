@@ -16,8 +16,8 @@ import { waitForUploads } from '@/services/uploads/waitForUploads';
 import type { Trip } from '@/types/models';
 import { showSuccess } from '@/utils/feedback';
 import { createTripSchema, getNewTripValues, getTripValues } from '../tripForm';
+import { useTripDeletion } from '../useTripDeletion';
 import { CoverField } from './CoverField';
-import { DeleteTripButton } from './DeleteTripButton';
 import { DepartureTimesField } from './DepartureTimesField';
 
 interface TripEditorProps {
@@ -31,6 +31,7 @@ export function TripEditor({ title, trips, trip }: TripEditorProps): ReactElemen
   const navigation = useNavigation();
   const business = useBusiness();
   const saveTrip = useSaveTrip(trip?.id);
+  const deletion = useTripDeletion(trip);
   const form = useZodForm({
     schema: createTripSchema(business),
     defaultValues: trip ? getTripValues(trip, business) : getNewTripValues(trips),
@@ -44,7 +45,7 @@ export function TripEditor({ title, trips, trip }: TripEditorProps): ReactElemen
   const { control } = form;
 
   return (
-    <FormScreen form={form} title={title} submitLabel="Save trip">
+    <FormScreen form={form} title={title} submitLabel="Save trip" deletion={deletion}>
       <CoverField control={control} />
       <TextField
         control={control}
@@ -126,7 +127,6 @@ export function TripEditor({ title, trips, trip }: TripEditorProps): ReactElemen
           />
         </ListCard>
       </Section>
-      {trip && <DeleteTripButton trip={trip} />}
     </FormScreen>
   );
 }

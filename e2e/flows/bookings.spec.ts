@@ -65,14 +65,14 @@ test('a larger party is repriced', async ({ app }) => {
   await expect(app.findText('$450 due')).toBeVisible();
 });
 
-test('a booking is cancelled after confirmation', async ({ app }) => {
+test('a booking is canceled after confirmation', async ({ app }) => {
   await openBooking(app);
   await app.pressButton('Booking options');
 
   await app.pressButton('Cancel booking');
   await app.answerDialog('Cancel booking');
 
-  await expect(app.findText('Cancelled')).toBeVisible();
+  await expect(app.findText('Canceled')).toBeVisible();
 });
 
 test('a note is saved on the guest of a booking', async ({ app }) => {

@@ -61,7 +61,7 @@ export const DARK_COLORS: Colors = {
   scrim: 'rgba(2, 6, 15, 0.7)',
 };
 
-/** A colour that has a matching `${tone}Tint` background. */
+/** A color that has a matching `${tone}Tint` background. */
 export type Tone = 'info' | 'success' | 'warning' | 'danger' | 'accent' | 'neutral';
 
 export const GRADIENTS = {

@@ -3,10 +3,11 @@ import { requestConfirmation } from '@/stores/confirmationStore';
 import type { Booking } from '@/types/models';
 import { reportOutcome } from '@/utils/feedback';
 import { formatDate } from '@/utils/formatTime';
+import { isGuestRequest } from '@/utils/isGuestRequest';
 import { formatMoney } from '@/utils/money';
 import { useBusiness } from './useAccount';
 
-export interface StatusActions {
+interface StatusActions {
   /** The change that is being saved. */
   activeChange: StatusChange | undefined;
   confirmBooking: () => Promise<unknown>;
@@ -21,7 +22,8 @@ export function useStatusActions(booking: Booking): StatusActions {
   const { mutateAsync: changeStatus, isPending, variables } = useChangeBookingStatus(booking.id);
 
   async function cancelBooking(): Promise<void> {
-    const verb = booking.status === 'pending' ? 'Decline' : 'Cancel';
+    const isDecline = isGuestRequest(booking);
+    const verb = isDecline ? 'Decline' : 'Cancel';
     const refundNote =
       booking.amountPaid > 0
         ? ` The ${formatMoney(booking.amountPaid, business)} paid isn’t refunded automatically.`
@@ -32,7 +34,11 @@ export function useStatusActions(booking: Booking): StatusActions {
       confirmLabel: `${verb} booking`,
       cancelLabel: 'Keep booking',
     });
-    if (isConfirmed) await reportOutcome(changeStatus('cancel'), 'Booking cancelled');
+    if (isConfirmed)
+      await reportOutcome(
+        changeStatus('cancel'),
+        isDecline ? 'Booking declined' : 'Booking canceled',
+      );
   }
 
   async function markNoShow(): Promise<void> {

@@ -4,7 +4,7 @@ import type { Schemas } from '@/types/models';
 import { callApi } from './apiClient';
 import type { Mutation } from './queryClient';
 
-export type GoogleConnection = Schemas['GoogleConnectionDto'];
+type GoogleConnection = Schemas['GoogleConnectionDto'];
 
 /** Android also opens the redirect as a deep link, so it is the path of the screen that connects. */
 export const CONNECTIONS_PATH = 'calendar-connections';

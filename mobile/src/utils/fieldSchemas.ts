@@ -38,7 +38,7 @@ export const guestContactSchema = z.object({
   email: optionalEmailSchema,
 });
 
-export function describeMoneyFormat({ currencyExponent }: Currency): string {
+function describeMoneyFormat({ currencyExponent }: Currency): string {
   return `Enter an amount like ${currencyExponent === 0 ? '1200' : '1200 or 62.50'}.`;
 }
 

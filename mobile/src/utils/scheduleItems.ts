@@ -8,7 +8,7 @@ interface ScheduleItemBase extends LocalRange {
   occupiedUserIds: string[] | 'everyone';
 }
 
-export type BookingItem = ScheduleItemBase & {
+type BookingItem = ScheduleItemBase & {
   kind: 'booking';
   booking: Booking;
   occupiedUserIds: string[];
@@ -20,7 +20,7 @@ export type ScheduleItem =
   | (ScheduleItemBase & { kind: 'block'; block: Block })
   | (ScheduleItemBase & { kind: 'busy'; busyTime: BusyTime });
 
-export interface ScheduleConflict {
+interface ScheduleConflict {
   bookingItem: BookingItem;
   otherItem: ScheduleItem;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStatusActions } from '@/hooks/useStatusActions';
 import type { Booking } from '@/types/models';
+import { isGuestRequest } from '@/utils/isGuestRequest';
 import { Button } from '../Button';
 import { FieldRow } from '../form/FieldRow';
 
@@ -13,7 +14,7 @@ export function needsStatusDecision({ allowedActions }: Booking): boolean {
   return allowedActions.includes('confirm') || allowedActions.includes('complete');
 }
 
-/** Decline and Confirm for a pending booking; No-show and Complete for one that has ended. */
+/** The two outcomes of a pending booking, or of one that has ended. */
 export function StatusButtons({
   booking,
   isCompact = false,
@@ -26,7 +27,7 @@ export function StatusButtons({
   return booking.status === 'pending' ? (
     <FieldRow>
       <Button
-        label="Decline"
+        label={isGuestRequest(booking) ? 'Decline' : 'Cancel'}
         variant="outline"
         isCompact={isCompact}
         isLoading={activeChange === 'cancel'}

@@ -6,7 +6,7 @@ export const STATUS_PILLS: Record<Booking['status'], PillProps> = {
   pending: { label: 'Pending', tone: 'warning' },
   confirmed: { label: 'Confirmed', tone: 'success', icon: 'checkmark' },
   completed: { label: 'Completed', tone: 'neutral', icon: 'checkmark-done' },
-  cancelled: { label: 'Cancelled', tone: 'danger' },
+  cancelled: { label: 'Canceled', tone: 'danger' },
   no_show: { label: 'No-show', tone: 'danger' },
 };
 

@@ -27,7 +27,7 @@ function createPaperTheme(colors: Colors): MD3Theme {
   };
 }
 
-/** Feeds the tokens of the system's colour scheme to the app, NativeWind and Paper. */
+/** Feeds the tokens of the system's color scheme to the app, NativeWind and Paper. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   const paperTheme = useMemo(() => createPaperTheme(colors), [colors]);

@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 
-/** Defines the colour variables that class names use. Each separate view tree needs one. */
+/** Defines the color variables that class names use. Each separate view tree needs one. */
 export function ThemeScope({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
   const variables = useMemo(() => vars(colors), [colors]);

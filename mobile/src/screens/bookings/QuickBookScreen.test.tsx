@@ -2,8 +2,11 @@ import { buildBooking } from '@test/fixtures';
 import { renderApp } from '@test/renderApp';
 import type { StubRoutes } from '@test/stubApi';
 import { screen, userEvent } from '@testing-library/react-native';
+import * as fieldModule from '@/components/form/Field';
 
 const ELENA = { id: 'elena', name: 'Elena Marsh', phone: '555-0142', email: null, bookingCount: 2 };
+
+const fieldSpy = jest.spyOn(fieldModule, 'Field');
 
 async function openQuickBook(routes?: StubRoutes) {
   await renderApp({ path: 'quick-book?localStart=2099-06-10T13:00', routes });
@@ -45,4 +48,14 @@ it('refuses more cash than the total', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Book trip' }));
 
   expect(await screen.findByText('That’s more than the $400 due.')).toBeVisible();
+});
+
+it('re-renders only the field that is typed in', async () => {
+  await pickElena();
+  await userEvent.type(screen.getByLabelText('Email'), 'e');
+  fieldSpy.mockClear();
+
+  await userEvent.type(screen.getByLabelText('Email'), 'l', { skipBlur: true });
+
+  expect(fieldSpy).toHaveBeenCalledTimes(1);
 });

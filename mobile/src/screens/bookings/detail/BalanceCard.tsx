@@ -5,23 +5,16 @@ import { ListRow } from '@/components/ListRow';
 import { useBusiness } from '@/hooks/useAccount';
 import type { Booking } from '@/types/models';
 import { formatMoney } from '@/utils/money';
+import { describeBalance } from './describeBalance';
 
 /** The amounts of a booking whose payments are not loaded. */
-export function BalanceCard({
-  booking: { totalPrice, amountPaid },
-}: {
-  booking: Booking;
-}): ReactElement {
+export function BalanceCard({ booking }: { booking: Booking }): ReactElement {
   const business = useBusiness();
   return (
     <ListCard>
       <ListRow
-        title={
-          amountPaid < totalPrice
-            ? `${formatMoney(totalPrice - amountPaid, business)} due`
-            : 'Paid in full'
-        }
-        subtitle={`Total ${formatMoney(totalPrice, business)}`}
+        title={describeBalance(booking, business)}
+        subtitle={`Total ${formatMoney(booking.totalPrice, business)}`}
         leading={<IconWell icon="cash-outline" tone="success" />}
       />
     </ListCard>

@@ -9,19 +9,10 @@ import { Text } from '@/components/Text';
 import { useBusiness } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
 import type { BookingDetail } from '@/types/models';
-import { type Currency, formatMoney } from '@/utils/money';
+import { formatMoney } from '@/utils/money';
+import { describeBalance } from './describeBalance';
 import { PaymentLinkButtons } from './PaymentLinkButtons';
 import { PaymentRow } from './PaymentRow';
-
-function describeBalance(
-  { status, totalPrice, amountPaid }: BookingDetail,
-  currency: Currency,
-): string {
-  const balance = totalPrice - amountPaid;
-  if (balance < 0) return `${formatMoney(-balance, currency)} refund due`;
-  if (status === 'cancelled') return 'Nothing due';
-  return balance === 0 ? 'Paid in full' : `${formatMoney(balance, currency)} due`;
-}
 
 interface PaymentsCardProps {
   booking: BookingDetail;

@@ -24,8 +24,12 @@ interface PaymentFieldsProps extends QuickBookFieldsProps {
 
 export function PaymentFields({ form, price }: PaymentFieldsProps): ReactElement {
   const { control } = form;
-  const [paymentChoice, guest] = useWatch({ control, name: ['paymentChoice', 'guest'] });
-  const linkHint = LINK_HINTS[getLinkChannel(guest.email, guest.phone)];
+  const paymentChoice = useWatch({ control, name: 'paymentChoice' });
+  const linkChannel = useWatch({
+    control,
+    name: 'guest',
+    compute: ({ email, phone }) => getLinkChannel(email, phone),
+  });
   return (
     <>
       <SegmentedField
@@ -33,7 +37,7 @@ export function PaymentFields({ form, price }: PaymentFieldsProps): ReactElement
         name="paymentChoice"
         label="Payment"
         options={PAYMENT_OPTIONS}
-        hint={paymentChoice === 'card_link' ? linkHint : undefined}
+        hint={paymentChoice === 'card_link' ? LINK_HINTS[linkChannel] : undefined}
       />
       {paymentChoice === 'cash' && price && (
         <AmountField

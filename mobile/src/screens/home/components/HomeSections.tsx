@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
+import { FailedUploadsBanner } from '@/components/photo/FailedUploadsBanner';
 import { NoTripsState } from '@/components/trip/NoTripsState';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { SyncWarning } from '@/screens/connections/components/SyncWarning';
 import { ReceivedInvites } from '@/screens/team/received/ReceivedInvites';
 import type { Home } from '@/services/homeService';
+import { isGuestRequest } from '@/utils/isGuestRequest';
 import { getDatePart } from '@/utils/localTime';
 import { BookingsSection } from './BookingsSection';
 import { ConflictAlert } from './ConflictAlert';
@@ -22,31 +24,44 @@ export function HomeSections({ home }: { home: Home }): ReactElement {
         <NoTripsState />
         <OfflineBanner />
         <ReceivedInvites />
-        <SetupSection title="Then get ready for guests" />
+        <SetupSection title="Then get ready for guests" hasHours={home.hasHours} />
       </>
     );
   }
+  const overdueIds = new Set(home.overdueDepositBookings.map(({ id }) => id));
+  const unpaidBookings = home.pendingBookings.filter(
+    (booking) => !isGuestRequest(booking) && !overdueIds.has(booking.id),
+  );
+  const hasUpcomingBookings =
+    home.todayBookings.length + home.nextBookings.length + home.pendingCount > 0;
   return (
     <>
       <HomeFigures home={home} />
       <OfflineBanner />
       <ReceivedInvites />
       <SyncWarning isAlert />
+      <FailedUploadsBanner />
       {home.conflictAlerts.map((alert) => (
         <ConflictAlert key={alert.id} alert={alert} />
       ))}
       <QueueSection title="Couldn’t be sent" status="failed" />
       <TodaySection home={home} today={today} />
       <QueueSection title="Waiting to send" status="pending" />
-      <DecisionSection title="Needs your answer" bookings={home.pendingBookings} />
+      <DecisionSection
+        title="Needs your answer"
+        bookings={home.pendingBookings.filter(isGuestRequest)}
+      />
       <BookingsSection title="Needs a new guide or mate" bookings={home.unstaffedBookings} />
       <BookingsSection title="Deposit overdue" bookings={home.overdueDepositBookings} />
       <DecisionSection title="Ready to wrap up" bookings={home.finishedBookings} />
+      <DecisionSection title="Waiting for payment" bookings={unpaidBookings} />
       <BookingsSection
         title="Coming up"
         bookings={home.nextBookings.filter((booking) => getDatePart(booking.localStart) > today)}
       />
-      {!home.hasHours && <SetupSection title="Get ready for guests" />}
+      {!(home.hasHours && hasUpcomingBookings) && (
+        <SetupSection title="Get ready for guests" hasHours={home.hasHours} />
+      )}
     </>
   );
 }

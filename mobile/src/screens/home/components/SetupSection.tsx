@@ -3,11 +3,17 @@ import type { ReactElement } from 'react';
 import { IconWell } from '@/components/IconWell';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { Pill } from '@/components/Pill';
 import { Section } from '@/components/Section';
 import { usePermission } from '@/hooks/useAccount';
 
-/** The owner's first steps. Home shows them until the business has a trip and hours. */
-export function SetupSection({ title }: { title: string }): ReactElement | null {
+interface SetupSectionProps {
+  title: string;
+  hasHours: boolean;
+}
+
+/** The owner's first steps. Home shows them while the business lacks hours or upcoming bookings. */
+export function SetupSection({ title, hasHours }: SetupSectionProps): ReactElement | null {
   const navigation = useNavigation();
   const canManageBusiness = usePermission('manageBusiness');
   if (!canManageBusiness) return null;
@@ -17,6 +23,8 @@ export function SetupSection({ title }: { title: string }): ReactElement | null 
         <ListRow
           title="Set your hours"
           subtitle="Choose when guests can book"
+          trailing={hasHours && <Pill label="Done" tone="success" />}
+          hasChevron={!hasHours}
           leading={<IconWell icon="time-outline" tone="info" />}
           onPress={() => navigation.navigate('Availability')}
         />

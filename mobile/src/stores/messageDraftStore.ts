@@ -25,3 +25,10 @@ export function useMessageDraft(guestId: string): string {
 export function setMessageDraft(guestId: string, text: string): void {
   useMessageDraftStore.setState({ [getDraftKey(guestId)]: text || undefined });
 }
+
+export function removeUserMessageDrafts(userId: string): void {
+  const otherEntries = Object.entries(useMessageDraftStore.getState()).filter(
+    ([key]) => !key.startsWith(`${userId}.`),
+  );
+  useMessageDraftStore.setState(Object.fromEntries(otherEntries), true);
+}

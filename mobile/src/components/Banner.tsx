@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { type LabelledAction, LinkButton } from './LinkButton';
@@ -25,6 +26,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  const isNarrow = useIsNarrow();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -41,8 +43,11 @@ export function Banner({
             {message}
           </Text>
         ) : null}
+        {action && isNarrow && (
+          <LinkButton {...action} color={tone} className="-mb-2.5 -mt-1 self-start" />
+        )}
       </View>
-      {action && <LinkButton {...action} color={tone} />}
+      {action && !isNarrow && <LinkButton {...action} color={tone} />}
       {onDismiss && (
         <IconButton isPlain icon="close" label="Dismiss" color={tone} onPress={onDismiss} />
       )}

@@ -6,7 +6,8 @@ export function getConflictTitle({ kind, title }: ConflictName): string {
   return title ?? (kind === 'block' ? 'Blocked' : 'Busy');
 }
 
-/** `Lee Park overlaps “Dentist”` */
+/** `Lee Park overlaps “Dentist”`, or `Lee Park overlaps busy time` */
 export function describeOverlap(subject: string, conflict: ConflictName): string {
-  return `${subject} overlaps “${getConflictTitle(conflict)}”`;
+  if (conflict.title) return `${subject} overlaps “${conflict.title}”`;
+  return `${subject} overlaps ${getConflictTitle(conflict).toLowerCase()} time`;
 }

@@ -5,6 +5,11 @@ export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** `4 guests`, with a no-break space. */
+export function formatGuestCount(count: number): string {
+  return formatCount(count, 'guest').replace(' ', '\u00A0');
+}
+
 /** `3rd trip` */
 export function formatTripNumber(tripNumber: number): string {
   return `${enUS.localize.ordinalNumber(tripNumber)} trip`;

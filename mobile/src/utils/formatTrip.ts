@@ -1,7 +1,10 @@
 import type { Trip } from '@/types/models';
-import { formatCount, joinDetails } from './formatText';
+import { formatGuestCount, joinDetails } from './formatText';
 
 /** `4 hours · up to 4 guests` */
 export function formatTripFacts({ durationHours, capacity }: Trip): string {
-  return joinDetails(formatCount(durationHours, 'hour'), `up to ${formatCount(capacity, 'guest')}`);
+  return joinDetails(
+    formatGuestCount(durationHours, 'hour'),
+    `up to ${formatGuestCount(capacity)}`,
+  );
 }

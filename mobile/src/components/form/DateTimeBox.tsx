@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useAdapters } from '@/adapters/Adapters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDate, formatTime } from '@/utils/formatTime';
 import { SelectBox } from './SelectBox';
 
@@ -21,12 +22,14 @@ export function DateTimeBox({
 }: DateTimeBoxProps): ReactElement {
   const { DateTimePicker } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
+  const isNarrow = useIsNarrow();
+  const icon = mode === 'date' ? 'calendar-outline' : 'time-outline';
   return (
     <>
       <SelectBox
         label={label}
         valueText={mode === 'date' ? formatDate(value) : formatTime(value)}
-        icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+        icon={isNarrow ? undefined : icon}
         isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}
       />

@@ -8,7 +8,7 @@ interface SelectBoxProps {
   /** Precedes the value in the accessible name. */
   label: string;
   valueText: string;
-  icon: IconName;
+  icon?: IconName;
   isInvalid?: boolean;
   hasChevron?: boolean;
   onPress: () => void;
@@ -32,7 +32,7 @@ export function SelectBox({
       }}
       className={`min-h-[52px] flex-row items-center gap-2.5 rounded-control border bg-surface px-3.5 py-1 ${isInvalid ? 'border-danger' : 'border-inputBorder'}`}
     >
-      <Icon name={icon} />
+      {icon && <Icon name={icon} />}
       <Text variant="input" numberOfLines={2} className="flex-1">
         {valueText}
       </Text>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useBusiness } from '@/hooks/useAccount';
 import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
-import { formatCount, joinDetails } from '@/utils/formatText';
+import { formatGuestCount, joinDetails } from '@/utils/formatText';
 import { formatShortDate, formatTime, formatTimeRange } from '@/utils/formatTime';
 import { CONFLICT_PILL, getBookingPill, SYNC_PILLS } from './bookingPills';
 import { ScheduleCard } from './ScheduleCard';
@@ -13,12 +13,15 @@ interface BookingCardProps {
   /** For a list that spans several days. */
   hasDate?: boolean;
   hasConflict?: boolean;
+  /** For a list of one guest's bookings, where the trip is the title. */
+  isGuestHidden?: boolean;
 }
 
 export function BookingCard({
   booking,
   hasDate = false,
   hasConflict = false,
+  isGuestHidden = false,
 }: BookingCardProps): ReactElement {
   const navigation = useNavigation();
   const business = useBusiness();
@@ -34,8 +37,11 @@ export function BookingCard({
           ? joinDetails(formatShortDate(localStart), formatTime(localStart))
           : formatTimeRange(booking)
       }
-      title={booking.guestName}
-      subtitle={joinDetails(booking.tripTitle, formatCount(booking.partySize, 'guest'))}
+      title={isGuestHidden ? booking.tripTitle : booking.guestName}
+      subtitle={joinDetails(
+        !isGuestHidden && booking.tripTitle,
+        formatGuestCount(booking.partySize),
+      )}
       pill={queuedBooking ? SYNC_PILLS[queuedBooking.status] : savedPill}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />

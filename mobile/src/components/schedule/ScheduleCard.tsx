@@ -51,7 +51,7 @@ export function ScheduleCard({
         <Text variant="row" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {subtitle}
         </Text>
       </View>

@@ -28,7 +28,8 @@ export function ScreenHeader({
       <Text
         role="heading"
         variant={kind === 'tab' ? 'title' : 'heading'}
-        numberOfLines={kind === 'tab' ? 2 : 1}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.1}
         className={`flex-1 ${kind === 'tab' ? '' : 'ml-1'}`}
       >
         {title}

@@ -16,6 +16,8 @@ import { showSuccess } from '@/utils/feedback';
 import { blockSchema, getBlockRange, getBlockValues } from './blockForm';
 import { BlockOverlapWarning } from './components/BlockOverlapWarning';
 
+const DATE_TIME_WEIGHTS = [4, 3];
+
 export function BlockEditorScreen({
   navigation,
   route: { params },
@@ -85,7 +87,7 @@ export function BlockEditorScreen({
           />
         )}
       </ListCard>
-      <FieldRow>
+      <FieldRow weights={DATE_TIME_WEIGHTS}>
         <DateTimeField
           control={control}
           name="startDate"
@@ -95,7 +97,7 @@ export function BlockEditorScreen({
         />
         {!isAllDay && <DateTimeField control={control} name="startTime" mode="time" label="From" />}
       </FieldRow>
-      <FieldRow>
+      <FieldRow weights={DATE_TIME_WEIGHTS}>
         <DateTimeField control={control} name="endDate" mode="date" label="Last day" />
         {!isAllDay && <DateTimeField control={control} name="endTime" mode="time" label="Until" />}
       </FieldRow>

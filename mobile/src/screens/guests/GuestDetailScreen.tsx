@@ -58,7 +58,7 @@ export function GuestDetailScreen({ navigation, route }: ScreenProps<'GuestDetai
                 <Section title="Trips" />
               </>
             }
-            renderItem={(booking) => <BookingCard booking={booking} hasDate />}
+            renderItem={(booking) => <BookingCard booking={booking} hasDate isGuestHidden />}
             empty={
               <Notice
                 icon="boat-outline"

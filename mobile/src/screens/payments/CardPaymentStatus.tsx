@@ -13,10 +13,10 @@ export function CardPaymentStatus({ isAvailable }: { isAvailable: boolean }): Re
     <Card>
       <View className="flex-row items-center gap-3">
         <IconWell icon="card-outline" tone={pill.tone} />
-        <Text variant="row" className="flex-1">
-          Card payment
-        </Text>
-        <Pill {...pill} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="row">Card payment</Text>
+          <Pill {...pill} />
+        </View>
       </View>
       <Text color="textMuted">
         {isAvailable

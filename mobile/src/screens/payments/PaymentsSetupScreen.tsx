@@ -10,7 +10,7 @@ import { showSuccess } from '@/utils/feedback';
 import { CardPaymentStatus } from './CardPaymentStatus';
 import { paymentSetupSchema } from './paymentSetupSchema';
 
-const TITLE = 'Payments';
+const TITLE = 'Payments setup';
 
 function PaymentSetupEditor({ setup }: { setup: PaymentSetup }): ReactElement {
   const navigation = useNavigation();

@@ -52,7 +52,7 @@ export function ConflictSheet({
   return (
     <Sheet
       title="That time is taken"
-      subtitle="Nothing was saved. Your form is kept."
+      subtitle="Nothing was saved. What you entered is kept."
       leading={<IconWell icon="alert-circle" tone="danger" />}
       onClose={onClose}
     >

@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { TripCover } from '@/components/trip/TripCover';
 import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
-import { formatCount, joinDetails } from '@/utils/formatText';
+import { formatGuestCount } from '@/utils/formatText';
 import { formatDate, formatTimeRange } from '@/utils/formatTime';
 import { BookingMenu } from './BookingMenu';
 
@@ -37,13 +37,12 @@ export function BookingHero({ booking }: { booking: Booking }): ReactElement {
             {...(queuedBooking ? SYNC_PILLS[queuedBooking.status] : STATUS_PILLS[booking.status])}
           />
         </View>
-        <Text color="textMuted">
-          {joinDetails(
-            formatDate(booking.localStart),
-            formatTimeRange(booking),
-            formatCount(booking.partySize, 'guest'),
-          )}
-        </Text>
+        {/* Separate texts wrap between the details, never inside one. */}
+        <View className="flex-row flex-wrap gap-x-1">
+          <Text color="textMuted">{`${formatDate(booking.localStart)} ·`}</Text>
+          <Text color="textMuted">{`${formatTimeRange(booking)} ·`}</Text>
+          <Text color="textMuted">{formatGuestCount(booking.partySize)}</Text>
+        </View>
       </Card>
     </View>
   );

@@ -20,7 +20,7 @@ export function QueuedBookingCard({ write }: { write: QueuedWrite }): ReactEleme
       ) : (
         <ListRow
           title="Saved on this phone"
-          subtitle="It’s sent, and the time is checked, as soon as you have a signal."
+          subtitle="We’ll send it and check the time once you have a signal."
           leading={<IconWell icon="cloud-upload-outline" tone="warning" />}
         />
       )}

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatLocal, formatLongDate } from '@/utils/formatTime';
 import { listDates, shiftDate } from '@/utils/localTime';
 import { DateSheet } from './DateSheet';
@@ -17,7 +18,7 @@ const CELL_CLASS_NAME = 'min-h-[58px] flex-1 items-center justify-center rounded
 
 /** A few days around the selected one, and a button for any other date. */
 export function DateStrip({ date, today, onChange }: DateStripProps): ReactElement {
-  const dayCount = useWindowDimensions().width < 360 ? 4 : 5;
+  const dayCount = useIsNarrow() ? 4 : 5;
   const [preferredStartDate, setPreferredStartDate] = useState(today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const startDate = listDates(preferredStartDate, dayCount).includes(date)

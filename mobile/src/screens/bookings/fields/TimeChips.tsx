@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAdapters } from '@/adapters/Adapters';
 import { Chip } from '@/components/Chip';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatTime } from '@/utils/formatTime';
 
 interface TimeChipsProps {
@@ -19,10 +20,10 @@ export function TimeChips({
   onChange,
 }: TimeChipsProps): ReactElement {
   const { DateTimePicker } = useAdapters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const times = [...new Set([...suggestedTimes, selectedTime])].filter(Boolean).sort();
-  const cellClassName = `p-[3px] ${width / fontScale < 360 ? 'w-1/3' : 'w-1/4'}`;
+  const cellClassName = `p-[3px] ${isNarrow ? 'w-1/3' : 'w-1/4'}`;
   return (
     <View className="-m-[3px] flex-row flex-wrap pt-1.5">
       {times.map((time) => (

@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDateRange, formatLocal } from '@/utils/formatTime';
 import { getMonthPart, getWeekStart, shiftDate, shiftMonth } from '@/utils/localTime';
 import type { DateSelection } from '../DateSelection';
 import type { CalendarView } from '../routes';
+
+const FULL_MONTH_NAME_WIDTH = 385;
 
 function formatTitle(view: CalendarView, date: string, isNarrow: boolean): string {
   if (view === 'list') return 'Bookings';
@@ -21,7 +23,7 @@ export function CalendarHeader({
   onSelectDate,
   children,
 }: PropsWithChildren<DateSelection & { view: CalendarView }>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(FULL_MONTH_NAME_WIDTH);
 
   function shiftPeriod(periodCount: number): void {
     if (view === 'week') return onSelectDate(shiftDate(date, 7 * periodCount));
@@ -30,7 +32,7 @@ export function CalendarHeader({
   }
 
   return (
-    <ScreenHeader kind="tab" title={formatTitle(view, date, width / fontScale < 385)}>
+    <ScreenHeader kind="tab" title={formatTitle(view, date, isNarrow)}>
       {view !== 'list' && (
         <>
           <IconButton

@@ -9,7 +9,7 @@ import { needsStatusDecision, StatusButtons } from '@/components/schedule/Status
 import { Section } from '@/components/Section';
 import { useBusiness } from '@/hooks/useAccount';
 import type { Booking } from '@/types/models';
-import { formatCount, joinDetails } from '@/utils/formatText';
+import { formatGuestCount, joinDetails } from '@/utils/formatText';
 import { formatDateTime } from '@/utils/formatTime';
 
 interface DecisionSectionProps {
@@ -31,7 +31,7 @@ export function DecisionSection({ title, bookings }: DecisionSectionProps): Reac
             title={booking.guestName}
             subtitle={joinDetails(
               formatDateTime(booking.localStart),
-              formatCount(booking.partySize, 'guest'),
+              formatGuestCount(booking.partySize),
             )}
             leading={<Avatar name={booking.guestName} />}
             trailing={<Pill {...getBookingPill(booking, business)} />}

@@ -5,6 +5,7 @@ import { WaveHeader } from '@/components/screen/WaveHeader';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { getFirstName, getInitials } from '@/utils/formatText';
 import { formatLongDate } from '@/utils/formatTime';
@@ -19,6 +20,7 @@ export function HomeHeader(): ReactElement {
   const navigation = useNavigation();
   const { displayName } = useAccount().user;
   const localNow = useLocalNow();
+  const isNarrow = useIsNarrow();
   return (
     // The first card overlaps the waves.
     <View className="-mb-11">
@@ -28,9 +30,10 @@ export function HomeHeader(): ReactElement {
             <Text color="onPrimary">{formatLongDate(localNow)}</Text>
             <Text
               role="heading"
-              variant="title"
+              variant={isNarrow ? 'heading' : 'title'}
               color="onPrimary"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
             >{`${getGreeting(getTimePart(localNow))}, ${getFirstName(displayName)}`}</Text>
           </View>
           <Touchable

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Control,
   type DefaultValues,
@@ -12,6 +11,7 @@ import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { ApiError } from '@/services/ApiError';
 import { describeError } from '@/services/describeError';
+import { createZodResolver } from './createZodResolver';
 
 /** The props that bind a field to a form value of type `Value`. */
 export interface FieldBinding<Input extends FieldValues, Output, Value> {
@@ -42,7 +42,10 @@ export function useZodForm<Input extends FieldValues, Output>({
   onSubmit,
   fieldsByErrorCode = {},
 }: ZodFormOptions<Input, Output>): ZodForm<Input, Output> {
-  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Input, unknown, Output>({
+    resolver: createZodResolver(schema),
+    defaultValues,
+  });
 
   async function submitValues(values: Output): Promise<void> {
     Keyboard.dismiss();

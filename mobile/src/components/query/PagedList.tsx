@@ -15,6 +15,7 @@ interface PagedListProps<Item> {
     >;
   /** Completes "Couldn’t load …". */
   subject: string;
+  skeletonHeights?: number[];
   renderItem: (item: Item) => ReactElement;
   empty: ReactNode;
   /** Scrolls with the list. */
@@ -26,6 +27,7 @@ interface PagedListProps<Item> {
 export function PagedList<Item extends { id: string }>({
   query,
   subject,
+  skeletonHeights,
   renderItem,
   empty,
   header,
@@ -49,7 +51,7 @@ export function PagedList<Item extends { id: string }>({
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: hasFloatingButton ? 84 : 12 }}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={
-        <QueryView query={query} subject={subject}>
+        <QueryView query={query} subject={subject} skeletonHeights={skeletonHeights}>
           {() => empty}
         </QueryView>
       }

@@ -1,4 +1,5 @@
-import { isMatch } from 'date-fns/isMatch';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import type { Coordinates, PickedImage } from '@/adapters/MediaAdapters';
 import type { UploadFields } from '@/stores/uploadQueueStore';
 
@@ -25,9 +26,9 @@ function parseCoordinates(exif: Exif): Coordinates | undefined {
 
 function parseTime(exif: Exif): UploadFields {
   const dateTime = String(exif.DateTimeOriginal ?? exif.DateTime);
-  if (!DATE_TIME_PATTERN.test(dateTime) || !isMatch(dateTime, 'yyyy:MM:dd HH:mm:ss')) return {};
-
   const localTime = dateTime.replace(DATE_TIME_PATTERN, '$1-$2-$3T$4');
+  if (!DATE_TIME_PATTERN.test(dateTime) || !isValid(parseISO(localTime))) return {};
+
   const offset = String(exif.OffsetTimeOriginal);
   return OFFSET_PATTERN.test(offset)
     ? { takenAt: localTime + offset }

@@ -14,6 +14,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'com.skiffbook.app',
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Required by the Save Image action of the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Skiffbook saves a photo to your library when you ask.',
+    },
   },
   android: {
     package: 'com.skiffbook.app',

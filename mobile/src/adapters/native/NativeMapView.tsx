@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import MapView, { Marker, type Region } from 'react-native-maps';
 import type { MapRegion, MapViewProps } from '../MediaAdapters';
 
@@ -21,15 +21,18 @@ export function NativeMapView({
   onPress,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
+  const [initialRegion] = useState(targetRegion);
   useEffect(() => {
+    // Google Maps throws when it animates to a region before its first layout.
+    if (targetRegion === initialRegion) return;
     mapRef.current?.animateToRegion(toNativeRegion(targetRegion), 250);
-  }, [targetRegion]);
+  }, [targetRegion, initialRegion]);
 
   return (
     <MapView
       ref={mapRef}
       style={{ flex: 1 }}
-      initialRegion={toNativeRegion(targetRegion)}
+      initialRegion={toNativeRegion(initialRegion)}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -3,7 +3,7 @@ import { File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Image, Text } from 'react-native';
 import NativeMap from 'react-native-maps';
-import type { MapViewProps } from '../MediaAdapters';
+import type { ImageViewerProps, MapViewProps } from '../MediaAdapters';
 import { nativeMediaAdapters } from './nativeMediaAdapters';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -131,24 +131,42 @@ it('shares a photo as a downloaded JPEG file', async () => {
   });
 });
 
-it('opens ImageViewer at initialIndex, with its header', () => {
-  jest.useFakeTimers();
-  jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation();
-  const onIndexChange = jest.fn();
+describe('ImageViewer', () => {
+  function buildViewer(props: Partial<ImageViewerProps>) {
+    return (
+      <ImageViewer
+        urls={['first.jpg', 'second.jpg']}
+        initialIndex={1}
+        header={<></>}
+        footer={<></>}
+        onIndexChange={jest.fn()}
+        onClose={jest.fn()}
+        {...props}
+      />
+    );
+  }
 
-  render(
-    <ImageViewer
-      urls={['first.jpg', 'second.jpg']}
-      initialIndex={1}
-      header={<Text>June 10</Text>}
-      footer={<></>}
-      onIndexChange={onIndexChange}
-      onClose={jest.fn()}
-    />,
-  );
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation();
+  });
 
-  expect(onIndexChange).toHaveBeenLastCalledWith(1);
-  expect(screen.getByText('June 10')).toBeVisible();
+  it('opens at initialIndex', () => {
+    const onIndexChange = jest.fn();
+
+    render(buildViewer({ onIndexChange }));
+
+    expect(onIndexChange).toHaveBeenLastCalledWith(1);
+  });
+
+  it.each(['header', 'footer'])('updates its %s without remounting it', (propName) => {
+    render(buildViewer({ [propName]: <Text>June 10</Text> }));
+    const mountedText = screen.getByText('June 10');
+
+    screen.rerender(buildViewer({ [propName]: <Text>June 11</Text> }));
+
+    expect(mountedText).toHaveTextContent('June 11');
+  });
 });
 
 it("marks WebPage's requests as a preview", () => {

@@ -14,13 +14,7 @@ import { buildDefaultHeadline } from './default-texts.js';
 import type { GuideHome } from './guide-home.service.js';
 import { TripsSection } from './trips-section.js';
 
-export function GuideHomePage({
-  guide,
-  content,
-  nextOpenDates,
-  reports,
-  reviews,
-}: GuideHome): VNode {
+export function GuideHomePage({ guide, content, nextOpenDates, reports }: GuideHome): VNode {
   return (
     <GuideLayout
       guide={guide}
@@ -47,7 +41,7 @@ export function GuideHomePage({
       <AboutSection guide={guide} content={content} />
       <GallerySection guide={guide} images={content.galleryImages} />
       <LatestReportsSection guide={guide} reports={reports} />
-      <LatestReviewsSection guide={guide} reviews={reviews} />
+      <LatestReviewsSection guide={guide} reviews={content.reviews} />
     </GuideLayout>
   );
 }

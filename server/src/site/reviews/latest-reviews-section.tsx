@@ -1,15 +1,14 @@
 import type { VNode } from 'preact';
-import type { ReviewDto } from '../../reviews/dto/review.dto.js';
 import { Section } from '../components/section.js';
 import type { Guide } from '../guides/guide.js';
-import { ReviewCard } from './review-card.js';
+import { type PublicReview, ReviewCard } from './review-card.js';
 
 export function LatestReviewsSection({
   guide,
   reviews,
 }: {
   guide: Guide;
-  reviews: ReviewDto[];
+  reviews: PublicReview[];
 }): VNode | null {
   if (reviews.length === 0) return null;
   return (

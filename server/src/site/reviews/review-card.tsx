@@ -3,12 +3,23 @@ import { formatLocal } from '../../common/format/format-time.js';
 import type { ReviewDto } from '../../reviews/dto/review.dto.js';
 import { Stars } from './stars.js';
 
+export type PublicReview = Pick<
+  ReviewDto,
+  'rating' | 'text' | 'reply' | 'authorName' | 'tripTitle' | 'localDate'
+>;
+
 function getInitials(name: string): string {
   const initials = name.split(' ').map(([initial]) => initial);
   return initials.slice(0, 2).join('').toUpperCase();
 }
 
-export function ReviewCard({ review, guideName }: { review: ReviewDto; guideName: string }): VNode {
+export function ReviewCard({
+  review,
+  guideName,
+}: {
+  review: PublicReview;
+  guideName: string;
+}): VNode {
   const details = [review.tripTitle, formatLocal(review.localDate, 'MMM yyyy')];
   return (
     <article class="card card-body review">

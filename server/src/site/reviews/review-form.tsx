@@ -55,7 +55,7 @@ export function ReviewForm({ booking, form }: { booking: GuestBooking; form: For
         name="authorName"
         label="Name to show"
         maxLength={100}
-        hint="Your review is public, and cannot be changed once it is posted."
+        hint="Your review is public, and can’t be changed once it’s posted."
       />
       <button class="button">Post review</button>
     </form>

@@ -4,13 +4,13 @@ export interface EmailDetail {
   value: string | null;
 }
 
-export interface EmailSection {
+interface EmailSection {
   title: string;
   /** A section without text is omitted. */
   text: string | null;
 }
 
-export interface EmailAction {
+interface EmailAction {
   label: string;
   url: string;
 }

@@ -6,13 +6,14 @@ const STYLES = {
   body: 'margin:0;padding:24px 12px;background:#F1F5F9;color:#0F172A;font:16px/1.55 Poppins,Segoe UI,Helvetica,Arial,sans-serif;overflow-wrap:anywhere',
   card: 'max-width:560px;margin:0 auto;background:#FFFFFF;border-radius:16px;overflow:hidden',
   banner:
-    'padding:22px 24px;background:#0057FF;background-image:linear-gradient(120deg,#003DBF,#0057FF,#0072E5);color:#FFFFFF;font-size:18px;font-weight:700',
-  content: 'padding:24px 24px 12px',
+    'padding:20px;background:#0057FF;background-image:linear-gradient(120deg,#003DBF,#0057FF,#0072E5);color:#FFFFFF;font-size:18px;font-weight:700',
+  content: 'padding:24px 20px 12px',
   heading: 'margin:0 0 12px;font-size:24px;line-height:1.25',
   paragraph: 'margin:0 0 16px;white-space:pre-line',
   code: 'margin:0 0 16px;padding:16px;border-radius:12px;background:#E3EDFF;color:#1D4ED8;font-size:32px;font-weight:700;letter-spacing:8px;text-align:center',
   details:
-    'width:100%;margin:0 0 16px;padding:10px 16px;border:1px solid #E2E8F0;border-radius:12px;border-spacing:0;background:#F8FAFC;font-size:15px',
+    'margin:0 0 16px;padding:10px 14px;border:1px solid #E2E8F0;border-radius:12px;background:#F8FAFC',
+  detailRow: 'width:100%;border-spacing:0;font-size:15px',
   detailLabel:
     'padding:5px 16px 5px 0;color:#475569;font-weight:400;text-align:left;vertical-align:top;white-space:nowrap',
   detailValue: 'padding:5px 0;font-weight:600;text-align:right;white-space:pre-line',
@@ -23,17 +24,14 @@ const STYLES = {
   footnote: 'max-width:504px;margin:16px auto 0;color:#475569;font-size:13px;text-align:center',
 };
 
-function DetailTable({ details }: { details: EmailDetail[] }): VNode {
+/** A table of its own, so that a long label in another row does not narrow this row's value. */
+function DetailRow({ label, value }: EmailDetail): VNode {
   return (
-    <table style={STYLES.details}>
-      {details.map(({ label, value }) => (
-        <tr>
-          <th scope="row" style={STYLES.detailLabel}>
-            {label}
-          </th>
-          <td style={STYLES.detailValue}>{value}</td>
-        </tr>
-      ))}
+    <table role="presentation" style={STYLES.detailRow}>
+      <tr>
+        <td style={STYLES.detailLabel}>{label}</td>
+        <td style={STYLES.detailValue}>{value}</td>
+      </tr>
     </table>
   );
 }
@@ -56,7 +54,13 @@ export function EmailLayout({ content }: { content: EmailContent }): VNode {
               <p style={STYLES.paragraph}>{paragraph}</p>
             ))}
             {code && <p style={STYLES.code}>{code}</p>}
-            {details.length > 0 && <DetailTable details={details} />}
+            {details.length > 0 && (
+              <div style={STYLES.details}>
+                {details.map((detail) => (
+                  <DetailRow {...detail} />
+                ))}
+              </div>
+            )}
             {action && (
               <a href={action.url} style={STYLES.action}>
                 {action.label}

@@ -21,8 +21,6 @@
     --warning-tint: #fef3c7;
     --danger: #b91c1c;
     --danger-tint: #fee9e9;
-    --accent: #6d28d9;
-    --accent-tint: #ede9fe;
     --neutral: #475569;
     --neutral-tint: #e8edf4;
     --star: #f59e0b;
@@ -53,8 +51,6 @@
       --warning-tint: #3a2c10;
       --danger: #fca5a5;
       --danger-tint: #421a20;
-      --accent: #c4b5fd;
-      --accent-tint: #2c2153;
       --neutral: #cbd5e1;
       --neutral-tint: #26344b;
     }

@@ -111,7 +111,6 @@
 
 .price-bar .button {
   flex: 1 0 auto;
-  max-width: 200px;
   padding-inline: 12px;
 }
 

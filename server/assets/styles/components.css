@@ -60,11 +60,6 @@
     color: var(--danger);
   }
 
-  .tone-accent {
-    background: var(--accent-tint);
-    color: var(--accent);
-  }
-
   .tone-neutral {
     background: var(--neutral-tint);
     color: var(--neutral);

@@ -38,10 +38,6 @@
     font-size: 0.875rem;
   }
 
-  .button-wide {
-    width: 100%;
-  }
-
   .text-link {
     display: inline-flex;
     align-items: center;

@@ -48,7 +48,7 @@
   height: 100%;
   padding: 0;
   border: 0;
-  background: rgb(2 6 15 / 94%);
+  background: rgb(2 6 15);
 }
 
 .photo-popover img {

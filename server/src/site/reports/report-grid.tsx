@@ -1,7 +1,8 @@
 import type { VNode } from 'preact';
 import { formatLocal } from '../../common/format/format-time.js';
 import type { PublicReportSummary } from '../../reports/public-reports.repository.js';
-import { ReportCover } from './report-cover.js';
+import { Cover } from '../components/cover.js';
+import { getReportCover } from './get-report-cover.js';
 import { SpeciesPills } from './species-pills.js';
 
 const MAX_SPECIES_COUNT = 3;
@@ -22,7 +23,7 @@ export function ReportGrid({
     <div class="card-grid">
       {reports.map((report) => (
         <article class="card report-card">
-          <ReportCover report={report} />
+          <Cover {...getReportCover(report)} variant="card" />
           <div class="card-body stack tight">
             <time class="caption" dateTime={report.date}>
               {formatLocal(report.date, 'MMMM d, yyyy')}

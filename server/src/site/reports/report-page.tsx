@@ -3,13 +3,14 @@ import type { VNode } from 'preact';
 import { formatFullDate } from '../../common/format/format-time.js';
 import { getPhotoPath } from '../../photos/photo-sizes.js';
 import type { PublicReport } from '../../reports/public-reports.repository.js';
+import { getCoverPreviewPath } from '../components/cover.js';
 import { Fact } from '../components/fact.js';
 import { Icon } from '../components/icon.js';
 import { ResponsivePhoto } from '../gallery/responsive-photo.js';
 import type { Guide } from '../guides/guide.js';
 import type { PageMetadata } from '../layout/document.js';
 import { GuideLayout } from '../layout/guide-layout.js';
-import { getPreviewImagePath } from './report-cover.js';
+import { getReportCover } from './get-report-cover.js';
 
 const PHOTO_SIZES = '(min-width: 780px) 720px, 100vw';
 
@@ -19,7 +20,7 @@ interface ReportPageProps {
 }
 
 function buildMetadata({ guide, report }: ReportPageProps): PageMetadata {
-  const imageUrl = new URL(getPreviewImagePath(report), guide.url).href;
+  const imageUrl = new URL(getCoverPreviewPath(getReportCover(report)), guide.url).href;
   return {
     url: new URL(report.path, guide.url).href,
     description: report.excerpt,
@@ -37,7 +38,7 @@ function buildMetadata({ guide, report }: ReportPageProps): PageMetadata {
 
 function ReportFacts({ report }: Pick<ReportPageProps, 'report'>): VNode | null {
   const facts = [
-    { icon: locationOutline, label: 'Waters', value: report.homeWaters },
+    { icon: locationOutline, label: 'Home waters', value: report.homeWaters },
     { icon: waterOutline, label: 'Conditions', value: report.conditions },
     { icon: fishOutline, label: 'Caught', value: report.species.join(', ') },
   ].filter((fact) => fact.value);

@@ -1,9 +1,10 @@
 import type { VNode } from 'preact';
+import { getCoverPreviewPath } from '../components/cover.js';
 import { EmptyState } from '../components/empty-state.js';
 import type { Guide } from '../guides/guide.js';
 import { GuideLayout } from '../layout/guide-layout.js';
 import type { ReportListProps } from './feed-section.js';
-import { getPreviewImagePath } from './report-cover.js';
+import { getReportCover } from './get-report-cover.js';
 import { ReportGrid } from './report-grid.js';
 import { ReportPager } from './report-pager.js';
 
@@ -12,7 +13,7 @@ export function ReportsPage({ guide, page, cursor }: ReportListProps & { guide: 
   const metadata = {
     url: `${guide.url}/reports`,
     description: `What is biting, and how we are catching it: fishing reports from ${guide.name}.`,
-    imageUrl: latestReport && getPreviewImagePath(latestReport),
+    imageUrl: latestReport && getCoverPreviewPath(getReportCover(latestReport)),
   };
   return (
     <GuideLayout guide={guide} title="Fishing reports" section="Reports" metadata={metadata}>

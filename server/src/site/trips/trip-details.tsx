@@ -33,7 +33,7 @@ export function TripDetails({ guide, trip }: GuideTrip): VNode {
         {describeConfirmation(guide)}
       </Fact>
       {guide.homeWaters && (
-        <Fact icon={locationOutline} label="Where we fish">
+        <Fact icon={locationOutline} label="Home waters">
           {guide.homeWaters}
         </Fact>
       )}

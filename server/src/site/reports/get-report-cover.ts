@@ -1,0 +1,6 @@
+import type { PublicReportSummary } from '../../reports/public-reports.repository.js';
+import type { CoverSource } from '../components/cover.js';
+
+export function getReportCover({ photos }: PublicReportSummary): CoverSource {
+  return { image: photos[0], scene: 'sunrise' };
+}

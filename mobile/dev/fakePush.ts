@@ -5,7 +5,7 @@ interface PushSend {
   payload: PushPayload;
 }
 
-export interface FakePush extends PushGateway {
+interface FakePush extends PushGateway {
   /** The calls of `send`, oldest first. */
   sends: PushSend[];
   /** Simulates a notification that arrives on this device. */

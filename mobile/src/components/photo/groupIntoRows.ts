@@ -1,7 +1,7 @@
 import type { Photo } from '@/services/photoService';
 import { getMonthPart } from '@/utils/localTime';
 
-export const COLUMN_COUNT = 3;
+const COLUMN_COUNT = 3;
 
 export interface PhotoRow {
   id: string;

@@ -15,7 +15,7 @@ const SKELETON_HEIGHTS = [124, 200, 130, 150];
 export function CalendarConnectionsScreen(): ReactElement {
   const sourcesQuery = useCalendarSources();
   return (
-    <Screen header={<ScreenHeader title="Calendar Connections" />}>
+    <Screen header={<ScreenHeader title="Calendar connections" />}>
       <ScrollBody>
         <QueryView query={sourcesQuery} subject="your calendars" skeletonHeights={SKELETON_HEIGHTS}>
           {(sources) => (

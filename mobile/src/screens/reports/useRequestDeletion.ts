@@ -7,7 +7,7 @@ const DRAFT_TEXT = {
   title: 'Delete this draft?',
   message: 'Its text is deleted for good. Its photos stay in Photos.',
   confirmLabel: 'Delete draft',
-  cancelLabel: 'Keep it',
+  cancelLabel: 'Keep draft',
 };
 
 const PUBLISHED_TEXT = {
@@ -15,7 +15,7 @@ const PUBLISHED_TEXT = {
   message:
     'Its link stops working, and its views and shares leave Insights. Its photos stay in Photos.',
   confirmLabel: 'Delete report',
-  cancelLabel: 'Keep it',
+  cancelLabel: 'Keep report',
 };
 
 /** Returns a function that asks first, deletes the report and goes back to the tabs. */

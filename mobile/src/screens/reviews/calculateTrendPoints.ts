@@ -2,7 +2,7 @@ import type { ReviewSummary } from '@/services/reviewService';
 
 const MAX_RATING = 5;
 
-export interface TrendPoint {
+interface TrendPoint {
   x: number;
   y: number;
   rating: number;

@@ -23,7 +23,7 @@ export function ExportSection(): ReactElement {
       title: 'Revoke your link?',
       message: 'Sites that use it stop seeing your bookings. You can create a new link afterward.',
       confirmLabel: 'Revoke link',
-      cancelLabel: 'Keep it',
+      cancelLabel: 'Keep link',
     });
     if (isConfirmed) await reportOutcome(revokeExport.mutateAsync(), 'Link revoked');
   }

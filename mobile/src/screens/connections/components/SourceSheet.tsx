@@ -37,7 +37,7 @@ export function SourceSheet({ source, subtitle, onClose }: SourceSheetProps): Re
       title: `Remove ${source.name}?`,
       message: 'Its busy times leave your calendar, and guests can book those hours.',
       confirmLabel: 'Remove',
-      cancelLabel: 'Keep it',
+      cancelLabel: 'Keep calendar',
     });
     if (isConfirmed) await reportOutcome(removeFeed.mutateAsync(source.id), 'Calendar removed');
   }

@@ -45,7 +45,8 @@ function TripBar({ trip, metric, maxValue }: TripBarProps): ReactElement {
 
 /** Ranks trips by revenue or by bookings: the top five, or all on request. */
 export function TripsCard({ trips }: Pick<Insights, 'trips'>): ReactElement {
-  const [metric, setMetric] = useState<Metric>('revenue');
+  const hasRevenue = trips.some(({ revenue }) => revenue > 0);
+  const [metric, setMetric] = useState<Metric>(hasRevenue ? 'revenue' : 'bookingCount');
   const [isExpanded, setIsExpanded] = useState(false);
   const rankedTrips = [...trips].sort((first, second) => second[metric] - first[metric]);
   const maxValue = Math.max(1, ...trips.map((trip) => trip[metric]));

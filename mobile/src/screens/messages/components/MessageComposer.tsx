@@ -53,7 +53,11 @@ export function MessageComposer({
             text={draft}
             textInputProps={{
               onChangeText: (text) => setMessageDraft(guest.id, text),
-              placeholder: guest.email ? `Message ${firstName} by email` : `Text ${firstName}`,
+              // The name is not in the placeholder, where a long one would wrap and be clipped.
+              placeholder: guest.email ? 'Message by email' : 'Message by text',
+              accessibilityLabel: guest.email
+                ? `Message ${firstName} by email`
+                : `Text ${firstName}`,
               placeholderTextColor: colors.textMuted,
               cursorColor: colors.link,
               maxFontSizeMultiplier: MAX_FONT_SCALE,

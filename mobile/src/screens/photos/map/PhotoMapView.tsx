@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/IconWell';
 import { ListRow } from '@/components/ListRow';
@@ -25,6 +26,7 @@ function describePins(pinCount: number, photoCount: number): { title: string; su
 }
 
 export function PhotoMapView({ filter, filterBar }: PhotoViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const mapQuery = usePhotoMap(filter);
   if (!mapQuery.data) {
     return (
@@ -39,16 +41,19 @@ export function PhotoMapView({ filter, filterBar }: PhotoViewProps): ReactElemen
 
   const { pins, photoCount } = mapQuery.data;
   return (
-    <View className="flex-1">
+    // The map extends under the home bar. The card stays above the map's legal notice.
+    <View className="flex-1" style={{ marginBottom: -insets.bottom }}>
       {/* A new key fits the map to the pins of a new filter. */}
       <ClusterMap key={JSON.stringify(filter)} pins={pins} />
-      <Card className="absolute inset-x-3 bottom-8 px-3 pb-3">
-        <ListRow
-          {...describePins(pins.length, photoCount)}
-          leading={<IconWell icon="location" tone="info" />}
-        />
-        {filterBar}
-      </Card>
+      <View className="absolute inset-x-3" style={{ bottom: insets.bottom + 32 }}>
+        <Card className="px-3 pb-3">
+          <ListRow
+            {...describePins(pins.length, photoCount)}
+            leading={<IconWell icon="location" tone="info" />}
+          />
+          {filterBar}
+        </Card>
+      </View>
     </View>
   );
 }

@@ -8,7 +8,7 @@ const CLUSTER_RADIUS = 64;
 /** Pins that share a cluster at this zoom, about 70 meters, are one spot. */
 const MAX_ZOOM = 17;
 
-export type PinIndex = Supercluster<{ pin: PhotoPin }>;
+type PinIndex = Supercluster<{ pin: PhotoPin }>;
 
 export interface PinCluster extends Coordinates {
   pins: [PhotoPin, ...PhotoPin[]];

@@ -27,7 +27,7 @@ export function DraftCard({ draft, today }: { draft: DraftPreview; today: string
         </View>
       )}
       <View className="flex-1 gap-0.5">
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" numberOfLines={2}>
           {draft.title || 'Untitled report'}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>

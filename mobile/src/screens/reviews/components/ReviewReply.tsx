@@ -21,7 +21,7 @@ export function ReviewReply({ review }: { review: Review }): ReactElement | null
       title: 'Delete this reply?',
       message: 'It comes off your website. The review itself stays.',
       confirmLabel: 'Delete reply',
-      cancelLabel: 'Keep it',
+      cancelLabel: 'Keep reply',
     });
     if (isConfirmed) await reportOutcome(deleteReply.mutateAsync(), 'Reply deleted');
   }

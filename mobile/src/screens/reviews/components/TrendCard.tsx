@@ -37,6 +37,7 @@ function TrendLine({ trend, width }: { trend: Trend; width: number }): ReactElem
   return (
     <Svg width={width} height={CHART_HEIGHT}>
       <Path d={`${linePath}V${CHART_HEIGHT}H${firstPoint.x}Z`} fill={colors.infoTint} />
+      <Path d={`M0 ${CHART_HEIGHT}H${width}`} stroke={colors.border} strokeWidth={2} />
       <Path d={linePath} fill="none" stroke={colors.link} strokeWidth={2.5} />
       {points.map(({ x, y, rating }, index) => (
         <Fragment key={index}>

@@ -1,10 +1,7 @@
 import type { Trip } from '@/types/models';
-import { formatGuestCount, joinDetails } from './formatText';
+import { formatCount, formatGuestCount, joinDetails } from './formatText';
 
 /** `4 hours · up to 4 guests` */
 export function formatTripFacts({ durationHours, capacity }: Trip): string {
-  return joinDetails(
-    formatGuestCount(durationHours, 'hour'),
-    `up to ${formatGuestCount(capacity)}`,
-  );
+  return joinDetails(formatCount(durationHours, 'hour'), `up to ${formatGuestCount(capacity)}`);
 }

@@ -5,7 +5,8 @@ import { showError } from '@/utils/feedback';
 
 export interface Deletion {
   label: string;
-  confirmation: ConfirmationText;
+  /** A function is for text that must be fetched first. */
+  confirmation: ConfirmationText | (() => Promise<ConfirmationText>);
   onDelete: () => Promise<void>;
 }
 
@@ -20,9 +21,10 @@ export function useDeletion(): DeletionState {
   const [isDeleting, setIsDeleting] = useState(false);
 
   async function requestDeletion({ confirmation, onDelete }: Deletion): Promise<void> {
-    if (!(await requestConfirmation(confirmation))) return;
-    setIsDeleting(true);
     try {
+      const text = typeof confirmation === 'function' ? await confirmation() : confirmation;
+      if (!(await requestConfirmation(text))) return;
+      setIsDeleting(true);
       await onDelete();
       navigation.goBack();
     } catch (error) {

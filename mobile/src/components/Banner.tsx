@@ -44,7 +44,7 @@ export function Banner({
           </Text>
         ) : null}
         {action && isNarrow && (
-          <LinkButton {...action} color={tone} className="-mb-2.5 -mt-1 self-start" />
+          <LinkButton {...action} color={tone} className="-mb-2.5 -mt-1 self-end" />
         )}
       </View>
       {action && !isNarrow && <LinkButton {...action} color={tone} />}

@@ -6,8 +6,8 @@ import { useLocalNow } from '@/hooks/useLocalNow';
 import { SyncWarning } from '@/screens/connections/components/SyncWarning';
 import { ReceivedInvites } from '@/screens/team/received/ReceivedInvites';
 import type { Home } from '@/services/homeService';
-import { isGuestRequest } from '@/utils/isGuestRequest';
 import { getDatePart } from '@/utils/localTime';
+import { groupBookings } from '../groupBookings';
 import { BookingsSection } from './BookingsSection';
 import { ConflictAlert } from './ConflictAlert';
 import { DecisionSection } from './DecisionSection';
@@ -28,10 +28,7 @@ export function HomeSections({ home }: { home: Home }): ReactElement {
       </>
     );
   }
-  const overdueIds = new Set(home.overdueDepositBookings.map(({ id }) => id));
-  const unpaidBookings = home.pendingBookings.filter(
-    (booking) => !isGuestRequest(booking) && !overdueIds.has(booking.id),
-  );
+  const { requests, unpaidBookings, laterBookings } = groupBookings(home, today);
   const hasUpcomingBookings =
     home.todayBookings.length + home.nextBookings.length + home.pendingCount > 0;
   return (
@@ -47,18 +44,12 @@ export function HomeSections({ home }: { home: Home }): ReactElement {
       <QueueSection title="Couldn’t be sent" status="failed" />
       <TodaySection home={home} today={today} />
       <QueueSection title="Waiting to send" status="pending" />
-      <DecisionSection
-        title="Needs your answer"
-        bookings={home.pendingBookings.filter(isGuestRequest)}
-      />
+      <DecisionSection title="Needs your answer" bookings={requests} />
       <BookingsSection title="Needs a new guide or mate" bookings={home.unstaffedBookings} />
       <BookingsSection title="Deposit overdue" bookings={home.overdueDepositBookings} />
       <DecisionSection title="Ready to wrap up" bookings={home.finishedBookings} />
       <DecisionSection title="Waiting for payment" bookings={unpaidBookings} />
-      <BookingsSection
-        title="Coming up"
-        bookings={home.nextBookings.filter((booking) => getDatePart(booking.localStart) > today)}
-      />
+      <BookingsSection title="Coming up" bookings={laterBookings} />
       {!(home.hasHours && hasUpcomingBookings) && (
         <SetupSection title="Get ready for guests" hasHours={home.hasHours} />
       )}

@@ -1,0 +1,31 @@
+import type { Home } from '@/services/homeService';
+import type { Booking } from '@/types/models';
+import { isGuestRequest } from '@/utils/isGuestRequest';
+import { getDatePart } from '@/utils/localTime';
+
+type HomeBookings = Pick<
+  Home,
+  'pendingBookings' | 'nextBookings' | 'unstaffedBookings' | 'overdueDepositBookings'
+>;
+
+interface BookingGroups {
+  requests: Booking[];
+  unpaidBookings: Booking[];
+  laterBookings: Booking[];
+}
+
+/** Groups bookings by section. Only a request is repeated from the unstaffed and overdue lists. */
+export function groupBookings(home: HomeBookings, today: string): BookingGroups {
+  const flaggedIds = new Set(
+    [...home.unstaffedBookings, ...home.overdueDepositBookings].map(({ id }) => id),
+  );
+  return {
+    requests: home.pendingBookings.filter(isGuestRequest),
+    unpaidBookings: home.pendingBookings.filter(
+      (booking) => !isGuestRequest(booking) && !flaggedIds.has(booking.id),
+    ),
+    laterBookings: home.nextBookings.filter(
+      ({ id, localStart }) => getDatePart(localStart) > today && !flaggedIds.has(id),
+    ),
+  };
+}

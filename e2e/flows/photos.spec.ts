@@ -92,6 +92,21 @@ test('deleting a photo first says where it is used', async ({ app, page }) => {
   await expect(app.findText('Keep every catch')).toBeVisible();
 });
 
+test('deleting a changed photo does not ask to discard the changes', async ({ app }) => {
+  const { owner } = await createBusinessFixture();
+  await createPhotoFixture(owner);
+  await app.openAs(owner, '/photos');
+  await app.pressButton(/^Photo from/);
+  await app.pressButton('Edit');
+  await app.pressButton('Trip, No trip');
+  await app.selectOption('Half-Day Inshore');
+
+  await app.pressButton('Delete photo');
+  await app.answerDialog('Delete photo');
+
+  await expect(app.findText('Keep every catch')).toBeVisible();
+});
+
 test('Trip Editor saves a photo from the library as the cover', async ({ app }) => {
   const { owner, trip } = await createBusinessFixture();
   await app.openAs(owner, '/trips');

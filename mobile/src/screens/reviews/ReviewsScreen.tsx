@@ -47,6 +47,7 @@ export function ReviewsScreen(): ReactElement {
           <PagedList
             query={reviewsQuery}
             subject={SUBJECT}
+            skeletonHeights={[170, 170]}
             empty={empty}
             renderItem={(review) => <ReviewCard review={review} hasBookingLink />}
             header={

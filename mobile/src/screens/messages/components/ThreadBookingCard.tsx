@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Pill } from '@/components/Pill';
 import { STATUS_PILLS } from '@/components/schedule/bookingPills';
 import { Text } from '@/components/Text';
 import { TripThumbnail } from '@/components/trip/TripCover';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import type { Booking } from '@/types/models';
 import { joinDetails } from '@/utils/formatText';
@@ -13,12 +14,9 @@ import { formatTime } from '@/utils/formatTime';
 import { getDatePart } from '@/utils/localTime';
 import { formatRelativeDay } from '../formatMessageTime';
 
-// On a narrower screen, the title needs the thumbnail's space.
-const MIN_WIDTH_FOR_THUMBNAIL = 360;
-
 export function ThreadBookingCard({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const today = getDatePart(useLocalNow());
   const { label, tone } = STATUS_PILLS[booking.status];
   return (
@@ -26,7 +24,7 @@ export function ThreadBookingCard({ booking }: { booking: Booking }): ReactEleme
       className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3"
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id }, { pop: true })}
     >
-      {width >= MIN_WIDTH_FOR_THUMBNAIL && <TripThumbnail tripId={booking.tripId} size={44} />}
+      {!isNarrow && <TripThumbnail tripId={booking.tripId} size={44} />}
       <View className="flex-1">
         <Text variant="row" numberOfLines={1}>
           {booking.tripTitle}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useZodForm } from '@/components/form/useZodForm';
 import { PhotoImage } from '@/components/photo/PhotoImage';
@@ -15,7 +14,7 @@ import { TripLinkField } from './TripLinkField';
 export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
   const navigation = useNavigation();
   const updatePhoto = useUpdatePhoto(photo.id);
-  const { requestDeletion, isDeleting } = usePhotoDeletion(() => navigation.goBack());
+  const deletion = usePhotoDeletion(photo.id);
   const form = useZodForm({
     schema: PHOTO_SCHEMA,
     defaultValues: { tripId: photo.tripId, pin: getCoordinates(photo) },
@@ -27,7 +26,7 @@ export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
   });
 
   return (
-    <FormScreen form={form} title="Edit photo" submitLabel="Save photo">
+    <FormScreen form={form} title="Edit photo" submitLabel="Save photo" deletion={deletion}>
       <PhotoImage
         photoId={photo.id}
         size="medium"
@@ -35,14 +34,6 @@ export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
       />
       <TripLinkField control={form.control} name="tripId" />
       <PinField control={form.control} name="pin" hint="Guests never see your pins." />
-      <Button
-        label="Delete photo"
-        icon="trash-outline"
-        variant="dangerTonal"
-        className="mt-2"
-        isLoading={isDeleting}
-        onPress={() => requestDeletion(photo.id)}
-      />
     </FormScreen>
   );
 }

@@ -8,6 +8,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Photo } from '@/services/photoService';
+import { requestConfirmation } from '@/stores/confirmationStore';
+import { showError } from '@/utils/feedback';
 import { usePhotoDeletion } from '../usePhotoDeletion';
 
 interface ViewerActionsProps {
@@ -20,7 +22,7 @@ export function ViewerActions({ photo, onClose }: ViewerActionsProps): ReactElem
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { sharePhoto } = useAdapters();
-  const { requestDeletion } = usePhotoDeletion();
+  const deletion = usePhotoDeletion(photo.id);
   const [isSharing, startSharing] = useTransition();
   const [hasShareFailed, setHasShareFailed] = useState(false);
 
@@ -34,9 +36,13 @@ export function ViewerActions({ photo, onClose }: ViewerActionsProps): ReactElem
     navigation.navigate('PhotoEditor', { photoId: photo.id });
   }
 
-  function deletePhoto(): void {
+  async function deletePhoto(): Promise<void> {
     onClose();
-    requestDeletion(photo.id);
+    try {
+      if (await requestConfirmation(await deletion.confirmation())) await deletion.onDelete();
+    } catch (error) {
+      showError(error);
+    }
   }
 
   const actions = [
@@ -59,7 +65,7 @@ export function ViewerActions({ photo, onClose }: ViewerActionsProps): ReactElem
           <Touchable
             key={icon}
             disabled={isSharing}
-            onPress={onPress}
+            onPress={() => void onPress()}
             className="min-h-[52px] flex-1 items-center justify-center gap-0.5"
           >
             <Icon name={icon} size={24} color="onPrimary" />

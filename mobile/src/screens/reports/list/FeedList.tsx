@@ -21,6 +21,7 @@ export function FeedList({ search }: { search: string }): ReactElement {
     <PagedList
       hasFloatingButton
       query={feedQuery}
+      skeletonHeights={[310, 310]}
       subject="the feed"
       empty={
         <EmptyReportList

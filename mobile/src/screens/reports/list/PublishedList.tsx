@@ -69,6 +69,7 @@ export function PublishedList({ search, liveReportId }: PublishedListProps): Rea
       key={liveReportId}
       hasFloatingButton
       query={reportsQuery}
+      skeletonHeights={[232, 232]}
       subject="your reports"
       header={liveBanner}
       empty={

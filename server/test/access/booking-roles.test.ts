@@ -85,6 +85,41 @@ describe('a mate', () => {
     expect((await member.api.get(path)).body.items).toEqual([]);
   });
 
+  it.each([
+    ['/bookings', { search: 'dana' }],
+    ['/guests', { search: 'dana' }],
+    ['/calendar', { startDate: '2099-06-10', endDate: '2099-06-10' }],
+    ['/home', {}],
+  ])('gets neither the guest nor the id of an unassigned booking from %s', async (path, query) => {
+    const { owner, trip, member } = await createTeam('mate');
+    const { id } = await createBookingFixture(owner, trip, { paymentChoice: 'card_link' });
+    await postBlock(owner, { userId: null });
+
+    const response = await member.api.get(path, query).expect(200);
+
+    expect(response.text).not.toMatch(new RegExp(`Dana|${id}`));
+  });
+
+  it('has no unassigned booking in their pending count', async () => {
+    const { owner, trip, member } = await createTeam('mate');
+    await createBookingFixture(owner, trip, { paymentChoice: 'card_link' });
+
+    expect((await member.api.get('/home')).body.pendingCount).toBe(0);
+  });
+
+  it('sees an unassigned booking that overlaps their own as an anonymous busy time', async () => {
+    const { owner, trip, member } = await createTeam('mate');
+    const guide = await createMemberFixture(app, owner, 'guide');
+    const { id } = await createBookingFixture(owner, trip, { mateUserId: member.userId });
+    const other = await createBookingFixture(guide, trip);
+    await app.database.executeStatement(sql`
+      UPDATE bookings SET mate_user_id = ${owner.userId} WHERE id = ${other.id}`);
+
+    expect((await getBooking(member, id)).conflicts).toMatchObject([
+      { kind: 'busy', id: null, title: null },
+    ]);
+  });
+
   it('may close out an assigned booking that has ended', async () => {
     const { owner, trip, member } = await createTeam('mate');
     const { id } = await createBookingFixture(owner, trip, {

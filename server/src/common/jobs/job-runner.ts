@@ -19,6 +19,7 @@ import type { JobAttempt, JobDefinition } from './job-definition.js';
 
 // Jobs mostly wait on other servers, so a stalled one must not hold up the rest.
 const CONCURRENCY = 20;
+const RESTART_DELAY_MS = 1000;
 
 /** Fetching and completing jobs in batches keeps all workers on about three connections. */
 const BATCHING_PRESET = {
@@ -33,6 +34,8 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly cronItems: CronItem[] = [];
   private readonly pool: pg.Pool;
   private runner?: Runner;
+  private restartTimer?: NodeJS.Timeout;
+  private isStopping = false;
 
   constructor(config: AppConfig) {
     this.pool = createPool(config.databaseUrl, CONCURRENCY, this.logger);
@@ -55,6 +58,17 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
 
   async onApplicationBootstrap(): Promise<void> {
     this.registerSchedule('unlock_abandoned_jobs', '* * * * *', () => this.unlockAbandonedJobs());
+    await this.startRunner();
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.isStopping = true;
+    clearTimeout(this.restartTimer);
+    await this.runner?.stop();
+    await this.pool.end();
+  }
+
+  private async startRunner(): Promise<void> {
     this.runner = await run({
       pgPool: this.pool,
       concurrency: CONCURRENCY,
@@ -66,11 +80,17 @@ export class JobRunner implements OnApplicationBootstrap, OnModuleDestroy {
         if (level === 'error' || level === 'warning') this.logger.warn(message);
       }),
     });
+    // The runner stops itself when a dropped connection keeps it from recording a job's result.
+    this.runner.events.once('pool:gracefulShutdown', () => this.scheduleRestart());
   }
 
-  async onModuleDestroy(): Promise<void> {
-    await this.runner?.stop();
-    await this.pool.end();
+  private scheduleRestart(): void {
+    if (this.isStopping) return;
+    this.runner = undefined;
+    this.logger.warn(`The job runner stopped; restarting it in ${RESTART_DELAY_MS} ms`);
+    this.restartTimer = setTimeout(() => {
+      this.startRunner().catch(() => this.scheduleRestart());
+    }, RESTART_DELAY_MS);
   }
 
   /** Releases the jobs of a killed process, which would otherwise stay locked for four hours. */

@@ -19,6 +19,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      aria-level={props.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
       {...props}

@@ -25,13 +25,7 @@ export function LaunchScreen({ error, onRetry }: LaunchScreenProps): ReactElemen
       <View className="flex-1 gap-3 self-stretch">
         {error ? (
           <>
-            <Text
-              role="heading"
-              aria-level={1}
-              variant="row"
-              color="onPrimary"
-              className="text-center"
-            >
+            <Text role="heading" variant="row" color="onPrimary" className="text-center">
               {describeError(error)}
             </Text>
             <Button label="Retry" variant="outline" onPress={onRetry} />

@@ -10,7 +10,7 @@ export interface StandInAccount {
   isRevoked: boolean;
 }
 
-export interface TokenClaims {
+interface TokenClaims {
   type: 'code' | 'access' | 'refresh';
   email: string;
   scope: string;

@@ -6,7 +6,7 @@ import { GoogleAccounts } from './google-accounts.js';
 import { createCalendarRoutes } from './google-calendar-routes.js';
 import { createOAuthRoutes } from './google-oauth-routes.js';
 
-export interface CalendarServer {
+interface CalendarServer {
   port: number;
   app: Express;
   googleAccounts: GoogleAccounts;

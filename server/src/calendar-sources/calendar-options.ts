@@ -1,4 +1,4 @@
-export interface GoogleEndpoints {
+interface GoogleEndpoints {
   rootUrl: string;
   oauth: { oauth2AuthBaseUrl: string; oauth2TokenUrl: string; oauth2RevokeUrl: string };
 }

@@ -24,7 +24,7 @@ const DESCRIPTIONS_BY_CODE = {
 
 const MAX_DETAIL_LENGTH = 80;
 
-export type SyncErrorCode = keyof typeof DESCRIPTIONS_BY_CODE;
+type SyncErrorCode = keyof typeof DESCRIPTIONS_BY_CODE;
 
 /** A failed sync. `message` becomes the source's `lastError`, so it never contains the feed URL. */
 export class SyncError extends Error {

@@ -5,7 +5,7 @@ import type { SqlRange } from '../common/time/date-range.js';
 import { selectOccupiedTimes } from './select-occupied-times.js';
 
 /** SQL expressions that describe an existing or proposed booking. */
-export interface ConflictSubject extends SqlRange {
+interface ConflictSubject extends SqlRange {
   bookingId: Sql;
   businessId: Sql;
   /** A `uuid[]`. */

@@ -5,7 +5,7 @@ import { hasPermission, type Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { matchBookingsInRange } from '../conflicts/select-occupied-times.js';
 
-export interface HomeSummary {
+interface HomeSummary {
   today: string;
   hasTrips: boolean;
   hasHours: boolean;

@@ -12,7 +12,7 @@ export interface StoredImage {
 }
 
 /** The row with the table alias `photo`, as a StoredImage. */
-export const STORED_IMAGE_JSON = sql`json_build_object(
+const STORED_IMAGE_JSON = sql`json_build_object(
   'id', photo.id, 'storagePath', photo.storage_path, 'width', photo.width, 'height', photo.height)`;
 
 /** A subquery that yields the StoredImage with `photoId`, or NULL. */

@@ -19,7 +19,7 @@ import { watchSubscription } from './watch-subscription.js';
 // One connection listens and one publishes, which keeps events in order.
 const POOL_SIZE = 2;
 
-export type SocketEventName = 'booking:changed' | 'message:new' | 'message:changed';
+type SocketEventName = 'booking:changed' | 'message:new' | 'message:changed';
 
 /** Events carry ids only. Clients read the record through the API, which checks access. */
 interface SocketEvent {

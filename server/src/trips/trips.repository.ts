@@ -9,7 +9,7 @@ export interface TripRow extends Omit<TripDto, 'pricesByPartySize' | 'photos'> {
   images: StoredImage[];
 }
 
-export type TripFields = Omit<TripRow, 'id' | 'businessId' | 'images'>;
+type TripFields = Omit<TripRow, 'id' | 'businessId' | 'images'>;
 
 const TRIP_COLUMNS = sql`
   id, business_id AS "businessId", title, species, duration_hours AS "durationHours", capacity,

@@ -4,13 +4,13 @@ import { Database } from '../common/database/database.js';
 import { matchPendingInvites } from '../team/match-pending-invites.js';
 import type { UserDto } from './dto/user.dto.js';
 
-export interface NewUser {
+interface NewUser {
   email: string;
   displayName: string;
   passwordHash: string;
 }
 
-export interface Credentials {
+interface Credentials {
   userId: string;
   passwordHash: string;
 }

@@ -10,7 +10,7 @@ export interface Window {
 }
 
 /** Times are epoch milliseconds. */
-export interface InstantRange {
+interface InstantRange {
   startMs: number;
   endMs: number;
 }

@@ -4,8 +4,6 @@ import { type ParsedMail, simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { vi } from 'vitest';
 
-export type MailSink = Awaited<ReturnType<typeof startMailSink>>;
-
 /** Starts an SMTP server on loopback that keeps what it receives. */
 export async function startMailSink() {
   const deliveries: { recipient: string; email: ParsedMail }[] = [];

@@ -5,7 +5,7 @@ import { Database } from '../../common/database/database.js';
 import { selectOccupiedTimes } from '../../conflicts/select-occupied-times.js';
 import type { ScheduleEntry } from './render-schedule.js';
 
-export interface ExportRow {
+interface ExportRow {
   token: string;
 }
 

@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../common/database/database.js';
 
-export interface GoogleAccount {
+interface GoogleAccount {
   email: string;
   encryptedRefreshToken: string;
   needsReconnect: boolean;

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { SyncError } from '../sync-error.js';
 import { convertToInstant, type TimeZone } from '../time-zone.js';
 
-export interface LocalTime {
+interface LocalTime {
   /** The wall-clock time, encoded as if it were UTC. */
   localMs: number;
   isDate: boolean;

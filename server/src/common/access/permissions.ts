@@ -1,7 +1,6 @@
-export const ROLES = ['owner', 'guide', 'mate'] as const;
-export type Role = (typeof ROLES)[number];
+export type Role = 'owner' | 'guide' | 'mate';
 
-export const PERMISSIONS = [
+const PERMISSIONS = [
   'viewAllBookings',
   'manageOwnBookings',
   'manageAllBookings',

@@ -4,6 +4,8 @@ const { LIGHT_COLORS } = require('./src/constants/tokens');
 module.exports = {
   content: { relative: true, files: ['./src/**/*.tsx', './dev/*.tsx', './dev/adapters/*.tsx'] },
   presets: [require('nativewind/preset')],
+  // The app uses no `dark:` class, and NativeWind's default mode throws in a development preview.
+  darkMode: 'class',
   theme: {
     // ThemeScope sets these variables from the current theme.
     colors: {

@@ -40,7 +40,7 @@ CREATE TABLE guests (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   CONSTRAINT guests_email_unique UNIQUE (business_id, email)
 );
-CREATE INDEX ON guests (business_id, search_name, id);
+CREATE INDEX ON guests (business_id, search_name, id) INCLUDE (email, phone_digits);
 
 CREATE TABLE bookings (
   id uuid PRIMARY KEY,
@@ -93,4 +93,4 @@ CREATE TABLE payments (
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX ON payments (booking_id);
-CREATE INDEX ON payments (business_id, paid_at) INCLUDE (amount) WHERE status = 'paid';
+CREATE INDEX ON payments (business_id, paid_at) INCLUDE (amount, booking_id) WHERE status = 'paid';

@@ -10,12 +10,12 @@ export const FIRST_BOOKABLE_DATE = sql`(${EARLIEST_START} AT TIME ZONE business.
 const LAST_BOOKABLE_DATE = sql`
   (now() AT TIME ZONE business.time_zone)::date + business.max_advance_days`;
 
-/** The candidate's occupied time as one multirange, with the buffer around each booking. */
-const OCCUPIED_RANGES = sql`
+/** The start instants that the candidate's occupied time rules out, as one multirange. */
+const BLOCKED_STARTS = sql`
   SELECT coalesce(range_agg(CASE kind
-    WHEN 'booking' THEN tstzrange(start_at - ${BUFFER}, end_at + ${BUFFER})
-    ELSE tstzrange(start_at, end_at)
-  END), '{}') AS ranges
+    WHEN 'booking' THEN tstzrange(start_at - terms.duration - ${BUFFER}, end_at + ${BUFFER}, '()')
+    ELSE tstzrange(start_at - terms.duration, end_at, '()')
+  END), '{}')
   FROM (${selectOccupiedTimes({
     userId: sql`candidate.user_id`,
     businessId: sql`business.id`,
@@ -40,15 +40,17 @@ const DEPARTURES = sql`
 
 /**
  * The single definition of a bookable time, for the table aliases `trip` and `business`. It both
- * offers slots and validates requests. There is one row per slot and member who is free for it.
+ * offers slots and validates requests. A slot needs one free member among `candidates`.
  * `OFFSET 0` stops PostgreSQL from inlining a subquery, which would repeat its zone conversions.
  *
- * Columns: local_start, start_at, user_id, hours_user_id, created_at.
+ * Columns: local_start, start_at.
  */
-export function selectSlots({ startDate, endDate }: SqlDateRange): Sql {
+export function selectSlots(
+  { startDate, endDate }: SqlDateRange,
+  candidates: Sql = selectCandidates(sql`business.id`),
+): Sql {
   return sql`
-    SELECT departure.local_start, departure.start_at,
-      candidate.user_id, candidate.hours_user_id, candidate.created_at
+    SELECT departure.local_start, departure.start_at
     FROM (
       SELECT greatest(${startDate}, ${FIRST_BOOKABLE_DATE}) AS start_date,
         least(${endDate}, ${LAST_BOOKABLE_DATE}) AS end_date,
@@ -58,16 +60,20 @@ export function selectSlots({ startDate, endDate }: SqlDateRange): Sql {
       OFFSET 0
     ) terms
     CROSS JOIN LATERAL (
-      SELECT candidate.*, (${OCCUPIED_RANGES}) AS occupied_ranges
-      FROM (${selectCandidates(sql`business.id`)}) candidate
-      OFFSET 0
-    ) candidate
-    CROSS JOIN LATERAL (
-      SELECT *, (date + end_time) AT TIME ZONE business.time_zone - terms.duration AS latest_start
-      FROM (${selectOpenWindows({
+      -- Members who share a window share its departures, so each is converted only once.
+      SELECT date, start_time, end_time,
+        (date + end_time) AT TIME ZONE business.time_zone - terms.duration AS latest_start,
+        array_agg(candidate.blocked_starts) AS blocked_starts
+      FROM (
+        SELECT candidate.*, (${BLOCKED_STARTS}) AS blocked_starts
+        FROM (${candidates}) candidate
+        OFFSET 0
+      ) candidate
+      CROSS JOIN LATERAL (${selectOpenWindows({
         startDate: sql`terms.start_date`,
         endDate: sql`terms.end_date`,
       })}) open_window
+      GROUP BY date, start_time, end_time
       OFFSET 0
     ) open_window
     CROSS JOIN LATERAL (
@@ -76,8 +82,7 @@ export function selectSlots({ startDate, endDate }: SqlDateRange): Sql {
       OFFSET 0
     ) departure
     WHERE departure.start_at BETWEEN terms.earliest_start AND open_window.latest_start
-      AND NOT candidate.occupied_ranges
-        && tstzrange(departure.start_at, departure.start_at + terms.duration)
+      AND NOT departure.start_at <@ ALL (open_window.blocked_starts)
       -- A local time that daylight saving skips does not survive the round trip.
       AND departure.start_at AT TIME ZONE business.time_zone = departure.local_start`;
 }

@@ -38,12 +38,14 @@ export class SlotsRepository {
 
   findOpenSlot(tripId: string, localStart: string): Promise<OpenSlot | undefined> {
     const date = sql`${localStart}::timestamp::date`;
+    const memberSlots = selectSlots({ startDate: date, endDate: date }, sql`SELECT member.*`);
     return this.database.queryOptionalRow(sql`
-      SELECT slot.user_id AS "userId", slot.start_at AS start
+      SELECT member.user_id AS "userId", slot.start_at AS start
       ${FROM_ACTIVE_TRIPS}
-      CROSS JOIN LATERAL (${selectSlots({ startDate: date, endDate: date })}) slot
+      CROSS JOIN LATERAL (${selectCandidates(sql`business.id`)}) member
+      CROSS JOIN LATERAL (${memberSlots}) slot
       WHERE trip.id = ${tripId} AND slot.local_start = ${localStart}::timestamp
-      ORDER BY slot.hours_user_id IS NOT NULL, slot.created_at, slot.user_id
+      ORDER BY member.hours_user_id IS NOT NULL, member.created_at, member.user_id
       LIMIT 1`);
   }
 

@@ -7,7 +7,7 @@ import { buildPageClauses } from '../common/database/pagination.js';
 import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
 import { convertDatesToSqlRange } from '../common/time/date-range.js';
 import { matchBookingsInRange } from '../conflicts/select-occupied-times.js';
-import { matchGuestSearch } from '../guests/match-guest-search.js';
+import { selectMatchingGuestIds } from '../guests/select-matching-guest-ids.js';
 import type { Rates } from '../trips/calculate-price.js';
 import { listAllowedActions } from './booking-actions.js';
 import { BOOKING_COLUMNS, RATE_COLUMNS } from './booking-columns.js';
@@ -40,7 +40,7 @@ function matchAssignee(userId: string): Sql {
 function matchBookingSearch(businessId: string, search: string): Sql {
   const searchText = sql`(SELECT normalize_search_text(${search}))`;
   return sql`(
-    ${matchGuestSearch(search)}
+    booking.guest_id IN (${selectMatchingGuestIds(businessId, search)})
     OR strpos(normalize_search_text(booking.contact_name), ${searchText}) > 0
     OR booking.trip_id = ANY (ARRAY(
       SELECT id FROM trips

@@ -6,7 +6,7 @@ import { Database } from '../common/database/database.js';
 import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
 import type { SearchPageQueryDto } from '../common/dto/page-query.dto.js';
 import type { GuestContactDto, GuestDto, UpdateGuestDto } from './dto/guest.dto.js';
-import { matchGuestSearch } from './match-guest-search.js';
+import { selectMatchingGuestIds } from './select-matching-guest-ids.js';
 
 export interface StoredGuest {
   id: string;
@@ -37,11 +37,14 @@ export class GuestsRepository {
   constructor(private readonly database: Database) {}
 
   async listGuests(member: Member, query: SearchPageQueryDto): Promise<Page<GuestDto>> {
+    const searchCondition = query.search
+      ? sql`AND guest.id = ANY (ARRAY(${selectMatchingGuestIds(member.businessId, query.search)}))`
+      : empty;
     const rows = await this.database.queryRows<GuestDto & { searchName: string }>(sql`
       SELECT ${listGuestColumns(member)}, guest.search_name AS "searchName"
       FROM guests guest
       WHERE ${matchVisibleGuests(member)}
-        ${query.search ? sql`AND ${matchGuestSearch(query.search)}` : empty}
+        ${searchCondition}
       ${buildPageClauses(query, {
         sortColumn: sql`guest.search_name`,
         idColumn: sql`guest.id`,

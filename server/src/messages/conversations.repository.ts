@@ -4,7 +4,7 @@ import { hasPermission, type Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
 import type { SearchPageQueryDto } from '../common/dto/page-query.dto.js';
-import { matchGuestSearch } from '../guests/match-guest-search.js';
+import { selectMatchingGuestIds } from '../guests/select-matching-guest-ids.js';
 import type { ConversationDto } from './dto/conversation.dto.js';
 import { matchMessageSearch, matchVisibleMessages } from './match-messages.js';
 import { matchUnreadMessages } from './unread-messages.repository.js';
@@ -20,8 +20,7 @@ function selectVisibleConversations(member: Member): Sql {
 
 function matchConversationSearch(member: Member, search: string): Sql {
   return sql`conversation.guest_id IN (
-    SELECT guest.id FROM guests guest
-    WHERE guest.business_id = ${member.businessId} AND ${matchGuestSearch(search)}
+    ${selectMatchingGuestIds(member.businessId, search)}
     UNION ALL
     SELECT message.guest_id FROM messages message
     WHERE ${matchVisibleMessages(member)} AND ${matchMessageSearch(search)}

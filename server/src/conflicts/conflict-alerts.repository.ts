@@ -57,6 +57,18 @@ export class ConflictAlertsRepository {
       ORDER BY subject.start_at, alert.id`);
   }
 
+  async deleteResolvedAlerts(): Promise<void> {
+    await this.database.executeStatement(sql`
+      DELETE FROM conflict_alerts alert
+      WHERE NOT EXISTS (
+        SELECT FROM bookings subject CROSS JOIN LATERAL (${selectOverlaps(STORED_SUBJECT)}) overlap
+        WHERE subject.id = alert.booking_id AND ${IS_UPCOMING}
+          AND overlap.start_at = alert.start_at AND overlap.end_at = alert.end_at
+        -- Keeps this one lookup per alert, instead of a join over every upcoming booking.
+        OFFSET 0
+      )`);
+  }
+
   /** Returns whether the alert exists. */
   async dismissAlert(member: Member, alertId: string): Promise<boolean> {
     const rowCount = await this.database.executeStatement(sql`

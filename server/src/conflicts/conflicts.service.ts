@@ -24,6 +24,11 @@ export class ConflictsService {
     return this.alertsRepository.insertMissingAlerts(userId);
   }
 
+  /** Home checks every stored alert, so those that no longer apply must not accumulate. */
+  removeResolvedAlerts(): Promise<void> {
+    return this.alertsRepository.deleteResolvedAlerts();
+  }
+
   listAlerts(member: Member): Promise<ConflictAlertDto[]> {
     return this.alertsRepository.listAlerts(member);
   }

@@ -19,6 +19,8 @@ interface HomeSummary {
   overdueDepositIds: string[];
 }
 
+const OVERDUE_BEFORE = sql`now() - interval '72 hours'`;
+
 @Injectable()
 export class HomeRepository {
   constructor(private readonly database: Database) {}
@@ -67,10 +69,11 @@ export class HomeRepository {
           ORDER BY start_at LIMIT 10
         ) AS "unstaffedIds",
         ARRAY(
-          SELECT id ${fromUpcomingBookings} AND amount_paid < deposit_due AND (
-            SELECT min(created_at) FROM payments
-            WHERE booking_id = booking.id AND method = 'card_link'
-          ) < now() - interval '72 hours'
+          SELECT id ${fromUpcomingBookings} AND amount_paid < deposit_due
+            AND created_at < ${OVERDUE_BEFORE} AND (
+              SELECT min(created_at) FROM payments
+              WHERE booking_id = booking.id AND method = 'card_link'
+            ) < ${OVERDUE_BEFORE}
           ORDER BY start_at LIMIT 10
         ) AS "overdueDepositIds"`);
   }

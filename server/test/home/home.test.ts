@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import { ConflictsService } from '../../src/conflicts/conflicts.service.js';
 import {
   createMemberFixture,
   createOwnerFixture,
@@ -130,6 +131,25 @@ describe('a block that lands on a booking', () => {
     await owner.api.delete(`/blocks/${block.id}`);
 
     expect((await getHome(owner)).conflictAlerts).toEqual([]);
+  });
+
+  it('keeps its alert through the periodic clean-up', async () => {
+    const { owner } = await createOverlap();
+
+    await app.nestApp.get(ConflictsService).removeResolvedAlerts();
+
+    expect((await getHome(owner)).conflictAlerts).toHaveLength(1);
+  });
+
+  it('leaves no stored alert after it is deleted and the clean-up runs', async () => {
+    const { owner, booking, block } = await createOverlap();
+    await owner.api.delete(`/blocks/${block.id}`);
+
+    await app.nestApp.get(ConflictsService).removeResolvedAlerts();
+
+    const alerts = await app.database.queryRows(sql`
+      SELECT FROM conflict_alerts WHERE booking_id = ${booking.id}`);
+    expect(alerts).toEqual([]);
   });
 
   it('loses its alert when the alert is dismissed', async () => {

@@ -89,8 +89,11 @@ it.each([
   const { id } = await createBookingFixture(owner, trip, { paymentChoice: 'card_link' });
 
   await app.database.executeStatement(sql`
-    UPDATE payments SET created_at = now() - make_interval(hours => ${hourCount})
-    WHERE booking_id = ${id}`);
+    WITH booking AS (
+      UPDATE bookings SET created_at = now() - make_interval(hours => ${hourCount})
+      WHERE id = ${id} RETURNING id, created_at
+    )
+    UPDATE payments SET created_at = booking.created_at FROM booking WHERE booking_id = booking.id`);
 
   expect((await getHome(owner)).overdueDepositBookings).toHaveLength(expectedCount);
 });

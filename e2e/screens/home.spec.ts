@@ -1,4 +1,5 @@
 import { createOwnerFixture, getSeedAccount } from '../support/api';
+import { defineQueryStates } from '../support/defineQueryStates';
 import { defineScreen } from '../support/defineScreen';
 
 defineScreen('home', async (app) => {
@@ -16,17 +17,7 @@ defineScreen('home-empty', async (app) => {
   await app.findText('Add your first trip').waitFor();
 });
 
-defineScreen('home-loading', async (app) => {
-  await app.stallRequests('home');
-  await app.openAsSeedOwner();
-  await app.findText(/^Good /).waitFor();
-});
-
-defineScreen('home-error', async (app) => {
-  await app.failRequests('home');
-  await app.openAsSeedOwner();
-  await app.findButton('Retry').waitFor();
-});
+defineQueryStates('home', 'home', (app) => app.openAsSeedOwner());
 
 defineScreen('more', async (app) => {
   await app.openAsSeedOwner('/more');

@@ -1,7 +1,5 @@
 import { callApi, createOwnerFixture, getSeedAccount } from '../support/api';
 import { defineScreen } from '../support/defineScreen';
-import { SERVER_URL } from '../support/environment';
-import { PAGE_OPTIONS } from '../support/website';
 
 defineScreen('reports', async (app) => {
   const { items } = await callApi(await getSeedAccount('sam'), 'GET', '/reports?status=published');
@@ -57,19 +55,3 @@ defineScreen('report-editor-species', async (app) => {
   await app.pressButton(/Add species$/);
   await app.findButton('Add Redfish').waitFor();
 });
-
-defineScreen(
-  'site-reports',
-  ({ page }) => page.goto(`${SERVER_URL}/guides/pine-island-charters/reports`),
-  PAGE_OPTIONS,
-);
-
-defineScreen(
-  'site-report',
-  async ({ page }) => {
-    await page.goto(`${SERVER_URL}/guides/pine-island-charters/reports`);
-    await page.getByRole('link', { name: 'Tailing reds on the morning low' }).click();
-    await page.getByRole('heading', { name: 'What worked' }).waitFor();
-  },
-  PAGE_OPTIONS,
-);

@@ -1,6 +1,5 @@
 import { createBusinessFixture, createOwnerFixture } from '../support/api';
 import { defineScreen } from '../support/defineScreen';
-import { createCompletedBookingFixture, getSeedWebsiteUrl, PAGE_OPTIONS } from '../support/website';
 
 defineScreen('reviews', async (app) => {
   await app.openAsSeedOwner('/reviews');
@@ -21,20 +20,3 @@ defineScreen('review-reply-invalid', async (app) => {
   await app.pressButton('Post reply');
   await app.findText('Write your reply.').waitFor();
 });
-
-defineScreen(
-  'site-reviews',
-  async ({ page }) => page.goto(`${await getSeedWebsiteUrl()}/reviews`),
-  PAGE_OPTIONS,
-);
-
-defineScreen(
-  'site-review-form',
-  async ({ page }) => {
-    const { owner, trip } = await createBusinessFixture();
-    const booking = await createCompletedBookingFixture(owner, trip);
-    await page.goto(booking.guestPageUrl);
-    await page.getByRole('radio', { name: '4 stars' }).check();
-  },
-  PAGE_OPTIONS,
-);

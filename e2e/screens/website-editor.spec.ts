@@ -1,11 +1,5 @@
 import { createOwnerFixture } from '../support/api';
-import type { AppDriver } from '../support/AppDriver';
 import { defineScreen } from '../support/defineScreen';
-import { getSeedWebsiteUrl } from '../support/website';
-
-async function openGalleryPage({ page }: AppDriver) {
-  await page.goto(`${await getSeedWebsiteUrl()}/gallery`);
-}
 
 defineScreen('website-editor-home', async (app) => {
   await app.openAsSeedOwner('/website');
@@ -27,12 +21,4 @@ defineScreen('website-editor-preview', async (app) => {
   await app.openAsSeedOwner('/website');
   await app.selectOption('Preview');
   await app.findControl('progressbar', 'Loading').waitFor({ state: 'hidden' });
-});
-
-defineScreen('site-gallery', openGalleryPage, { widths: [1280, 390, 320] });
-
-defineScreen('site-gallery-photo', async (app) => {
-  await openGalleryPage(app);
-  await app.pressButton(/, 1 of 9$/);
-  await app.findButton('Close photo').waitFor();
 });

@@ -17,6 +17,7 @@ interface HomeSummary {
   finishedIds: string[];
   unstaffedIds: string[];
   overdueDepositIds: string[];
+  refundDueIds: string[];
 }
 
 const OVERDUE_BEFORE = sql`now() - interval '72 hours'`;
@@ -32,6 +33,8 @@ export class HomeRepository {
     const fromBookings = sql`FROM bookings booking WHERE ${matchVisibleBookings(member)}`;
     const fromUpcomingBookings = sql`${fromBookings}
       AND status IN ('pending', 'confirmed') AND start_at > now()`;
+    const fromRecentPayments = sql`FROM payments
+      WHERE business_id = ${member.businessId} AND status = 'paid' AND paid_at >= ${getMidnight(-6)}`;
     const selectMemberIds = sql`
       SELECT user_id FROM memberships WHERE business_id = ${member.businessId} AND status = 'active'`;
 
@@ -40,9 +43,7 @@ export class HomeRepository {
         EXISTS (SELECT FROM trips WHERE business_id = ${member.businessId}) AS "hasTrips",
         EXISTS (SELECT FROM availability_rules WHERE business_id = ${member.businessId}) AS "hasHours",
         CASE WHEN ${hasPermission(member, 'viewInsights')} THEN (
-          SELECT coalesce(sum(amount), 0) FROM payments
-          WHERE business_id = ${member.businessId} AND status = 'paid'
-            AND paid_at >= ${getMidnight(-6)}
+          SELECT coalesce(sum(amount), 0) ${fromRecentPayments}
         ) END AS "revenueLast7Days",
         (SELECT count(*) ${fromBookings} AND status = 'pending') AS "pendingCount",
         ARRAY(
@@ -75,6 +76,12 @@ export class HomeRepository {
               WHERE booking_id = booking.id AND method = 'card_link'
             ) < ${OVERDUE_BEFORE}
           ORDER BY start_at LIMIT 10
-        ) AS "overdueDepositIds"`);
+        ) AS "overdueDepositIds",
+        ARRAY(
+          SELECT id ${fromBookings} AND ${hasPermission(member, 'managePayments')}
+            AND (status = 'cancelled' OR amount_paid > total_price) AND id = ANY (ARRAY(
+              SELECT booking_id ${fromRecentPayments} AND is_late
+            ))
+        ) AS "refundDueIds"`);
   }
 }

@@ -26,6 +26,7 @@ export class HomeService {
       finishedIds,
       unstaffedIds,
       overdueDepositIds,
+      refundDueIds,
       ...figures
     } = summary;
     const bookingIds = [
@@ -35,6 +36,7 @@ export class HomeService {
       finishedIds,
       unstaffedIds,
       overdueDepositIds,
+      refundDueIds,
     ].flat();
     const bookings = await this.bookingQueriesService.listBookingsById(member, bookingIds);
     const filterBookings = (ids: string[]): BookingDto[] =>
@@ -47,6 +49,7 @@ export class HomeService {
       finishedBookings: filterBookings(finishedIds),
       unstaffedBookings: filterBookings(unstaffedIds),
       overdueDepositBookings: filterBookings(overdueDepositIds),
+      refundDueBookings: filterBookings(refundDueIds),
       conflictAlerts,
     };
   }

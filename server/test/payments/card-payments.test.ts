@@ -169,6 +169,28 @@ describe('a late payment', () => {
     ]);
   });
 
+  it('lists its cancelled booking on the owner’s Home', async () => {
+    const { booking, providerRef } = await createCheckoutFixture();
+    await booking.postAction('cancel');
+
+    await sendNotification(providerRef);
+
+    const { body: home } = await booking.owner.api.get('/home');
+    expect(home.refundDueBookings).toMatchObject([{ status: 'cancelled', amountPaid: 12_500 }]);
+  });
+
+  it('leaves Home once it is marked refunded', async () => {
+    const { booking, providerRef } = await createCheckoutFixture();
+    await booking.postAction('cancel');
+    await sendNotification(providerRef);
+    const [payment] = await booking.listPayments();
+
+    await booking.postAction(`payments/${payment?.id}/refund`);
+
+    const { body: home } = await booking.owner.api.get('/home');
+    expect(home.refundDueBookings).toEqual([]);
+  });
+
   it('shows as a refund due when cash has covered the total', async () => {
     const { booking, providerRef } = await createCheckoutFixture();
     await booking.recordCash(50_000);

@@ -20,5 +20,10 @@ export class HomeDto {
   unstaffedBookings: BookingDto[];
   /** The next ten bookings whose deposit was requested over 72 hours ago and is still unpaid. */
   overdueDepositBookings: BookingDto[];
+  /**
+   * Cancelled or overpaid bookings whose guest paid a closed link in the last seven days, until that
+   * payment is marked refunded. Only the owner gets them.
+   */
+  refundDueBookings: BookingDto[];
   conflictAlerts: ConflictAlertDto[];
 }

@@ -5,7 +5,7 @@ import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { LinkButton } from '@/components/LinkButton';
 import { Sheet } from '@/components/Sheet';
-import { linkUrlSchema } from './reportForm';
+import { linkUrlSchema } from './linkUrlSchema';
 
 const schema = z.object({ url: linkUrlSchema });
 

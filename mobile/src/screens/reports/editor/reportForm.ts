@@ -1,7 +1,8 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { ReportTarget, ReportValues } from '@/types/reports';
-import { createTextSchema, emailSchema } from '@/utils/fieldSchemas';
+import { createTextSchema } from '@/utils/fieldSchemas';
+import { speciesSchema } from '@/utils/speciesSchema';
 import { extractBodyText } from '../reportText';
 
 export const MAX_TITLE_LENGTH = 150;
@@ -20,13 +21,7 @@ export const reportSchema: z.ZodType<ReportValues, ReportValues> = z.object({
   date: z.string(),
   pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   conditions: createTextSchema(MAX_CONDITIONS_LENGTH),
-  species: z
-    .array(z.string())
-    .max(20, 'List at most 20 species.')
-    .refine(
-      (names) => names.every((name) => name.length <= 40),
-      'Keep each species to 40 characters.',
-    ),
+  species: speciesSchema,
   bodyHtml: z
     .string()
     .refine((html) => extractBodyText(html) !== '', 'Write a few words about the day.'),
@@ -56,20 +51,3 @@ export function hasContent(values: ReportValues): boolean {
   const text = [title, conditions, extractBodyText(bodyHtml), ...species].join('');
   return text.trim() !== '' || photoIds.length > 0 || pin !== null;
 }
-
-function addLinkScheme(text: string): string {
-  const scheme = /^(https?|mailto|tel):/i.exec(text)?.[0];
-  if (scheme) return scheme.toLowerCase() + text.slice(scheme.length);
-  const isEmail = !text.includes('/') && emailSchema.safeParse(text).success;
-  return isEmail ? `mailto:${text}` : `https://${text}`;
-}
-
-/** Accepts an address as people type it: `example.com/tides`, or `sam@example.com`. */
-export const linkUrlSchema = z
-  .string()
-  .trim()
-  .transform(addLinkScheme)
-  .refine(
-    (url) => /^(https?:\/\/[^\s/:]+\.[^\s/:]+(:\d+)?(\/\S*)?|(mailto|tel):\S+)$/.test(url),
-    'Enter an address like example.com/tides.',
-  );

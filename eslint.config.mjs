@@ -47,6 +47,13 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
+          paths: [
+            {
+              name: 'zod',
+              message:
+                "Import 'zod/v3'. Metro does not tree-shake, and the root entry adds 0.6 MB of locales and JSON Schema code.",
+            },
+          ],
           patterns: [
             {
               group: ['**/dev/**', '**/test/**', '@test/*'],

@@ -1,5 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { type Currency, formatMoney, parseMoney } from './money';
+
+/** A schema that parses `Input`, as a form holds it, into `Output`. */
+export type InputSchema<Output, Input> = z.ZodType<Output, z.ZodTypeDef, Input>;
 
 const MAX_AMOUNT = 100_000_000_000;
 const EMAIL_MESSAGE = 'Enter an email like name@example.com.';
@@ -46,7 +49,7 @@ function describeMoneyFormat({ currencyExponent }: Currency): string {
 export function createMoneySchema(
   currency: Currency,
   blankMessage?: string,
-): z.ZodType<number, string> {
+): InputSchema<number, string> {
   return z
     .string()
     .trim()
@@ -54,16 +57,19 @@ export function createMoneySchema(
     .transform((text) => (text === '' ? 0 : parseMoney(text, currency)))
     .pipe(
       z
-        .number(describeMoneyFormat(currency))
+        .number({ message: describeMoneyFormat(currency) })
         .max(MAX_AMOUNT, `Enter at most ${formatMoney(MAX_AMOUNT, currency)}.`),
     );
 }
 
-/** Converts typed text such as `4,5` or `25%` to a number, then applies `rule`. */
-export function createNumberSchema(rule: z.ZodNumber): z.ZodType<number, string> {
+/** Converts typed text such as `4,5` or `25%` to a number that must satisfy `rule`. */
+export function createNumberSchema(
+  rule: z.ZodNumber,
+  message: string,
+): InputSchema<number, string> {
   return z
     .string()
     .transform((text) => text.replace(',', '.').replace('%', '').trim())
     .transform((text) => (/^[\d.]+$/.test(text) ? Number(text) : NaN))
-    .pipe(rule);
+    .refine((value) => rule.safeParse(value).success, message);
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The species of a trip or a report. */
 export const speciesSchema = z

@@ -1,13 +1,13 @@
 import { toNestErrors } from '@hookform/resolvers';
 import type { FieldError, FieldValues, Resolver } from 'react-hook-form';
-import type { z } from 'zod';
+import type { InputSchema } from '@/utils/fieldSchemas';
 
 /**
- * Reports the first issue of each field. Metro resolves `@hookform/resolvers/zod` to its CommonJS
- * build, which would add a second copy of react-hook-form to the bundle.
+ * Reports the first issue of each field. `@hookform/resolvers/zod` would add all of Zod's locales
+ * and a second copy of react-hook-form to the bundle.
  */
 export function createZodResolver<Input extends FieldValues, Output>(
-  schema: z.ZodType<Output, Input>,
+  schema: InputSchema<Output, Input>,
 ): Resolver<Input, unknown, Output> {
   return async (values, _context, options) => {
     const result = await schema.safeParseAsync(values);

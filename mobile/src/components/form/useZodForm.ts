@@ -8,9 +8,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import type { z } from 'zod';
 import { ApiError } from '@/services/ApiError';
 import { describeError } from '@/services/describeError';
+import type { InputSchema } from '@/utils/fieldSchemas';
 import { createZodResolver } from './createZodResolver';
 
 /** The props that bind a field to a form value of type `Value`. */
@@ -20,7 +20,7 @@ export interface FieldBinding<Input extends FieldValues, Output, Value> {
 }
 
 interface ZodFormOptions<Input extends FieldValues, Output> {
-  schema: z.ZodType<Output, Input>;
+  schema: InputSchema<Output, Input>;
   defaultValues: NoInfer<Input & DefaultValues<Input>>;
   onSubmit: (values: NoInfer<Output>) => Promise<unknown>;
   /** Shows the API errors with these codes under a field. Others go to `<FormError>`. */

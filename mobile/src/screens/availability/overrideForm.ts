@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { DateOverride } from '@/services/availabilityService';
 import { countMinutes, getDayRange } from '@/utils/localTime';
 import { TYPICAL_WINDOW } from './weeklyHours';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { SelectOption } from '@/components/form/SearchSelectField';
 import type { Schemas } from '@/types/models';
 import { createTextSchema } from '@/utils/fieldSchemas';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createTextSchema } from '@/utils/fieldSchemas';
 
 // The server adds the scheme to an address that has none.

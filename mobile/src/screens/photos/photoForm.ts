@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { DevicePhoto } from '@/services/uploads/queuePhotos';
 import { formatCount } from '@/utils/formatText';
 import { getCoordinates } from '@/utils/mapRegion';

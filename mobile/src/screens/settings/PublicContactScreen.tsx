@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Banner } from '@/components/Banner';
 import { FormScreen } from '@/components/form/FormScreen';
 import { EMAIL_INPUT_PROPS, PHONE_INPUT_PROPS, TextField } from '@/components/form/TextField';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const passwordConfirmationSchema = z.object({
   password: z.string().min(1, 'Enter your password.'),

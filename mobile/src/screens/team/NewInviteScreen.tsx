@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormScreen } from '@/components/form/FormScreen';
 import { EMAIL_INPUT_PROPS, TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';

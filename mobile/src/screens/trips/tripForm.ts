@@ -1,8 +1,13 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ZodForm } from '@/components/form/useZodForm';
 import { SCENE_NAMES, type SceneName } from '@/constants/scenes';
 import type { Schemas, Trip } from '@/types/models';
-import { createMoneySchema, createNumberSchema, createTextSchema } from '@/utils/fieldSchemas';
+import {
+  createMoneySchema,
+  createNumberSchema,
+  createTextSchema,
+  type InputSchema,
+} from '@/utils/fieldSchemas';
 import { type Currency, formatMoneyInput } from '@/utils/money';
 
 interface TripFormValues {
@@ -26,7 +31,7 @@ export type TripForm = ZodForm<TripFormValues, Schemas['CreateTripDto']>;
 
 export function createTripSchema(
   currency: Currency,
-): z.ZodType<Schemas['CreateTripDto'], TripFormValues> {
+): InputSchema<Schemas['CreateTripDto'], TripFormValues> {
   return z.object({
     coverScene: z.enum(SCENE_NAMES),
     photoIds: z.array(z.string()),
@@ -38,12 +43,13 @@ export function createTripSchema(
         (names) => names.every((name) => name.length <= 40),
         'Use at most 40 characters for each species.',
       ),
-    durationHours: createNumberSchema(z.number('Enter 0.5 to 24 hours.').min(0.5).max(24)),
-    capacity: createNumberSchema(z.number('Enter 1 to 100 guests.').int().min(1).max(100)),
+    durationHours: createNumberSchema(z.number().min(0.5).max(24), 'Enter 0.5 to 24 hours.'),
+    capacity: createNumberSchema(z.number().int().min(1).max(100), 'Enter 1 to 100 guests.'),
     basePrice: createMoneySchema(currency, 'Enter the price.'),
     extraGuestPrice: createMoneySchema(currency),
     depositPct: createNumberSchema(
-      z.number('Enter a whole number from 0 to 100.').int().min(0).max(100),
+      z.number().int().min(0).max(100),
+      'Enter a whole number from 0 to 100.',
     ),
     departureTimes: z.array(z.string()).max(48, 'List at most 48 times.'),
     description: createTextSchema(5000),

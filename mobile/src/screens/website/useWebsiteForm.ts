@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { useZodForm, type ZodForm } from '@/components/form/useZodForm';
 import { waitForUploads } from '@/services/uploads/waitForUploads';
 import { type SitePage, useUpdateSitePage } from '@/services/websiteService';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormError } from '@/components/form/FormError';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { SubmitButton } from '@/components/form/SubmitButton';

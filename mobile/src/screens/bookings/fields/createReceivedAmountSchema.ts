@@ -1,11 +1,10 @@
-import type { z } from 'zod';
-import { createMoneySchema } from '@/utils/fieldSchemas';
+import { createMoneySchema, type InputSchema } from '@/utils/fieldSchemas';
 import { type Currency, formatMoney } from '@/utils/money';
 
 export function createReceivedAmountSchema(
   balance: number,
   currency: Currency,
-): z.ZodType<number, string> {
+): InputSchema<number, string> {
   return createMoneySchema(currency)
     .refine((amount) => amount > 0, 'Enter the amount you received.')
     .refine(

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ZodForm } from '@/components/form/useZodForm';
 import type { QueuedWriteOfKind } from '@/stores/writeQueueStore';
 import type { Guest, Schemas, Trip } from '@/types/models';
-import { createTextSchema, guestContactSchema } from '@/utils/fieldSchemas';
+import { createTextSchema, guestContactSchema, type InputSchema } from '@/utils/fieldSchemas';
 import { type Currency, formatMoneyInput, parseMoney } from '@/utils/money';
 import { createReceivedAmountSchema } from '../fields/createReceivedAmountSchema';
 import { findCapacityError, localStartSchema } from '../fields/fieldRules';
@@ -31,7 +31,7 @@ export interface QuickBookFieldsProps {
 export function createQuickBookSchema(
   trips: Trip[],
   currency: Currency,
-): z.ZodType<QuickBookValues, QuickBookValues> {
+): InputSchema<QuickBookValues, QuickBookValues> {
   return fieldsSchema.superRefine((values, context) => {
     const prices = trips.find((trip) => trip.id === values.tripId)?.pricesByPartySize ?? [];
     const price = prices[values.partySize - 1];

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { emailSchema } from '@/utils/fieldSchemas';
 
 function addLinkScheme(text: string): string {

@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ReportTarget, ReportValues } from '@/types/reports';
-import { createTextSchema } from '@/utils/fieldSchemas';
+import { createTextSchema, type InputSchema } from '@/utils/fieldSchemas';
 import { speciesSchema } from '@/utils/speciesSchema';
 import { extractBodyText } from '../reportText';
 
@@ -9,14 +9,14 @@ export const MAX_TITLE_LENGTH = 150;
 export const MAX_CONDITIONS_LENGTH = 300;
 export const MAX_PHOTO_COUNT = 20;
 
-const ALL_TARGETS: ReportTarget[] = ['feed', 'website', 'social'];
+const ALL_TARGETS = ['feed', 'website', 'social'] as const;
 
 export interface ReportFieldProps {
   control: Control<ReportValues, unknown, ReportValues>;
 }
 
 /** The rules for publishing. A draft is saved without them. */
-export const reportSchema: z.ZodType<ReportValues, ReportValues> = z.object({
+export const reportSchema: InputSchema<ReportValues, ReportValues> = z.object({
   title: createTextSchema(MAX_TITLE_LENGTH).min(1, 'Give your report a title.'),
   date: z.string(),
   pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
@@ -31,7 +31,7 @@ export const reportSchema: z.ZodType<ReportValues, ReportValues> = z.object({
 
 export function createReportValues(
   date: string,
-  targets: ReportTarget[] = ALL_TARGETS,
+  targets: ReportTarget[] = [...ALL_TARGETS],
 ): ReportValues {
   return {
     title: '',

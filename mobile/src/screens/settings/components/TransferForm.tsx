@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Field } from '@/components/form/Field';

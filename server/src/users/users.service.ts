@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { hash, verify } from '@node-rs/argon2';
 import { BusinessesService } from '../businesses/businesses.service.js';
 import { BadRequestError, ConflictError } from '../common/errors/api-error.js';
 import { generateToken } from '../common/security/tokens.js';
 import type { AccountDto, UserDto } from './dto/user.dto.js';
+import { hashPassword, verifyPassword } from './password-hash.js';
 import { UsersRepository } from './users.repository.js';
 
 class EmailTakenError extends ConflictError {
@@ -15,7 +15,7 @@ class EmailTakenError extends ConflictError {
 @Injectable()
 export class UsersService {
   /** Verified for an unknown email, so that the response time does not reveal registration. */
-  private readonly placeholderHash = hash(generateToken());
+  private readonly placeholderHash = hashPassword(generateToken());
 
   constructor(
     private readonly usersRepository: UsersRepository,
@@ -23,7 +23,7 @@ export class UsersService {
   ) {}
 
   async createUser(email: string, password: string, displayName: string): Promise<UserDto> {
-    const passwordHash = await hash(password);
+    const passwordHash = await hashPassword(password);
     const user = await this.usersRepository.insertUser({ email, displayName, passwordHash });
     if (!user) throw new EmailTakenError();
     return user;
@@ -49,7 +49,7 @@ export class UsersService {
   async findUserIdByCredentials(email: string, password: string): Promise<string | undefined> {
     const credentials = await this.usersRepository.findCredentials(email);
     const passwordHash = credentials?.passwordHash ?? (await this.placeholderHash);
-    return (await verify(passwordHash, password)) ? credentials?.userId : undefined;
+    return (await verifyPassword(passwordHash, password)) ? credentials?.userId : undefined;
   }
 
   /** Throws a 400, because a 401 tells clients that the session has ended. */
@@ -65,7 +65,7 @@ export class UsersService {
   }
 
   async setPassword(userId: string, password: string): Promise<void> {
-    await this.usersRepository.updatePasswordHash(userId, await hash(password));
+    await this.usersRepository.updatePasswordHash(userId, await hashPassword(password));
   }
 
   setDisplayName(userId: string, displayName: string): Promise<UserDto> {

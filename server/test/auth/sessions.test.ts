@@ -68,6 +68,23 @@ describe('sign-in', () => {
     expect(response.status).toBe(200);
   });
 
+  it('ignores the direction marks around a pasted email', async () => {
+    const user = await createUserFixture(app);
+
+    const response = await signIn(`\u202D${user.email}\u202C`, PASSWORD);
+
+    expect(response.status).toBe(200);
+  });
+
+  it('accepts a password whose accent is encoded differently', async () => {
+    const email = generateEmail();
+    await signUp(email, 'contrase\u00F1a');
+
+    const response = await signIn(email, 'contrasen\u0303a');
+
+    expect(response.status).toBe(200);
+  });
+
   it('returns INVALID_CREDENTIALS for a wrong password', async () => {
     const user = await createUserFixture(app);
 
@@ -88,6 +105,15 @@ describe('session', () => {
     const response = await app.anonymousApi.get('/trips');
 
     expect(response.status).toBe(401);
+  });
+
+  it('is stored as the hash of its token', async () => {
+    const { userId, token } = await createUserFixture(app);
+
+    const rows = await app.database.queryRows(sql`
+      SELECT user_id FROM sessions WHERE token_hash = sha256(${Buffer.from(token)})`);
+
+    expect(rows).toEqual([{ user_id: userId }]);
   });
 
   it('ends on sign-out', async () => {

@@ -1,11 +1,12 @@
 import { IntersectionType } from '@nestjs/swagger';
-import { Transform } from 'class-transformer';
 import { IsString, Matches, MaxLength } from 'class-validator';
+import { normalizeLine } from '../../common/validation/normalize-text.js';
 import {
   IsEmailAddress,
   IsNullable,
   IsPassword,
   IsText,
+  TransformString,
 } from '../../common/validation/value-validators.js';
 import { UserDto } from '../../users/dto/user.dto.js';
 
@@ -31,9 +32,7 @@ export class SignInDto extends EmailAddressDto {
 }
 
 export class EmailCodeDto {
-  @Transform(({ value }: { value: unknown }) =>
-    typeof value === 'string' ? value.replace(/[\s-]/g, '') : value,
-  )
+  @TransformString((text) => normalizeLine(text).replace(/[ -]/g, ''))
   @Matches(/^\d{6}$/, { message: 'code must have six digits' })
   code: string;
 }

@@ -1,16 +1,19 @@
 import { PartialType } from '@nestjs/swagger';
-import { Transform } from 'class-transformer';
 import { IsISO4217CurrencyCode, Length, Matches } from 'class-validator';
-import { IsEmailAddress, IsNullable, IsText } from '../../common/validation/value-validators.js';
+import { normalizeLine } from '../../common/validation/normalize-text.js';
+import {
+  IsEmailAddress,
+  IsNullable,
+  IsText,
+  TransformString,
+} from '../../common/validation/value-validators.js';
 
 export class CreateBusinessDto {
   @IsText({ maxLength: 100 })
   name: string;
 
   /** The last segment of the website's address. */
-  @Transform(({ value }: { value: unknown }) =>
-    typeof value === 'string' ? value.trim().toLowerCase() : value,
-  )
+  @TransformString((text) => normalizeLine(text).toLowerCase())
   @Matches(/^[a-z0-9]+(-[a-z0-9]+)*$/, {
     message: 'slug must consist of letters and digits, separated by single hyphens',
   })
@@ -22,9 +25,7 @@ export class CreateBusinessDto {
   timeZone: string;
 
   /** An ISO 4217 code. */
-  @Transform(({ value }: { value: unknown }) =>
-    typeof value === 'string' ? value.trim().toUpperCase() : value,
-  )
+  @TransformString((text) => normalizeLine(text).toUpperCase())
   @IsISO4217CurrencyCode({ message: 'currency must be an ISO 4217 code such as USD' })
   currency: string;
 

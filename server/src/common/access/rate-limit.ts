@@ -1,6 +1,7 @@
 import { applyDecorators, type ExecutionContext, UseGuards } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { minutes, ThrottlerGuard, type ThrottlerModuleOptions } from '@nestjs/throttler';
+import { normalizeEmail } from '../validation/normalize-text.js';
 import type { AuthenticatedRequest } from './access.decorators.js';
 
 interface RateLimitRule {
@@ -24,7 +25,7 @@ function getRule(context: ExecutionContext): RateLimitRule {
 function getAccountKey(context: ExecutionContext): string {
   const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
   const email = (request.body as { email?: unknown } | undefined)?.email;
-  return request.session?.userId ?? (typeof email === 'string' ? email.trim().toLowerCase() : '');
+  return request.session?.userId ?? (typeof email === 'string' ? normalizeEmail(email) : '');
 }
 
 export function createThrottlerOptions(multiplier: number): ThrottlerModuleOptions {

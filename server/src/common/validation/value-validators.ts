@@ -6,6 +6,7 @@ import {
   IsEmail,
   IsInt,
   IsNotEmpty,
+  IsNumber,
   IsOptional,
   IsString,
   IsUUID,
@@ -16,6 +17,12 @@ import {
   NotContains,
   ValidateIf,
 } from 'class-validator';
+import {
+  normalizeEmail,
+  normalizeLine,
+  normalizeParagraphs,
+  normalizeTags,
+} from './normalize-text.js';
 
 /** The largest amount, in minor units, whose price arithmetic stays within safe integers. */
 const MAX_AMOUNT = 100_000_000_000;
@@ -26,27 +33,19 @@ interface TextOptions {
   multiline?: boolean;
 }
 
-function transformString(transform: (text: string) => string | null): PropertyDecorator {
+/** A value of another type is left for the validators to reject. */
+export function TransformString(transform: (text: string) => unknown): PropertyDecorator {
   return Transform(({ value }: { value: unknown }) =>
     typeof value === 'string' ? transform(value) : value,
   );
 }
 
-function normalizeLine(text: string): string {
-  return text.toWellFormed().replace(/\s+/g, ' ').trim();
-}
-
-function normalizeParagraphs(text: string): string {
-  return text.toWellFormed().replace(/\r\n?/g, '\n').trim();
-}
-
-function normalizeTags(tags: string[]): string[] {
-  const lines = tags.map(normalizeLine).filter((tag) => tag !== '');
-  const firstSpellings = new Map<string, string>();
-  for (const tag of lines) {
-    if (!firstSpellings.has(tag.toLowerCase())) firstSpellings.set(tag.toLowerCase(), tag);
-  }
-  return [...firstSpellings.values()];
+function TransformStringList(transform: (texts: string[]) => string[]): PropertyDecorator {
+  return Transform(({ value }: { value: unknown }) =>
+    Array.isArray(value) && value.every((item) => typeof item === 'string')
+      ? transform(value)
+      : value,
+  );
 }
 
 /** The property may be absent, but not null. */
@@ -57,7 +56,7 @@ export function IsOmittable(): PropertyDecorator {
 /** The property may be absent or null. A blank string becomes null. */
 export function IsNullable(): PropertyDecorator {
   return applyDecorators(
-    transformString((text) => (text.trim() === '' ? null : text)),
+    TransformString((text) => (text.trim() === '' ? null : text)),
     IsOptional(),
   );
 }
@@ -65,7 +64,7 @@ export function IsNullable(): PropertyDecorator {
 /** User-entered text, with its white space and line ends normalized. */
 export function IsText({ maxLength, allowEmpty, multiline }: TextOptions): PropertyDecorator {
   return applyDecorators(
-    transformString(multiline ? normalizeParagraphs : normalizeLine),
+    TransformString(multiline ? normalizeParagraphs : normalizeLine),
     IsString(),
     ...(allowEmpty ? [] : [IsNotEmpty()]),
     MaxLength(maxLength),
@@ -73,14 +72,10 @@ export function IsText({ maxLength, allowEmpty, multiline }: TextOptions): Prope
   );
 }
 
-/** A list of short labels. Blank entries and case-insensitive repeats are removed. */
+/** A list of short labels. */
 export function IsTagList(): PropertyDecorator {
   return applyDecorators(
-    Transform(({ value }: { value: unknown }) =>
-      Array.isArray(value) && value.every((tag) => typeof tag === 'string')
-        ? normalizeTags(value)
-        : value,
-    ),
+    TransformStringList(normalizeTags),
     IsArray(),
     ArrayMaxSize(20),
     IsString({ each: true }),
@@ -90,7 +85,7 @@ export function IsTagList(): PropertyDecorator {
 
 export function IsEmailAddress(): PropertyDecorator {
   return applyDecorators(
-    transformString((text) => text.toWellFormed().trim().toLowerCase()),
+    TransformString(normalizeEmail),
     // A quoted local part could carry line breaks into a mail header.
     IsEmail({ blacklisted_chars: '"' }),
   );
@@ -103,8 +98,28 @@ export function IsPassword(): PropertyDecorator {
 /** A UUID, lower-cased so that it compares equal to the ids that PostgreSQL returns. */
 export function IsId(): PropertyDecorator {
   return applyDecorators(
-    transformString((text) => text.toLowerCase()),
+    TransformString((text) => text.toLowerCase()),
     IsUUID('loose'),
+  );
+}
+
+/** Ordered UUIDs, lower-cased and without repeats. */
+export function IsIdList(maxCount: number): PropertyDecorator {
+  return applyDecorators(
+    TransformStringList((ids) => [...new Set(ids.map((id) => id.toLowerCase()))]),
+    IsArray(),
+    ArrayMaxSize(maxCount),
+    IsUUID('loose', { each: true }),
+  );
+}
+
+/** Degrees from `-limit` to `limit`. A multipart field carries the number as text. */
+export function IsDegrees(limit: number): PropertyDecorator {
+  return applyDecorators(
+    TransformString((text) => (text.trim() === '' ? text : Number(text))),
+    IsNumber(),
+    Min(-limit),
+    Max(limit),
   );
 }
 

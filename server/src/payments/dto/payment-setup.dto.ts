@@ -1,11 +1,10 @@
-import { Transform } from 'class-transformer';
 import { IsUrl, MaxLength } from 'class-validator';
-import { IsNullable, IsText } from '../../common/validation/value-validators.js';
+import { normalizeLine } from '../../common/validation/normalize-text.js';
+import { IsNullable, IsText, TransformString } from '../../common/validation/value-validators.js';
 
 /** People type `venmo.com/u/sam` as often as the full address. */
-function addDefaultScheme({ value }: { value: unknown }): unknown {
-  if (typeof value !== 'string') return value;
-  const address = value.toWellFormed().trim();
+function addDefaultScheme(text: string): string {
+  const address = normalizeLine(text);
   return address === '' || /^[a-z]+:/i.test(address) ? address : `https://${address}`;
 }
 
@@ -16,7 +15,7 @@ export class SavePaymentSetupDto {
   paymentInstructions?: string | null;
 
   @IsNullable()
-  @Transform(addDefaultScheme)
+  @TransformString(addDefaultScheme)
   @IsUrl(
     { protocols: ['https'], require_protocol: true, disallow_auth: true },
     { message: 'paymentUrl must be an https address' },

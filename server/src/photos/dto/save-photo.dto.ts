@@ -1,21 +1,11 @@
-import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
-import { Transform } from 'class-transformer';
-import { IsNumber, Max, Min } from 'class-validator';
 import { IsInstant, IsLocalDateTime } from '../../common/validation/time-validators.js';
-import { IsId, IsNullable, IsOmittable } from '../../common/validation/value-validators.js';
-
-/** Degrees from `-limit` to `limit`. A multipart field carries the number as text. */
-export function IsDegrees(limit: number): PropertyDecorator {
-  return applyDecorators(
-    Transform(({ value }: { value: unknown }) =>
-      typeof value === 'string' && value.trim() !== '' ? Number(value) : value,
-    ),
-    IsNumber(),
-    Min(-limit),
-    Max(limit),
-  );
-}
+import {
+  IsDegrees,
+  IsId,
+  IsNullable,
+  IsOmittable,
+} from '../../common/validation/value-validators.js';
 
 export class UpdatePhotoDto {
   @IsNullable()

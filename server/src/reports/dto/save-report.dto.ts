@@ -1,13 +1,13 @@
 import { ArrayNotEmpty, IsArray, IsBoolean, IsIn } from 'class-validator';
 import { IsLocalDate } from '../../common/validation/time-validators.js';
 import {
+  IsDegrees,
+  IsIdList,
   IsNullable,
   IsOmittable,
   IsTagList,
   IsText,
 } from '../../common/validation/value-validators.js';
-import { IsPhotoIdList } from '../../photos/dto/is-photo-id-list.js';
-import { IsDegrees } from '../../photos/dto/save-photo.dto.js';
 import { REPORT_TARGETS, type ReportTarget } from './report.dto.js';
 
 export class SaveReportDto {
@@ -24,7 +24,7 @@ export class SaveReportDto {
   @IsTagList()
   species: string[];
 
-  @IsPhotoIdList(20)
+  @IsIdList(20)
   photoIds: string[];
 
   @IsNullable()

@@ -4,13 +4,13 @@ import { IsTimeOfDay } from '../../common/validation/time-validators.js';
 import {
   IsAmount,
   IsId,
+  IsIdList,
   IsIntInRange,
   IsNullable,
   IsOmittable,
   IsTagList,
   IsText,
 } from '../../common/validation/value-validators.js';
-import { IsPhotoIdList } from '../../photos/dto/is-photo-id-list.js';
 import { COVER_SCENES, type CoverScene } from './trip.dto.js';
 
 export class CreateTripDto {
@@ -68,7 +68,7 @@ export class CreateTripDto {
 
   /** The photos on the trip's page, in order. */
   @IsOmittable()
-  @IsPhotoIdList(12)
+  @IsIdList(12)
   photoIds?: string[];
 }
 

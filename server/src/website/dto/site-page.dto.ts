@@ -1,5 +1,10 @@
-import { IsId, IsNullable, IsOmittable, IsText } from '../../common/validation/value-validators.js';
-import { IsPhotoIdList } from '../../photos/dto/is-photo-id-list.js';
+import {
+  IsId,
+  IsIdList,
+  IsNullable,
+  IsOmittable,
+  IsText,
+} from '../../common/validation/value-validators.js';
 import { PhotoImageDto } from '../../photos/dto/photo.dto.js';
 
 export const MAX_GALLERY_SIZE = 60;
@@ -34,6 +39,6 @@ export class UpdateSitePageDto {
 
   /** Replaces the gallery, in this order. */
   @IsOmittable()
-  @IsPhotoIdList(MAX_GALLERY_SIZE)
+  @IsIdList(MAX_GALLERY_SIZE)
   galleryPhotoIds?: string[];
 }

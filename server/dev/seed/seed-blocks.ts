@@ -11,5 +11,5 @@ export async function seedBlocks({ app, database, owner }: SeedContext): Promise
         ${getSeedInstant(11, '00:00')}, ${getSeedInstant(13, '00:00')}, 'Engine service'),
       (${owner.businessId}, ${owner.userId},
         ${getSeedInstant(4, '14:00')}, ${getSeedInstant(4, '16:30')}, 'Dentist')`);
-  await app.get(ConflictsService).raiseAlerts(owner.userId);
+  await app.get(ConflictsService).raiseAlerts(owner.userId, owner.userId);
 }

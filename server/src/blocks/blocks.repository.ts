@@ -39,10 +39,14 @@ export class BlocksRepository {
       WHERE id = ${blockId} AND ${matchVisibleBlocks(member)}`);
   }
 
-  async isActiveMember(businessId: string, userId: string): Promise<boolean> {
+  /** Locks the active members whom a block covers, in id order. Returns whether there are any. */
+  async lockCoveredUsers(businessId: string, userId: string | null): Promise<boolean> {
     const rowCount = await this.database.executeStatement(sql`
-      SELECT FROM memberships
-      WHERE business_id = ${businessId} AND user_id = ${userId} AND status = 'active'`);
+      SELECT FROM users JOIN memberships membership ON membership.user_id = users.id
+      WHERE membership.business_id = ${businessId} AND membership.status = 'active'
+        AND (${userId}::uuid IS NULL OR users.id = ${userId})
+      ORDER BY users.id
+      FOR NO KEY UPDATE OF users`);
     return rowCount > 0;
   }
 

@@ -36,24 +36,18 @@ export class BlocksService {
     return rows.map((row) => toBlockDto(member, row));
   }
 
-  /** A block may land on a booking. That raises an alert and cancels nothing. */
-  async createBlock(member: Member, request: CreateBlockDto): Promise<BlockDto> {
-    const fields = await this.resolveFields(member, request);
-    return this.database.runInTransaction(async () => {
-      const row = await this.blocksRepository.insertBlock(member, fields);
-      await this.conflictsService.raiseAlerts(row.userId ?? member.userId);
-      return toBlockDto(member, row);
-    });
+  createBlock(member: Member, request: CreateBlockDto): Promise<BlockDto> {
+    return this.saveBlock(member, request, (fields) =>
+      this.blocksRepository.insertBlock(member, fields),
+    );
   }
 
   async updateBlock(member: Member, blockId: string, changes: UpdateBlockDto): Promise<BlockDto> {
     const current = await this.getEditableBlock(member, blockId);
-    const fields = await this.resolveFields(member, { ...current, ...changes });
-    return this.database.runInTransaction(async () => {
+    return this.saveBlock(member, { ...current, ...changes }, async (fields) => {
       const row = await this.blocksRepository.updateBlock(member, blockId, fields);
       if (!row) throw new NotFoundError('Block', blockId);
-      await this.conflictsService.raiseAlerts(row.userId ?? member.userId);
-      return toBlockDto(member, row);
+      return row;
     });
   }
 
@@ -74,12 +68,30 @@ export class BlocksService {
     return row;
   }
 
+  /** A block may land on a booking. That raises an alert and cancels nothing. */
+  private async saveBlock(
+    member: Member,
+    request: CreateBlockDto,
+    writeBlock: (fields: BlockFields) => Promise<BlockRow>,
+  ): Promise<BlockDto> {
+    const fields = await this.resolveFields(member, request);
+    const userId = fields.userId ?? member.userId;
+    return this.database.runInTransaction(async () => {
+      // With the lock, a concurrent booking either sees the block or gets an alert.
+      const isMember = await this.blocksRepository.lockCoveredUsers(
+        member.businessId,
+        fields.userId,
+      );
+      if (!isMember) throw new NotFoundError('Member', userId);
+      const row = await writeBlock(fields);
+      await this.conflictsService.raiseAlerts(userId, member.userId);
+      return toBlockDto(member, row);
+    });
+  }
+
   private async resolveFields(member: Member, request: CreateBlockDto): Promise<BlockFields> {
     const { localStart, localEnd, userId = null, reason = null } = request;
     assertCanManageBlocksOf(member, userId);
-    if (userId && !(await this.blocksRepository.isActiveMember(member.businessId, userId))) {
-      throw new NotFoundError('Member', userId);
-    }
     const start = await this.localTimeService.resolveRangeBound(localStart, member.timeZone);
     const end = await this.localTimeService.resolveRangeBound(localEnd, member.timeZone);
     if (end <= start) {

@@ -15,7 +15,6 @@ import { GoogleCalendarController } from './google/google-calendar.controller.js
 import { GoogleConnectionService } from './google/google-connection.service.js';
 import { GoogleOAuth } from './google/google-oauth.js';
 import { GoogleReader } from './google/google-reader.js';
-import { SyncNotifier } from './sync/sync-notifier.js';
 import { SyncScheduleRepository } from './sync/sync-schedule.repository.js';
 import { SyncScheduler } from './sync/sync-scheduler.js';
 import { SyncRepository } from './sync/sync.repository.js';
@@ -37,7 +36,6 @@ import { SyncService } from './sync/sync.service.js';
     GoogleConnectionService,
     GoogleOAuth,
     GoogleReader,
-    SyncNotifier,
     SyncRepository,
     SyncScheduler,
     SyncScheduleRepository,

@@ -5,9 +5,16 @@ import { Database } from '../common/database/database.js';
 import type { ConflictAlertDto } from './dto/conflict.dto.js';
 import { selectConflicts, selectOverlaps, STORED_SUBJECT } from './select-conflicts.js';
 
-export interface NewConflictAlert {
-  id: string;
-  bookingId: string;
+export interface ConflictingBooking {
+  guestName: string;
+  tripTitle: string;
+  localStart: string;
+}
+
+interface ConflictRecipient {
+  userId: string;
+  email: string;
+  bookings: ConflictingBooking[];
 }
 
 const IS_UPCOMING = sql`subject.status IN ('pending', 'confirmed')
@@ -25,7 +32,7 @@ function matchMemberAlerts(member: Member): Sql {
 export class ConflictAlertsRepository {
   constructor(private readonly database: Database) {}
 
-  insertMissingAlerts(userId: string): Promise<NewConflictAlert[]> {
+  insertMissingAlerts(userId: string): Promise<{ bookingId: string }[]> {
     // A busy time with exactly the booking's range is that booking, listed on another calendar.
     return this.database.queryRows(sql`
       INSERT INTO conflict_alerts (business_id, booking_id, start_at, end_at)
@@ -38,7 +45,28 @@ export class ConflictAlertsRepository {
           AND overlap.start_at = subject.start_at AND overlap.end_at = subject.end_at)
       ORDER BY subject.id, overlap.start_at, overlap.end_at
       ON CONFLICT DO NOTHING
-      RETURNING id, booking_id AS "bookingId"`);
+      RETURNING booking_id AS "bookingId"`);
+  }
+
+  /** Groups bookings under the guide who runs them, and under `userId` where they are the mate. */
+  listRecipients(userId: string, bookingIds: string[]): Promise<ConflictRecipient[]> {
+    return this.database.queryRows(sql`
+      SELECT recipient.id AS "userId", recipient.email, json_agg(json_build_object(
+        'guestName', coalesce(booking.contact_name, guest.name),
+        'tripTitle', trip.title,
+        'localStart', booking.start_at AT TIME ZONE business.time_zone
+      ) ORDER BY booking.start_at) AS bookings
+      FROM bookings booking
+      JOIN businesses business ON business.id = booking.business_id
+      JOIN guests guest ON guest.id = booking.guest_id
+      JOIN trips trip ON trip.id = booking.trip_id
+      JOIN memberships membership ON membership.business_id = booking.business_id
+        AND membership.status = 'active'
+        AND (membership.user_id = booking.assigned_user_id
+          OR (membership.user_id = booking.mate_user_id AND membership.user_id = ${userId}))
+      JOIN users recipient ON recipient.id = membership.user_id
+      WHERE booking.id = ANY (${bookingIds})
+      GROUP BY recipient.id`);
   }
 
   /** Lists the alerts whose overlap still exists. */

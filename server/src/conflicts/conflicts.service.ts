@@ -1,7 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import { renderConflictEmail } from '../calendar-sources/sync/sync-emails.js';
 import type { Actor, Member } from '../common/access/member.js';
 import { NotFoundError } from '../common/errors/api-error.js';
-import { ConflictAlertsRepository, type NewConflictAlert } from './conflict-alerts.repository.js';
+import { JobQueue } from '../common/jobs/job-queue.js';
+import { SEND_EMAIL_JOB } from '../mail/email.js';
+import { ConflictAlertsRepository } from './conflict-alerts.repository.js';
 import { type ConflictQuery, ConflictsRepository } from './conflicts.repository.js';
 import type { ConflictAlertDto, ConflictDto } from './dto/conflict.dto.js';
 
@@ -10,6 +13,7 @@ export class ConflictsService {
   constructor(
     private readonly conflictsRepository: ConflictsRepository,
     private readonly alertsRepository: ConflictAlertsRepository,
+    private readonly jobQueue: JobQueue,
   ) {}
 
   findConflicts(actor: Actor, query: ConflictQuery): Promise<ConflictDto[]> {
@@ -17,11 +21,19 @@ export class ConflictsService {
   }
 
   /**
-   * Raises an alert for each overlap that has none yet, in every business of `userId`, and returns
-   * the new alerts. Call it after writing that user's blocks or busy times.
+   * Raises an alert for each overlap that has none yet, in every business of `userId`, and emails
+   * those who work the bookings, except `actorUserId`. Call it in the transaction that writes the
+   * user's blocks or busy times.
    */
-  raiseAlerts(userId: string): Promise<NewConflictAlert[]> {
-    return this.alertsRepository.insertMissingAlerts(userId);
+  async raiseAlerts(userId: string, actorUserId: string | null): Promise<void> {
+    const alerts = await this.alertsRepository.insertMissingAlerts(userId);
+    if (alerts.length === 0) return;
+    const bookingIds = alerts.map((alert) => alert.bookingId);
+    const recipients = await this.alertsRepository.listRecipients(userId, bookingIds);
+    const emails = recipients
+      .filter((recipient) => recipient.userId !== actorUserId)
+      .map(({ email, bookings }) => renderConflictEmail(email, bookings));
+    await this.jobQueue.enqueueJobs(SEND_EMAIL_JOB, emails);
   }
 
   /** Home checks every stored alert, so those that no longer apply must not accumulate. */

@@ -1,8 +1,8 @@
 import { formatCount } from '../../common/format/format-count.js';
 import { formatDate, formatTime } from '../../common/format/format-time.js';
+import type { ConflictingBooking } from '../../conflicts/conflict-alerts.repository.js';
 import type { Email } from '../../mail/email.js';
 import { renderEmail } from '../../mail/layout/render-email.js';
-import type { ConflictingBooking } from './sync.repository.js';
 
 export function renderConflictEmail(to: string, bookings: ConflictingBooking[]): Email {
   return renderEmail(to, {

@@ -9,17 +9,6 @@ export interface SyncAttempt extends CalendarSourceDto {
   startedAt: string;
 }
 
-export interface ConflictingBooking {
-  guestName: string;
-  tripTitle: string;
-  localStart: string;
-}
-
-interface ConflictRecipient {
-  email: string;
-  bookings: ConflictingBooking[];
-}
-
 /** Syncs of one source can overlap. The result of an earlier one never replaces that of a later. */
 function matchCurrentAttempt({ id, startedAt }: SyncAttempt): Sql {
   return sql`id = ${id} AND enabled
@@ -93,26 +82,5 @@ export class SyncRepository {
       )
       RETURNING (SELECT email FROM users WHERE users.id = user_id)`);
     return row?.email;
-  }
-
-  /** Groups bookings under the guide who runs them, and under `userId` where they are the mate. */
-  listConflictRecipients(userId: string, bookingIds: string[]): Promise<ConflictRecipient[]> {
-    return this.database.queryRows(sql`
-      SELECT recipient.email, json_agg(json_build_object(
-        'guestName', coalesce(booking.contact_name, guest.name),
-        'tripTitle', trip.title,
-        'localStart', booking.start_at AT TIME ZONE business.time_zone
-      ) ORDER BY booking.start_at) AS bookings
-      FROM bookings booking
-      JOIN businesses business ON business.id = booking.business_id
-      JOIN guests guest ON guest.id = booking.guest_id
-      JOIN trips trip ON trip.id = booking.trip_id
-      JOIN memberships membership ON membership.business_id = booking.business_id
-        AND membership.status = 'active'
-        AND (membership.user_id = booking.assigned_user_id
-          OR (membership.user_id = booking.mate_user_id AND membership.user_id = ${userId}))
-      JOIN users recipient ON recipient.id = membership.user_id
-      WHERE booking.id = ANY (${bookingIds})
-      GROUP BY recipient.email`);
   }
 }

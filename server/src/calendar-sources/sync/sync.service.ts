@@ -3,12 +3,15 @@ import { Injectable, Logger } from '@nestjs/common';
 import { addMonths } from 'date-fns/addMonths';
 import { subDays } from 'date-fns/subDays';
 import { Database } from '../../common/database/database.js';
+import { JobQueue } from '../../common/jobs/job-queue.js';
+import { ConflictsService } from '../../conflicts/conflicts.service.js';
+import { SEND_EMAIL_JOB } from '../../mail/email.js';
 import type { BusyPeriod, ImportSettings } from '../busy-period.js';
 import { getOwnUidSuffix } from '../export/render-schedule.js';
 import { FeedReader } from '../feeds/feed-reader.js';
 import { GoogleReader } from '../google/google-reader.js';
 import { SyncError } from '../sync-error.js';
-import { SyncNotifier } from './sync-notifier.js';
+import { renderFailureEmail } from './sync-emails.js';
 import { type SyncAttempt, SyncRepository } from './sync.repository.js';
 
 const PAST_DAY_COUNT = 30;
@@ -33,9 +36,10 @@ export class SyncService {
 
   constructor(
     private readonly database: Database,
+    private readonly conflictsService: ConflictsService,
     private readonly feedReader: FeedReader,
     private readonly googleReader: GoogleReader,
-    private readonly syncNotifier: SyncNotifier,
+    private readonly jobQueue: JobQueue,
     private readonly syncRepository: SyncRepository,
   ) {}
 
@@ -49,7 +53,7 @@ export class SyncService {
       if (!(error instanceof SyncError)) this.logger.error(error);
       const { message } = error instanceof SyncError ? error : new SyncError('UNEXPECTED');
       await this.syncRepository.recordFailure(attempt, message);
-      await this.syncNotifier.reportLastingFailure(attempt, message);
+      await this.reportLastingFailure(attempt, message);
     }
   }
 
@@ -66,7 +70,20 @@ export class SyncService {
       const isCurrent = await this.syncRepository.recordSuccess(attempt, periods.length);
       if (!isCurrent) return;
       await this.syncRepository.replaceBusyTimes(attempt.id, periods);
-      await this.syncNotifier.reportNewConflicts(attempt.userId);
+      await this.conflictsService.raiseAlerts(attempt.userId, null);
+    });
+  }
+
+  /** After an hour of failures, raises the alert on Home and emails the user once. */
+  private reportLastingFailure(source: SyncAttempt, lastError: string): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      const email = await this.syncRepository.raiseFailureAlert(source);
+      if (!email) return;
+      const sourceName = source.kind === 'provider' ? 'Google Calendar' : source.name;
+      await this.jobQueue.enqueueJob(
+        SEND_EMAIL_JOB,
+        renderFailureEmail(email, sourceName, lastError),
+      );
     });
   }
 }

@@ -9,6 +9,7 @@ import {
   fillGuestDetails,
   getSeedWebsiteUrl,
   OPEN_DATE,
+  pressButton,
 } from '../support/website';
 
 const OPEN_WEEKDAY = new Date(OPEN_DATE).toLocaleDateString('en-US', {
@@ -18,10 +19,6 @@ const OPEN_WEEKDAY = new Date(OPEN_DATE).toLocaleDateString('en-US', {
 
 function findTimeChoices(page: Page) {
   return page.getByRole('group', { name: /Eastern Time$/ }).locator('label');
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
 }
 
 async function getCompressedSize(url: string) {
@@ -134,7 +131,7 @@ test.describe('without JavaScript', () => {
 
 test('each page of the sample website is under 40 KB compressed with its stylesheet', async () => {
   const websiteUrl = await getSeedWebsiteUrl();
-  const sitemap = await (await fetch(`${SERVER_URL}/sitemap.xml`)).text();
+  const sitemap = await (await fetch(`${websiteUrl.replace('/guides/', '/sitemap-')}.xml`)).text();
   const urls = sitemap.split(/[<>]/).filter((text) => text.startsWith(websiteUrl));
 
   const pageSizes = await Promise.all([SERVER_URL, ...urls].map(getCompressedSize));

@@ -10,9 +10,6 @@ import {
 import { createOpenBusinessFixture } from './availability';
 import { SERVER_URL } from './environment';
 
-/** The screenshot options of a web page. */
-export const PAGE_OPTIONS = { widths: [1440, 390, 320], fullPage: true };
-
 /** A date that is past the default notice period. */
 export const OPEN_DATE = getRelativeDate(10);
 
@@ -33,6 +30,28 @@ export async function createWebsiteFixture({ instantBook = true } = {}) {
     calendarUrl: `${tripUrl}?date=${OPEN_DATE}`,
     formUrl: `${tripUrl}/book?localStart=${OPEN_DATE}T08:00`,
   };
+}
+
+/** The same business with names of 40 characters, high prices and a large boat. */
+export async function createLongNamesWebsiteFixture() {
+  const fixture = await createWebsiteFixture();
+  await callApi(fixture.owner, 'PATCH', '/business', {
+    name: 'Chokoloskee Backcountry Fishing Charters',
+    homeWaters: 'Ten Thousand Islands and Everglades National Park, Florida',
+    contactPhone: '+1 (239) 555-0117 ext. 204',
+    contactEmail: 'reservations@chokoloskeebackcountry.example.com',
+  });
+  await callApi(fixture.owner, 'PATCH', `/trips/${fixture.trip.id}`, {
+    title: 'Everglades Grand Slam Fly-Fishing Charter',
+    species: ['Spotted Seatrout', 'Goliath Grouper', 'Tarpon', 'Permit', 'Tripletail'],
+    capacity: 14,
+    basePrice: 1_249_950,
+  });
+  return fixture;
+}
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).click();
 }
 
 /** Fills the booking form as Dana Whitfield, and returns the email address that it entered. */

@@ -78,6 +78,7 @@
       system-ui,
       sans-serif;
     overflow-wrap: break-word;
+    text-wrap: pretty;
   }
 
   main {

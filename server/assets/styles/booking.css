@@ -11,10 +11,10 @@
   aspect-ratio: 5 / 2;
   background: var(--neutral-tint);
   object-fit: cover;
+  object-position: 50% 62%;
 }
 
-.trip-facts {
-  color: var(--text-muted);
+.trip-layout .trip-facts {
   font-size: clamp(0.875rem, 0.8rem + 0.3vw, 1rem);
 }
 

@@ -168,6 +168,7 @@
 
   .empty-state p {
     max-width: min(100%, 46ch);
+    text-wrap: balance;
   }
 
   .empty-state > :is(.button, .cluster) {

@@ -53,6 +53,31 @@
     text-decoration: underline;
   }
 
+  .contact-links {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 28px;
+  }
+
+  .contact-links:empty {
+    display: none;
+  }
+
+  .contact-links a {
+    gap: 10px;
+    font-weight: 500;
+    line-height: 1.4;
+  }
+
+  .pager {
+    justify-content: center;
+    margin-top: 24px;
+  }
+
+  .stack > .pager {
+    margin-top: 8px;
+  }
+
   .field {
     display: grid;
     align-content: start;
@@ -126,6 +151,14 @@
 
   .field-label .caption {
     font-weight: 400;
+  }
+
+  .times-legend {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    column-gap: 12px;
+    width: 100%;
   }
 
   .field-error {

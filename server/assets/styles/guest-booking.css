@@ -17,6 +17,7 @@
 
 .guest-booking .card-cover {
   aspect-ratio: 5 / 2;
+  object-position: 50% 62%;
 }
 
 .guest-booking-facts {

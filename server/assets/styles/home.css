@@ -120,18 +120,13 @@
 }
 
 .search-form .input {
+  padding-right: 0;
   border-color: transparent;
 }
 
 .search-form .button {
   flex: none;
   padding-inline: clamp(14px, 3vw, 28px);
-}
-
-.more-link {
-  display: flex;
-  width: fit-content;
-  margin: 24px auto 0;
 }
 
 /* One, two or four cards would leave most of a three-column row empty. */

@@ -172,12 +172,6 @@
   padding-block: 28px;
 }
 
-.site-footer .button {
-  min-height: 44px;
-  padding-inline: 14px;
-  font-size: 0.875rem;
-}
-
 .site-footer-credit {
   display: flex;
   align-items: center;

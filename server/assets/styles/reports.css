@@ -21,16 +21,11 @@
   font-size: 0.875rem;
 }
 
-.report-pager {
-  justify-content: center;
-  margin-top: 24px;
-}
-
 .report {
   gap: clamp(20px, 3vw, 28px);
 }
 
-.report img {
+.report-cover {
   width: 100%;
   max-height: 720px;
   border-radius: var(--radius-card);
@@ -76,17 +71,11 @@
   color: var(--link);
 }
 
-.report-photos {
-  display: grid;
+.report .photo-grid {
   grid-template-columns: 1fr 1fr;
-  gap: 12px;
 }
 
-.report-photos img {
-  aspect-ratio: 4 / 3;
-}
-
-.report-photos > :last-child:nth-child(odd) {
+.report .photo-grid > :first-child:is(:nth-last-child(1), :nth-last-child(3)) {
   grid-column: span 2;
 }
 

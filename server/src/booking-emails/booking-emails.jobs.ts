@@ -1,18 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import {
-  buildCalendarFile,
-  CALENDAR_CONTENT_TYPE,
-  CALENDAR_FILE_NAME,
-} from '../bookings/guest-view/build-calendar-file.js';
 import type { GuestBooking } from '../bookings/guest-view/guest-booking.js';
 import { GuestBookingsService } from '../bookings/guest-view/guest-bookings.service.js';
 import { JobRunner } from '../common/jobs/job-runner.js';
-import type { EmailAttachment } from '../mail/email.js';
 import { renderEmail } from '../mail/layout/render-email.js';
 import { MailService } from '../mail/mail.service.js';
 import {
   type BookingEmailPayload,
-  type BookingEvent,
   CREW_EMAIL_JOB,
   type CrewEmailPayload,
   GUEST_EMAIL_JOB,
@@ -22,14 +15,7 @@ import { buildCrewEmail } from './build-crew-email.js';
 import { buildGuestEmail } from './build-guest-email.js';
 import { GuestMailer } from './guest-mailer.js';
 import { isEventCurrent } from './is-event-current.js';
-
-const CALENDAR_EVENT_TYPES: BookingEvent['type'][] = ['booked', 'confirmed', 'rescheduled'];
-
-function listAttachments(booking: GuestBooking, event: BookingEvent): EmailAttachment[] {
-  if (booking.status !== 'confirmed' || !CALENDAR_EVENT_TYPES.includes(event.type)) return [];
-  const content = buildCalendarFile(booking);
-  return [{ filename: CALENDAR_FILE_NAME, contentType: CALENDAR_CONTENT_TYPE, content }];
-}
+import { listAttachments } from './list-attachments.js';
 
 /** Renders booking emails from the booking's current state, and sends them. */
 @Injectable()

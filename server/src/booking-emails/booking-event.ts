@@ -2,7 +2,8 @@ import type { JobDefinition } from '../common/jobs/job-definition.js';
 
 /** What happened to a booking. The job reads everything else when it runs. */
 export type BookingEvent =
-  | { type: 'requested' | 'booked' | 'confirmed' | 'declined' | 'cancelled' | 'expired' }
+  | { type: 'requested' | 'booked' | 'confirmed' | 'declined' | 'expired' }
+  | { type: 'cancelled'; wasConfirmed: boolean }
   | { type: 'rescheduled' | 'reminder_due'; start: string }
   | { type: 'link_opened' | 'paid'; paymentId: string };
 

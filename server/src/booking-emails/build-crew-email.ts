@@ -1,9 +1,14 @@
 import { REQUEST_LIFETIME_HOURS } from '../bookings/booking-record.js';
-import type { GuestBooking, GuestPayment } from '../bookings/guest-view/guest-booking.js';
+import {
+  getPayment,
+  type GuestBooking,
+  type GuestPayment,
+} from '../bookings/guest-view/guest-booking.js';
+import { listAmountRows } from '../bookings/guest-view/list-amount-rows.js';
 import { formatMoney } from '../common/format/format-money.js';
 import type { EmailContent } from '../mail/layout/email-content.js';
 import type { BookingEvent } from './booking-event.js';
-import { describeTrip, getPayment, listBookingDetails } from './email-parts.js';
+import { addCrewSender, describeTrip, listTripDetails } from './email-parts.js';
 
 interface CrewText {
   heading: string;
@@ -19,13 +24,13 @@ const CREW_TEXTS: Partial<Record<BookingEvent['type'], CrewText>> = {
     heading: 'New booking',
     message: 'A guest booked this trip on your website. It’s confirmed and on your calendar.',
   },
-  confirmed: { heading: 'Trip confirmed', message: 'A trip that you work is now confirmed.' },
+  confirmed: { heading: 'Booking confirmed', message: 'One of your trips is now confirmed.' },
   rescheduled: {
-    heading: 'Trip rescheduled',
-    message: 'A trip that you work has changed. Here are the new details.',
+    heading: 'Booking rescheduled',
+    message: 'One of your trips has changed. The new details are below.',
   },
   declined: { heading: 'Request declined', message: 'This time is open on your calendar again.' },
-  cancelled: { heading: 'Trip canceled', message: 'This time is open on your calendar again.' },
+  cancelled: { heading: 'Booking canceled', message: 'This time is open on your calendar again.' },
   expired: {
     heading: 'Request expired',
     message: 'This request wasn’t answered in time. We told the guest, and the time is open again.',
@@ -55,17 +60,15 @@ export function buildCrewEmail(booking: GuestBooking, event: BookingEvent): Emai
       ? describePayment(booking, getPayment(booking, event.paymentId))
       : CREW_TEXTS[event.type];
   if (!text) throw new Error(`Event type ${event.type} has no crew email`);
-  return {
-    senderName: booking.business.name,
+  const guestDetails = [
+    { label: 'Guest', value: booking.guestName },
+    { label: 'Phone', value: booking.guestPhone },
+    { label: 'Email', value: booking.guestEmail },
+  ];
+  return addCrewSender(booking, {
     subject: `${text.heading}: ${booking.guestName}, ${describeTrip(booking)}`,
     heading: text.heading,
     paragraphs: [text.message],
-    details: [
-      { label: 'Guest', value: booking.guestName },
-      { label: 'Phone', value: booking.guestPhone },
-      { label: 'Email', value: booking.guestEmail },
-      ...listBookingDetails(booking),
-    ],
-    footnote: `Skiffbook sent this because you’re on the team of ${booking.business.name}.`,
-  };
+    detailGroups: [listTripDetails(booking), guestDetails, listAmountRows(booking)],
+  });
 }

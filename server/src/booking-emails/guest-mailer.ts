@@ -2,10 +2,11 @@ import { Injectable } from '@nestjs/common';
 import type { GuestBooking } from '../bookings/guest-view/guest-booking.js';
 import { AppConfig } from '../common/config/app-config.js';
 import type { EmailAttachment } from '../mail/email.js';
+import type { EmailBody } from '../mail/layout/email-content.js';
 import { renderEmail } from '../mail/layout/render-email.js';
 import { MailService } from '../mail/mail.service.js';
 import { buildReplyAddress } from '../messages/reply-address.js';
-import type { EmailBody } from './email-parts.js';
+import { addGuestSender } from './email-parts.js';
 
 /** Emails a booking's guest under the business's name. A reply reaches the guest's thread. */
 @Injectable()
@@ -22,17 +23,11 @@ export class GuestMailer {
     attachments: EmailAttachment[] = [],
   ): Promise<void> {
     if (!booking.guestEmail) return;
-    const senderName = booking.business.name;
-    const footnote = `Questions? Reply to this email to reach ${senderName}.`;
     await this.mailService.sendEmail(
-      renderEmail(
-        booking.guestEmail,
-        { ...body, senderName, footnote },
-        {
-          replyTo: buildReplyAddress(booking.replyToken, this.config.inboundMailDomain),
-          attachments,
-        },
-      ),
+      renderEmail(booking.guestEmail, addGuestSender(booking, body), {
+        replyTo: buildReplyAddress(booking.replyToken, this.config.inboundMailDomain),
+        attachments,
+      }),
     );
   }
 }

@@ -14,7 +14,8 @@ function findLifecycleEvent(change: BookingChange): BookingEvent | undefined {
   if (hasEnteredStatus(change, 'confirmed')) return { type: 'confirmed' };
   if (change.isExpiry) return { type: 'expired' };
   if (hasEnteredStatus(change, 'cancelled')) {
-    return { type: isPublic && previous.status === 'pending' ? 'declined' : 'cancelled' };
+    const wasConfirmed = previous.status === 'confirmed';
+    return isPublic && !wasConfirmed ? { type: 'declined' } : { type: 'cancelled', wasConfirmed };
   }
   const isRescheduled = SCHEDULE_FIELDS.some((field) => booking[field] !== previous[field]);
   return isRescheduled ? { type: 'rescheduled', start: booking.start } : undefined;

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { renderConflictEmail } from '../calendar-sources/sync/sync-emails.js';
 import type { Actor, Member } from '../common/access/member.js';
 import { NotFoundError } from '../common/errors/api-error.js';
 import { JobQueue } from '../common/jobs/job-queue.js';
@@ -7,6 +6,7 @@ import { SEND_EMAIL_JOB } from '../mail/email.js';
 import { ConflictAlertsRepository } from './conflict-alerts.repository.js';
 import { type ConflictQuery, ConflictsRepository } from './conflicts.repository.js';
 import type { ConflictAlertDto, ConflictDto } from './dto/conflict.dto.js';
+import { renderConflictEmail } from './render-conflict-email.js';
 
 @Injectable()
 export class ConflictsService {

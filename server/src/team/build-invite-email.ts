@@ -7,7 +7,7 @@ export function buildInviteEmail({
   ownerName,
   role,
   email,
-}: InviteDto): EmailContent {
+}: Pick<InviteDto, 'businessName' | 'ownerName' | 'role' | 'email'>): EmailContent {
   return {
     senderName: businessName,
     subject: `You’re invited to join ${businessName}`,

@@ -228,7 +228,7 @@ describe('a busy time over a booking', () => {
     await syncSource(owner, source);
 
     expect(await listEmails(owner, /conflict/)).toMatchObject([
-      { text: expect.stringMatching(/8:00 AM.*Dana Whitfield/) },
+      { text: expect.stringMatching(/8:00 AM\nDana Whitfield/) },
     ]);
   });
 

@@ -14,7 +14,7 @@ import { createTestApp } from '../support/test-app.js';
 
 const app = await createTestApp();
 
-const SUBJECT = /^Your Half-Day Inshore on Wed, Jun 10$/;
+const SUBJECT = /^Your Half-Day Inshore on Wed, Jun 10, 2099$/;
 
 /** Runs the next attempt of every delivery without waiting for its backoff. */
 async function runNextAttempt() {

@@ -202,7 +202,9 @@ describe('assignment emails', () => {
 
     await createBookingFixture(owner, trip, { assignedUserId: guide.userId });
 
-    expect(await listSubjects(guide)).toEqual(['You’re assigned: Half-Day Inshore, Wed, Jun 10']);
+    expect(await listSubjects(guide)).toEqual([
+      'You’re assigned: Half-Day Inshore on Wed, Jun 10, 2099',
+    ]);
   });
 
   it('names the role of a member who is added as the mate', async () => {
@@ -223,7 +225,7 @@ describe('assignment emails', () => {
     await owner.api.patch(`/bookings/${booking.id}`, { assignedUserId: owner.userId });
 
     expect(await listSubjects(guide)).toEqual([
-      'You’re no longer assigned: Half-Day Inshore, Wed, Jun 10',
+      'You’re no longer assigned: Half-Day Inshore on Wed, Jun 10, 2099',
     ]);
   });
 

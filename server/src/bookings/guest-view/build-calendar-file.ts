@@ -24,9 +24,11 @@ export function buildCalendarFile(booking: GuestBooking): string {
     description: [booking.guestInstructions, booking.url].filter(Boolean).join('\n\n'),
     url: booking.url,
   };
-  return ical({
+  const calendar = ical({
     prodId: { company: 'Skiffbook', product: 'Bookings' },
     method: ICalCalendarMethod.PUBLISH,
     events: [event],
-  }).toString();
+  });
+  // RFC 5545 ends every line with CRLF, and the library omits the last one.
+  return `${calendar.toString()}\r\n`;
 }

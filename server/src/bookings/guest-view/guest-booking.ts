@@ -1,4 +1,4 @@
-import type { Currency } from '../../common/format/format-money.js';
+import { type Currency, formatMoney } from '../../common/format/format-money.js';
 import type { BookingAmounts } from '../../payments/calculate-amount-due.js';
 import type { PaymentDto } from '../../payments/dto/payment.dto.js';
 import type { StoredImage } from '../../photos/stored-image.js';
@@ -59,6 +59,19 @@ export interface GuestBooking extends Assignees, BookingAmounts {
   accessToken: string;
   /** The absolute address of the guest's booking page. */
   url: string;
+  /** The absolute address of the business's website. */
+  websiteUrl: string;
+}
+
+export function getPayment(booking: GuestBooking, paymentId: string): GuestPayment {
+  const payment = booking.payments.find(({ id }) => id === paymentId);
+  if (!payment) throw new Error(`Booking ${booking.id} has no payment ${paymentId}`);
+  return payment;
+}
+
+/** `$125 deposit` */
+export function describeLink({ business }: GuestBooking, link: GuestPayment): string {
+  return `${formatMoney(link.amount, business)} ${link.purpose}`;
 }
 
 export function findOpenLink(booking: GuestBooking): GuestPayment | undefined {

@@ -4,7 +4,7 @@ import { Database } from '../../common/database/database.js';
 import { selectImage } from '../../photos/stored-image.js';
 import type { GuestBooking } from './guest-booking.js';
 
-export type GuestBookingRow = Omit<GuestBooking, 'url'>;
+export type GuestBookingRow = Omit<GuestBooking, 'url' | 'websiteUrl'>;
 
 @Injectable()
 export class GuestBookingsRepository {

@@ -16,7 +16,7 @@ export class GuestBookingsService {
   /** Returns undefined for a job that outlived the booking's business. */
   async findBooking(businessId: string, bookingId: string): Promise<GuestBooking | undefined> {
     const row = await this.guestBookingsRepository.findBooking(businessId, bookingId);
-    return row && this.addUrl(row);
+    return row && this.addUrls(row);
   }
 
   /** An unknown or malformed `accessToken` is a 404. */
@@ -25,10 +25,14 @@ export class GuestBookingsService {
       ACCESS_TOKEN_PATTERN.test(accessToken) &&
       (await this.guestBookingsRepository.findBookingByToken(accessToken));
     if (!row) throw new NotFoundError('Booking', accessToken);
-    return this.addUrl(row);
+    return this.addUrls(row);
   }
 
-  private addUrl(row: GuestBookingRow): GuestBooking {
-    return { ...row, url: this.publicUrls.buildBookingUrl(row.accessToken) };
+  private addUrls(row: GuestBookingRow): GuestBooking {
+    return {
+      ...row,
+      url: this.publicUrls.buildBookingUrl(row.accessToken),
+      websiteUrl: this.publicUrls.buildWebsiteUrl(row.business.slug),
+    };
   }
 }

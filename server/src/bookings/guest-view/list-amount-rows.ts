@@ -12,8 +12,12 @@ export function listAmountRows(booking: GuestBooking): AmountRow[] {
   const link = findOpenLink(booking);
   const deposit = link?.purpose === 'deposit' ? link.amount : 0;
   const balance = booking.status === 'cancelled' ? 0 : totalPrice - amountPaid - deposit;
+  const refundedAmount = booking.payments
+    .filter(({ status }) => status === 'refunded')
+    .reduce((sum, { amount }) => sum + amount, 0);
   const optionalRows = [
     { label: 'Paid', amount: amountPaid },
+    { label: 'Refunded', amount: refundedAmount },
     { label: 'Deposit due', amount: deposit },
     {
       label: deposit > 0 ? 'Due later' : 'Balance due',

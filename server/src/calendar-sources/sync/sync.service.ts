@@ -11,7 +11,7 @@ import { getOwnUidSuffix } from '../export/render-schedule.js';
 import { FeedReader } from '../feeds/feed-reader.js';
 import { GoogleReader } from '../google/google-reader.js';
 import { SyncError } from '../sync-error.js';
-import { renderFailureEmail } from './sync-emails.js';
+import { renderFailureEmail } from './render-failure-email.js';
 import { type SyncAttempt, SyncRepository } from './sync.repository.js';
 
 const PAST_DAY_COUNT = 30;

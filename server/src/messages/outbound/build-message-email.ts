@@ -4,8 +4,19 @@ import { renderEmail } from '../../mail/layout/render-email.js';
 import { buildReplyAddress } from '../reply-address.js';
 import type { EarlierEmail, OutboundMessage } from './outbound-messages.repository.js';
 
+type MessageContent = Pick<
+  OutboundMessage,
+  | 'body'
+  | 'businessName'
+  | 'senderName'
+  | 'tripTitle'
+  | 'localStart'
+  | 'replyToken'
+  | 'emailMessageId'
+>;
+
 /** Mail clients split a thread when its subject changes, so a reply repeats the guest's subject. */
-function buildSubject(message: OutboundMessage, earlierEmails: EarlierEmail[]): string {
+function buildSubject(message: MessageContent, earlierEmails: EarlierEmail[]): string {
   const { tripTitle, localStart, businessName } = message;
   const defaultSubject = localStart
     ? `Your ${tripTitle} on ${formatDate(localStart)}`
@@ -18,7 +29,7 @@ function buildSubject(message: OutboundMessage, earlierEmails: EarlierEmail[]): 
 
 /** `earlierEmails` is ordered latest first. */
 export function buildMessageEmail(
-  message: OutboundMessage & { guestEmail: string },
+  message: MessageContent & { guestEmail: string },
   earlierEmails: EarlierEmail[],
   inboundMailDomain: string,
 ): Email {

@@ -1,9 +1,9 @@
 import { timeOutline } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { formatDate, formatTime } from '../../common/format/format-time.js';
-import { getTimeZoneName } from '../../common/time/get-time-zone-name.js';
 import { Choice } from '../components/choice.js';
 import { Notice } from '../components/notice.js';
+import { TimesLegend } from '../components/times-legend.js';
 import type { Guide } from '../guides/guide.js';
 
 interface AlternativeTimesProps {
@@ -26,9 +26,7 @@ export function AlternativeTimes({
       </Notice>
       {localStarts.length > 0 && (
         <fieldset>
-          <legend class="field-label">
-            Nearest open times · {getTimeZoneName(guide.timeZone)}
-          </legend>
+          <TimesLegend label="Nearest open times" timeZone={guide.timeZone} />
           <div class="choices alternative-times">
             {localStarts.map((localStart) => (
               <Choice name="localStart" value={localStart}>

@@ -7,7 +7,7 @@ import { getDatePart } from '../trips/local-dates.js';
 import { CALENDAR_ANCHOR } from '../trips/month-calendar.js';
 import { buildTripAddress } from '../trips/public-trip.js';
 import type { GuideTrip } from '../trips/public-trips.service.js';
-import { describeConfirmation } from '../trips/trip-details.js';
+import { describeConfirmation } from '../guides/describe-confirmation.js';
 import { AlternativeTimes } from './alternative-times.js';
 import { PartySizeField } from './party-size-field.js';
 import { TripSummary } from './trip-summary.js';
@@ -68,7 +68,10 @@ function GuestFields({ guide, trip, form }: GuideTrip & { form: FormState }): VN
           <strong>Cancellation policy.</strong> {guide.cancellationPolicy}
         </p>
       )}
-      <button class="button">{guide.instantBook ? 'Book now' : 'Send request'}</button>
+      {/* The error summary links an `idempotencyKey` error here: its remedy is to submit again. */}
+      <button id="idempotencyKey" class="button">
+        {guide.instantBook ? 'Book now' : 'Send request'}
+      </button>
       <p class="caption booking-footnote">
         {describeConfirmation(guide)} You pay nothing on this page.
       </p>
@@ -91,7 +94,10 @@ export function BookingFormPage({
     <GuideLayout guide={guide} section="Trips" title={title}>
       <div class="container section stack booking-page">
         <h1>{title}</h1>
-        <ErrorSummary title="Your booking is not sent yet" errors={form.errors} />
+        <ErrorSummary
+          title={guide.instantBook ? 'You’re not booked yet' : 'Your request isn’t sent yet'}
+          errors={form.errors}
+        />
         <div class="booking-layout">
           <TripSummary
             guide={guide}

@@ -27,13 +27,13 @@ export function TripSummary({ guide, trip, localStart, calendarPath }: TripSumma
           <p>
             <Icon icon={calendarOutline} />
             {formatFullDate(localStart)}
+            <a class="text-link" href={calendarPath} aria-label="Change date or time">
+              Change
+            </a>
           </p>
           <p>
             <Icon icon={timeOutline} />
             {formatTime(localStart)} {getTimeZoneName(guide.timeZone)}
-            <a class="text-link" href={calendarPath} aria-label="Change date or time">
-              Change
-            </a>
           </p>
         </div>
       )}

@@ -1,25 +1,13 @@
 import type { VNode } from 'preact';
-import { getPhotoPath } from '../../photos/photo-sizes.js';
-import type { StoredImage } from '../../photos/stored-image.js';
-import type { CoverScene } from '../../trips/dto/trip.dto.js';
-import { getScenePath, getScenePreviewPath } from '../assets/static-assets.js';
-import { ResponsivePhoto } from '../gallery/responsive-photo.js';
-
-/** A photo, and the illustration that replaces a missing one. */
-export interface CoverSource {
-  image: StoredImage | null | undefined;
-  scene: CoverScene;
-}
+import type { CoverSource } from '../assets/cover-source.js';
+import { getScenePath } from '../assets/static-assets.js';
+import { ResponsivePhoto } from './responsive-photo.js';
 
 const SIZES_BY_VARIANT = {
   card: '(min-width: 720px) 400px, 100vw',
   trip: '(min-width: 900px) 720px, 100vw',
   hero: '100vw',
 };
-
-export function getCoverPreviewPath({ image, scene }: CoverSource): string {
-  return image ? getPhotoPath(image.storagePath, 'medium') : getScenePreviewPath(scene);
-}
 
 export function Cover({
   image,

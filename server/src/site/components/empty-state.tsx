@@ -2,7 +2,7 @@ import type { ComponentChildren, VNode } from 'preact';
 import type { CoverScene } from '../../trips/dto/trip.dto.js';
 import { getScenePath } from '../assets/static-assets.js';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   scene: CoverScene;
   title: string;
   message: string;

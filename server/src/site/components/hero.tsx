@@ -1,5 +1,6 @@
 import type { ComponentChildren, VNode } from 'preact';
-import { Cover, type CoverSource } from './cover.js';
+import type { CoverSource } from '../assets/cover-source.js';
+import { Cover } from './cover.js';
 
 /** The top of a landing page: white text on a darkened picture. */
 export function Hero({ children, ...cover }: CoverSource & { children: ComponentChildren }): VNode {

@@ -51,13 +51,15 @@ function GuideResults({ search, guides: { items, nextCursor } }: GuideResultsPro
         ))}
       </div>
       {nextCursor && (
-        <a
-          class="button button-secondary more-link"
-          rel="next"
-          href={`/?${new URLSearchParams({ q: search, after: nextCursor })}#guides`}
-        >
-          More guides
-        </a>
+        <div class="cluster pager">
+          <a
+            class="button button-secondary"
+            rel="next"
+            href={`/?${new URLSearchParams({ q: search, after: nextCursor })}#guides`}
+          >
+            More guides
+          </a>
+        </div>
       )}
     </>
   );

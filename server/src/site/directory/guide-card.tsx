@@ -1,9 +1,8 @@
-import { flash } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { formatMoney } from '../../common/format/format-money.js';
 import { Cover } from '../components/cover.js';
 import { HomeWaters } from '../components/home-waters.js';
-import { Pill } from '../components/pill.js';
+import { InstantBookPill } from '../components/instant-book-pill.js';
 import { RatingLine } from '../reviews/stars.js';
 import type { GuideListing } from './directory.repository.js';
 
@@ -24,11 +23,7 @@ export function GuideCard({ guide }: { guide: GuideListing }): VNode {
             <span class="caption">From</span>{' '}
             <span class="figure">{formatMoney(guide.lowestPrice, guide)}</span>
           </p>
-          {guide.instantBook && (
-            <Pill tone="success" icon={flash}>
-              Instant Book
-            </Pill>
-          )}
+          {guide.instantBook && <InstantBookPill />}
         </div>
       </div>
     </article>

@@ -1,45 +1,30 @@
 import type { VNode } from 'preact';
 import type { StoredImage } from '../../photos/stored-image.js';
-import { EmptyState } from '../components/empty-state.js';
+import { buildCoverUrl } from '../assets/cover-source.js';
+import { EmptySection } from '../components/empty-section.js';
+import { PhotoGrid } from '../components/photo-grid.js';
 import type { Guide } from '../guides/guide.js';
-import { GuideLayout } from '../layout/guide-layout.js';
-import { PhotoGrid } from './photo-grid.js';
+import { SectionLayout } from '../layout/section-layout.js';
 
-interface GalleryPageProps {
-  guide: Guide;
-  images: StoredImage[];
-  /** The image of the page's link preview. */
-  imageUrl: string | undefined;
-}
-
-export function GalleryPage({ guide, images, imageUrl }: GalleryPageProps): VNode {
-  const description = `Days on the water with ${guide.name}`;
+export function GalleryPage({ guide, images }: { guide: Guide; images: StoredImage[] }): VNode {
   return (
-    <GuideLayout
+    <SectionLayout
       guide={guide}
-      title="Gallery"
       section="Gallery"
-      metadata={{ url: `${guide.url}/gallery`, description, imageUrl }}
+      title="Gallery"
+      description={`Days on the water with ${guide.name}`}
+      imageUrl={buildCoverUrl({ image: images[0], scene: 'sunrise' }, guide.url)}
     >
-      <div class="container section stack">
-        <div class="stack tight">
-          <h1>Gallery</h1>
-          <p class="muted">{description}</p>
-        </div>
-        {images.length > 0 ? (
-          <PhotoGrid images={images} subject={guide.name} />
-        ) : (
-          <EmptyState
-            scene="redfish"
-            title="No photos yet"
-            message="Come fishing, and yours could be the first."
-          >
-            <a class="button" href={`${guide.path}#trips`}>
-              See our trips
-            </a>
-          </EmptyState>
-        )}
-      </div>
-    </GuideLayout>
+      {images.length > 0 ? (
+        <PhotoGrid images={images} subject={guide.name} />
+      ) : (
+        <EmptySection
+          guide={guide}
+          scene="redfish"
+          title="No photos yet"
+          message="Come fishing, and yours could be the first."
+        />
+      )}
+    </SectionLayout>
   );
 }

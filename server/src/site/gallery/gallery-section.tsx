@@ -2,7 +2,7 @@ import type { VNode } from 'preact';
 import type { StoredImage } from '../../photos/stored-image.js';
 import { Section } from '../components/section.js';
 import type { Guide } from '../guides/guide.js';
-import { PhotoGrid } from './photo-grid.js';
+import { PhotoGrid } from '../components/photo-grid.js';
 
 /** One large tile and four small ones fill the grid at both of its column counts. */
 export const GALLERY_SECTION_SIZE = 5;

@@ -1,6 +1,4 @@
 import { Get, Param } from '@nestjs/common';
-import { PublicUrls } from '../../common/config/public-urls.js';
-import { getPhotoPath } from '../../photos/photo-sizes.js';
 import { WebsiteService } from '../../website/website.service.js';
 import { GuidesService } from '../guides/guides.service.js';
 import { PageController } from '../http/page.decorators.js';
@@ -11,16 +9,13 @@ import { GalleryPage } from './gallery-page.js';
 export class GalleryController {
   constructor(
     private readonly guidesService: GuidesService,
-    private readonly publicUrls: PublicUrls,
     private readonly websiteService: WebsiteService,
   ) {}
 
   @Get()
-  async showGallery(@Param('slug') slug: string): Promise<string> {
+  async getGalleryPage(@Param('slug') slug: string): Promise<string> {
     const guide = await this.guidesService.getGuideBySlug(slug);
     const images = await this.websiteService.listGalleryImages(guide.id);
-    const imageUrl =
-      images[0] && this.publicUrls.buildUrl(getPhotoPath(images[0].storagePath, 'medium'));
-    return renderPage(<GalleryPage guide={guide} images={images} imageUrl={imageUrl} />);
+    return renderPage(<GalleryPage guide={guide} images={images} />);
   }
 }

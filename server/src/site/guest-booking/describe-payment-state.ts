@@ -1,11 +1,13 @@
+import { isActiveBooking } from '../../bookings/booking-record.js';
 import {
+  describeLink,
   findOpenLink,
-  type GuestBooking,
   hasExpiredLink,
   isUnansweredRequest,
 } from '../../bookings/guest-view/guest-booking.js';
 import { formatMoney } from '../../common/format/format-money.js';
 import type { Tone } from '../components/tone.js';
+import { isPaymentProcessing, type PaymentProps } from './checkout-state.js';
 
 interface PaymentState {
   label: string;
@@ -14,12 +16,15 @@ interface PaymentState {
   message?: string;
 }
 
-export function describePaymentState(booking: GuestBooking): PaymentState {
+export function describePaymentState({ booking, checkout }: PaymentProps): PaymentState {
   const { business, status, totalPrice, depositDue, amountPaid } = booking;
   const refundMessage = `Contact ${business.name} about a refund.`;
   if (status === 'cancelled') {
     const message = amountPaid > 0 ? refundMessage : 'No payment is needed for this booking.';
     return { label: 'Canceled', tone: 'neutral', figure: 'Nothing due', message };
+  }
+  if (totalPrice === 0 && amountPaid === 0) {
+    return { label: 'Free', tone: 'success', figure: 'Nothing due' };
   }
   if (amountPaid >= totalPrice) {
     const message = amountPaid > totalPrice ? refundMessage : undefined;
@@ -27,8 +32,10 @@ export function describePaymentState(booking: GuestBooking): PaymentState {
   }
   const link = findOpenLink(booking);
   if (link) {
-    const figure = `${formatMoney(link.amount, business)} ${link.purpose}`;
-    return { label: 'Due now', tone: 'warning', figure };
+    const figure = describeLink(booking, link);
+    return isPaymentProcessing({ booking, checkout })
+      ? { label: 'Processing', tone: 'info', figure }
+      : { label: 'Due now', tone: 'warning', figure };
   }
   const figure = `${formatMoney(totalPrice - amountPaid, business)} due`;
   if (hasExpiredLink(booking)) {
@@ -39,7 +46,9 @@ export function describePaymentState(booking: GuestBooking): PaymentState {
     const message = `There’s nothing to pay until ${business.name} answers.`;
     return { label: 'Not due yet', tone: 'neutral', figure: 'Nothing due now', message };
   }
-  const message = `${business.name} will collect it in person or send you a link.`;
+  const message = isActiveBooking(booking)
+    ? `${business.name} will collect it in person or send you a link.`
+    : `Already paid? It shows here once ${business.name} marks it received.`;
   return amountPaid > 0 && amountPaid >= depositDue
     ? { label: 'Deposit paid', tone: 'success', figure, message }
     : { label: 'Due', tone: 'neutral', figure, message };

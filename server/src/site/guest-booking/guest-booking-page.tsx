@@ -1,23 +1,18 @@
 import type { VNode } from 'preact';
-import {
-  findOpenLink,
-  type GuestBooking,
-  hasExpiredLink,
-} from '../../bookings/guest-view/guest-booking.js';
+import { findOpenLink, hasExpiredLink } from '../../bookings/guest-view/guest-booking.js';
 import type { ReviewDto } from '../../reviews/dto/review.dto.js';
 import type { Guide } from '../guides/guide.js';
 import { GuideLayout } from '../layout/guide-layout.js';
 import { ReviewSection } from '../reviews/review-section.js';
+import type { PaymentProps } from './checkout-state.js';
+import { ContactCard } from './contact-card.js';
+import { GoodToKnowCard } from './good-to-know-card.js';
 import { PaymentCard } from './payment-card.js';
-import type { CheckoutState } from './payment-options.js';
-import { PreparationCard } from './preparation-card.js';
 import { StatusHeader } from './status-header.js';
 import { TripSummaryCard } from './trip-summary-card.js';
 
-interface GuestBookingPageProps {
+interface GuestBookingPageProps extends PaymentProps {
   guide: Guide;
-  booking: GuestBooking;
-  checkout: CheckoutState;
   review: ReviewDto | undefined;
 }
 
@@ -35,11 +30,12 @@ export function GuestBookingPage({
   return (
     <GuideLayout guide={guide} title="Your booking">
       <div class="container section stack guest-booking">
-        <StatusHeader booking={booking} />
+        <StatusHeader booking={booking} checkout={checkout} />
         <ReviewSection booking={booking} review={review} />
         <div class="stack guest-booking-columns">
           {cards}
-          <PreparationCard booking={booking} />
+          <GoodToKnowCard booking={booking} />
+          <ContactCard booking={booking} guide={guide} />
         </div>
       </div>
     </GuideLayout>

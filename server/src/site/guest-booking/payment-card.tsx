@@ -1,11 +1,12 @@
 import type { VNode } from 'preact';
 import { listAmountRows } from '../../bookings/guest-view/list-amount-rows.js';
 import { Pill } from '../components/pill.js';
+import type { PaymentProps } from './checkout-state.js';
 import { describePaymentState } from './describe-payment-state.js';
-import { PaymentOptions, type PaymentProps } from './payment-options.js';
+import { PaymentOptions } from './payment-options.js';
 
 export function PaymentCard({ booking, checkout }: PaymentProps): VNode {
-  const state = describePaymentState(booking);
+  const state = describePaymentState({ booking, checkout });
   return (
     <section class="card card-body stack guest-booking-payment">
       <div class="stack tight">

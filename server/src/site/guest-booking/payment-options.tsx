@@ -8,28 +8,20 @@ import {
 import type { VNode } from 'preact';
 import {
   findOpenLink,
-  type GuestBooking,
   type GuestBookingBusiness,
 } from '../../bookings/guest-view/guest-booking.js';
 import { formatMoney } from '../../common/format/format-money.js';
 import { Icon } from '../components/icon.js';
 import { Notice } from '../components/notice.js';
+import { isPaymentProcessing, type PaymentProps } from './checkout-state.js';
 
-export interface CheckoutState {
-  /** The server has a payment provider. */
-  isOffered: boolean;
-  /** The provider has just failed to create a checkout. */
-  isUnavailable: boolean;
-  /** The link whose checkout the guest returns from. Its notification can arrive later. */
-  paidLinkId: string | undefined;
-}
-
-export interface PaymentProps {
-  booking: GuestBooking;
-  checkout: CheckoutState;
-}
-
-function OwnerInstructions({ business }: { business: GuestBookingBusiness }): VNode {
+function OwnerInstructions({
+  business,
+  amount,
+}: {
+  business: GuestBookingBusiness;
+  amount: string;
+}): VNode {
   const { name, paymentInstructions, paymentUrl } = business;
   const instructions =
     paymentInstructions ?? (!paymentUrl && `Contact ${name} to arrange payment.`);
@@ -43,7 +35,7 @@ function OwnerInstructions({ business }: { business: GuestBookingBusiness }): VN
       {paymentUrl && (
         <a class="button" href={paymentUrl} rel="noreferrer">
           <Icon icon={openOutline} />
-          Open the payment page
+          Pay {amount} online
         </a>
       )}
       <p class="caption">Your payment shows here once {name} marks it received.</p>
@@ -55,8 +47,9 @@ function OwnerInstructions({ business }: { business: GuestBookingBusiness }): VN
 export function PaymentOptions({ booking, checkout }: PaymentProps): VNode | null {
   const link = findOpenLink(booking);
   if (!link) return null;
-  if (!checkout.isOffered) return <OwnerInstructions business={booking.business} />;
-  if (checkout.paidLinkId === link.id) {
+  const amount = formatMoney(link.amount, booking.business);
+  if (!checkout.isOffered) return <OwnerInstructions business={booking.business} amount={amount} />;
+  if (isPaymentProcessing({ booking, checkout })) {
     return (
       <Notice tone="info" icon={hourglassOutline}>
         Your payment is being confirmed. <a href={`?paid=${link.id}`}>Check again</a>
@@ -76,7 +69,7 @@ export function PaymentOptions({ booking, checkout }: PaymentProps): VNode | nul
       )}
       <button class="button">
         <Icon icon={cardOutline} />
-        Pay {formatMoney(link.amount, booking.business)} by card
+        Pay {amount} by card
       </button>
     </form>
   );

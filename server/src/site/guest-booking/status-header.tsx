@@ -1,35 +1,25 @@
-import { checkmark, close, fishOutline, hourglassOutline, removeOutline } from 'ionicons/icons';
 import type { VNode } from 'preact';
-import type { BookingStatus } from '../../bookings/dto/booking.dto.js';
-import {
-  findOpenLink,
-  type GuestBooking,
-  isUnansweredRequest,
-} from '../../bookings/guest-view/guest-booking.js';
+import { REQUEST_LIFETIME_HOURS } from '../../bookings/booking-record.js';
+import { findOpenLink, isUnansweredRequest } from '../../bookings/guest-view/guest-booking.js';
 import { Icon } from '../components/icon.js';
-import type { Tone } from '../components/tone.js';
+import { isPaymentProcessing, type PaymentProps } from './checkout-state.js';
+import { STATUS_STYLES } from './status-styles.js';
 
-export const STATUS_STYLES: Record<BookingStatus, { label: string; tone: Tone; icon: string }> = {
-  pending: { label: 'Pending', tone: 'warning', icon: hourglassOutline },
-  confirmed: { label: 'Confirmed', tone: 'success', icon: checkmark },
-  completed: { label: 'Completed', tone: 'info', icon: fishOutline },
-  cancelled: { label: 'Canceled', tone: 'danger', icon: close },
-  no_show: { label: 'Missed', tone: 'neutral', icon: removeOutline },
-};
-
-function describeStatus(booking: GuestBooking): [heading: string, message: string] {
+function describeStatus({ booking, checkout }: PaymentProps): [heading: string, message: string] {
   const { guestName, business } = booking;
   if (isUnansweredRequest(booking)) {
     return [
       'Request received',
-      `Thanks, ${guestName}. This time is held until ${business.name} answers.`,
+      `Thanks, ${guestName}. ${business.name} is holding this time and will answer within ${REQUEST_LIFETIME_HOURS} hours.`,
     ];
   }
   switch (booking.status) {
     case 'pending':
       return [
-        findOpenLink(booking) ? 'Pay to confirm' : 'Your time is held',
-        `${business.name} is holding this trip for ${guestName}.`,
+        findOpenLink(booking) && !isPaymentProcessing({ booking, checkout })
+          ? 'Pay to confirm'
+          : 'Your time is held',
+        `${business.name} is holding this time for ${guestName}.`,
       ];
     case 'confirmed':
       return ['You’re booked', `See you on the water, ${guestName}.`];
@@ -42,9 +32,9 @@ function describeStatus(booking: GuestBooking): [heading: string, message: strin
   }
 }
 
-export function StatusHeader({ booking }: { booking: GuestBooking }): VNode {
+export function StatusHeader({ booking, checkout }: PaymentProps): VNode {
   const { tone, icon } = STATUS_STYLES[booking.status];
-  const [heading, message] = describeStatus(booking);
+  const [heading, message] = describeStatus({ booking, checkout });
   return (
     <div class="guest-booking-status">
       <span class={`icon-well tone-${tone}`}>

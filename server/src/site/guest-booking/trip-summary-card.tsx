@@ -1,18 +1,27 @@
 import { boatOutline, calendarOutline, peopleOutline, timeOutline } from 'ionicons/icons';
 import type { VNode } from 'preact';
-import { isActiveBooking } from '../../bookings/booking-record.js';
 import { CALENDAR_FILE_NAME } from '../../bookings/guest-view/build-calendar-file.js';
 import type { GuestBooking } from '../../bookings/guest-view/guest-booking.js';
-import { formatTimeRange } from '../../bookings/guest-view/list-trip-details.js';
 import { formatCount } from '../../common/format/format-count.js';
-import { formatFullDate } from '../../common/format/format-time.js';
+import { formatFullDate, formatTimeRange } from '../../common/format/format-time.js';
 import { getTimeZoneName } from '../../common/time/get-time-zone-name.js';
 import { Cover } from '../components/cover.js';
 import { Fact } from '../components/fact.js';
 import { Icon } from '../components/icon.js';
 import { Pill } from '../components/pill.js';
 import type { Guide } from '../guides/guide.js';
-import { STATUS_STYLES } from './status-header.js';
+import { STATUS_STYLES } from './status-styles.js';
+
+/** A pending booking offers no calendar file, because its cancellation would not update the event. */
+function findAction(
+  booking: GuestBooking,
+  guide: Guide,
+): { label: string; href: string } | undefined {
+  if (booking.status === 'pending') return undefined;
+  return booking.status === 'confirmed'
+    ? { label: 'Add to calendar', href: `/bookings/${booking.accessToken}/${CALENDAR_FILE_NAME}` }
+    : { label: 'Book another trip', href: `${guide.path}#trips` };
+}
 
 export function TripSummaryCard({
   booking,
@@ -22,9 +31,7 @@ export function TripSummaryCard({
   guide: Guide;
 }): VNode {
   const { label, tone, icon } = STATUS_STYLES[booking.status];
-  const action = isActiveBooking(booking)
-    ? { label: 'Add to calendar', href: `/bookings/${booking.accessToken}/${CALENDAR_FILE_NAME}` }
-    : { label: 'Book another trip', href: `${guide.path}#trips` };
+  const action = findAction(booking, guide);
   return (
     <section class="card">
       <Cover image={booking.coverImage} scene={booking.coverScene} variant="card" />
@@ -49,10 +56,12 @@ export function TripSummaryCard({
             {booking.guideName}
           </Fact>
         </div>
-        <a class="button button-secondary" href={action.href}>
-          <Icon icon={calendarOutline} />
-          {action.label}
-        </a>
+        {action && (
+          <a class="button button-secondary" href={action.href}>
+            <Icon icon={calendarOutline} />
+            {action.label}
+          </a>
+        )}
       </div>
     </section>
   );

@@ -1,10 +1,10 @@
 import { fishOutline, flashOutline, locationOutline } from 'ionicons/icons';
 import type { VNode } from 'preact';
-import { ContactButtons } from '../components/contact-buttons.js';
+import { ContactLinks } from '../components/contact-links.js';
 import { Fact } from '../components/fact.js';
 import { Section } from '../components/section.js';
 import type { Guide } from '../guides/guide.js';
-import { describeConfirmation } from '../trips/trip-details.js';
+import { describeConfirmation } from '../guides/describe-confirmation.js';
 import { buildDefaultAbout } from './default-texts.js';
 import type { HomeContent } from './guide-home.repository.js';
 
@@ -15,7 +15,7 @@ export function AboutSection({ guide, content }: { guide: Guide; content: HomeCo
       <div class="about-layout">
         <div class="stack">
           <p class="about-text multiline">{content.about ?? buildDefaultAbout(guide)}</p>
-          <ContactButtons guide={guide} />
+          <ContactLinks guide={guide} />
         </div>
         <div class="card card-body stack">
           {guide.homeWaters && (

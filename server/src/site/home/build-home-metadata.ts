@@ -1,4 +1,4 @@
-import { getCoverPreviewPath } from '../components/cover.js';
+import { buildCoverUrl } from '../assets/cover-source.js';
 import type { Guide } from '../guides/guide.js';
 import type { PageMetadata } from '../layout/document.js';
 import { buildDefaultAbout } from './default-texts.js';
@@ -8,8 +8,7 @@ export function buildHomeMetadata(guide: Guide, content: HomeContent): PageMetad
   const { url } = guide;
   const { averageRating, reviewCount } = content;
   const description = content.about ?? buildDefaultAbout(guide);
-  const imageUrl = new URL(getCoverPreviewPath({ image: content.heroImage, scene: 'sunrise' }), url)
-    .href;
+  const imageUrl = buildCoverUrl({ image: content.heroImage, scene: 'sunrise' }, url);
   // JSON omits the undefined properties.
   const structuredData = {
     '@type': 'LocalBusiness',

@@ -9,7 +9,7 @@ export class GuideHomeController {
   constructor(private readonly guideHomeService: GuideHomeService) {}
 
   @Get()
-  async getGuideHome(@Param('slug') slug: string): Promise<string> {
+  async getHomePage(@Param('slug') slug: string): Promise<string> {
     return renderPage(<GuideHomePage {...await this.guideHomeService.getGuideHome(slug)} />);
   }
 }

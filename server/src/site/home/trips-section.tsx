@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import type { NextOpenDateDto } from '../../availability/dto/slot.dto.js';
 import { formatMoney } from '../../common/format/format-money.js';
 import { formatDate } from '../../common/format/format-time.js';
-import { ContactButtons } from '../components/contact-buttons.js';
+import { ContactButtons } from '../components/contact-links.js';
 import { Cover } from '../components/cover.js';
 import { EmptyState } from '../components/empty-state.js';
 import { Pill } from '../components/pill.js';
@@ -12,10 +12,10 @@ import type { Guide } from '../guides/guide.js';
 import {
   buildTripAddress,
   calculateAdvertisedPrice,
-  formatTripFacts,
   type PublicTrip,
 } from '../trips/public-trip.js';
 import type { GuideTrip } from '../trips/public-trips.service.js';
+import { TripFacts } from '../trips/trip-facts.js';
 
 interface TripsSectionProps {
   guide: Guide;
@@ -38,7 +38,7 @@ function TripCard({
             {trip.title}
           </a>
         </h3>
-        <p class="caption">{formatTripFacts(trip)}</p>
+        <TripFacts trip={trip} />
         {nextOpenDate ? (
           <Pill tone="success" icon={guide.instantBook ? flash : calendarOutline}>
             Next open {formatDate(nextOpenDate)}

@@ -17,7 +17,7 @@ const TEXTS_BY_STATUS: Partial<Record<number, ErrorText>> = {
 };
 
 const CLIENT_ERROR_TEXT: ErrorText = {
-  title: 'We could not read that request',
+  title: 'We couldn’t read that request',
   message: 'Check that the link is complete, or go back and try again.',
 };
 
@@ -26,7 +26,9 @@ const SERVER_ERROR_TEXT: ErrorText = {
   message: 'The problem is on our side. Reload the page in a moment.',
 };
 
-export function renderErrorPage(statusCode: number): string {
+/** Under a guide's website, such as at a deactivated trip, the page leads back to that website. */
+export function renderErrorPage(statusCode: number, requestPath: string = ''): string {
+  const websitePath = /^\/guides\/[\w-]+(?=\/.)/.exec(requestPath)?.[0];
   const { title, message } =
     TEXTS_BY_STATUS[statusCode] ?? (statusCode < 500 ? CLIENT_ERROR_TEXT : SERVER_ERROR_TEXT);
   return renderPage(
@@ -35,8 +37,11 @@ export function renderErrorPage(statusCode: number): string {
         <img src={getScenePath('dusk')} alt="" width={360} height={240} />
         <h1>{title}</h1>
         <p class="muted">{message}</p>
-        <a class="button" href="/">
-          Browse guides
+        <a
+          class={statusCode === 404 ? 'button' : 'button button-secondary'}
+          href={websitePath ?? '/'}
+        >
+          {websitePath ? 'See this guide’s trips' : 'Browse guides'}
         </a>
       </div>
     </PlatformLayout>,

@@ -3,7 +3,7 @@ import type { VNode } from 'preact';
 import { Icon } from '../components/icon.js';
 import type { Guide } from '../guides/guide.js';
 
-type GuideSection = 'Trips' | 'Reports' | 'Gallery' | 'Reviews';
+export type GuideSection = 'Trips' | 'Reports' | 'Gallery' | 'Reviews';
 
 export interface GuideHeaderProps {
   guide: Guide;
@@ -26,6 +26,8 @@ function listLinks(guide: Guide): { label: GuideSection; href: string }[] {
 
 export function GuideHeader({ guide, section, hasHero }: GuideHeaderProps): VNode {
   const isBooking = section === 'Trips';
+  // A guest who is booking, or who has booked, is not asked to book.
+  const hasBookButton = hasHero || (section !== undefined && !isBooking);
   return (
     <header class={hasHero ? 'site-header site-header-overlay' : 'site-header'}>
       <div class="container site-header-row">
@@ -40,7 +42,7 @@ export function GuideHeader({ guide, section, hasHero }: GuideHeaderProps): VNod
             </a>
           ))}
         </nav>
-        {!isBooking && (
+        {hasBookButton && (
           <a class="button button-small" href={`${guide.path}#trips`}>
             Book a trip
           </a>

@@ -1,5 +1,5 @@
 import type { ComponentChildren, VNode } from 'preact';
-import { ContactButtons } from '../components/contact-buttons.js';
+import { ContactLinks } from '../components/contact-links.js';
 import type { Guide } from '../guides/guide.js';
 import { Document, type PageMetadata } from './document.js';
 import { GuideHeader, type GuideHeaderProps } from './guide-header.js';
@@ -15,12 +15,12 @@ interface GuideLayoutProps extends GuideHeaderProps {
 function GuideFooter({ guide }: { guide: Guide }): VNode {
   return (
     <footer class="site-footer">
-      <div id="contact" class="container site-footer-row">
+      <div class="container site-footer-row">
         <div>
           <p class="card-title">{guide.name}</p>
           <p class="muted">{guide.homeWaters}</p>
         </div>
-        <ContactButtons guide={guide} />
+        <ContactLinks guide={guide} />
       </div>
       <div class="container site-footer-credit">
         <span class="caption">Bookings by</span>

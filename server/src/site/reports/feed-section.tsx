@@ -2,9 +2,9 @@ import type { VNode } from 'preact';
 import type { Page } from '../../common/database/pagination.js';
 import type { PublicReportSummary } from '../../reports/public-reports.repository.js';
 import { EmptyState } from '../components/empty-state.js';
+import { Pager } from '../components/pager.js';
 import { Section } from '../components/section.js';
 import { ReportGrid } from './report-grid.js';
-import { ReportPager } from './report-pager.js';
 
 export interface ReportListProps {
   page: Page<PublicReportSummary>;
@@ -21,10 +21,10 @@ export function FeedSection({ page, cursor }: ReportListProps): VNode {
         <EmptyState
           scene="redfish"
           title="No reports yet"
-          message="Guides post what is biting here, straight from the dock."
+          message="Guides post what’s biting here, straight from the dock."
         />
       )}
-      <ReportPager path="/" cursor={cursor} nextCursor={page.nextCursor} />
+      <Pager name="reports" path="/" cursor={cursor} nextCursor={page.nextCursor} />
     </Section>
   );
 }

@@ -1,5 +1,5 @@
 import type { VNode } from 'preact';
-import { formatLocal } from '../../common/format/format-time.js';
+import { formatShortDate } from '../../common/format/format-time.js';
 import type { PublicReportSummary } from '../../reports/public-reports.repository.js';
 import { Cover } from '../components/cover.js';
 import { getReportCover } from './get-report-cover.js';
@@ -26,7 +26,7 @@ export function ReportGrid({
           <Cover {...getReportCover(report)} variant="card" />
           <div class="card-body stack tight">
             <time class="caption" dateTime={report.date}>
-              {formatLocal(report.date, 'MMMM d, yyyy')}
+              {formatShortDate(report.date)}
             </time>
             <Heading class="card-title">
               <a class="card-link" href={report.path}>

@@ -1,18 +1,18 @@
 import { calendarOutline, fishOutline, locationOutline, waterOutline } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { formatFullDate } from '../../common/format/format-time.js';
-import { getPhotoPath } from '../../photos/photo-sizes.js';
 import type { PublicReport } from '../../reports/public-reports.repository.js';
-import { getCoverPreviewPath } from '../components/cover.js';
+import { buildCoverUrl } from '../assets/cover-source.js';
 import { Fact } from '../components/fact.js';
 import { Icon } from '../components/icon.js';
-import { ResponsivePhoto } from '../gallery/responsive-photo.js';
+import { PhotoGrid } from '../components/photo-grid.js';
+import { ResponsivePhoto } from '../components/responsive-photo.js';
 import type { Guide } from '../guides/guide.js';
 import type { PageMetadata } from '../layout/document.js';
 import { GuideLayout } from '../layout/guide-layout.js';
 import { getReportCover } from './get-report-cover.js';
 
-const PHOTO_SIZES = '(min-width: 780px) 720px, 100vw';
+const COVER_SIZES = '(min-width: 780px) 720px, 100vw';
 
 interface ReportPageProps {
   guide: Guide;
@@ -20,7 +20,7 @@ interface ReportPageProps {
 }
 
 function buildMetadata({ guide, report }: ReportPageProps): PageMetadata {
-  const imageUrl = new URL(getCoverPreviewPath(getReportCover(report)), guide.url).href;
+  const imageUrl = buildCoverUrl(getReportCover(report), guide.url);
   return {
     url: new URL(report.path, guide.url).href,
     description: report.excerpt,
@@ -81,23 +81,13 @@ export function ReportPage({ guide, report }: ReportPageProps): VNode {
           </time>
           <h1>{report.title}</h1>
         </header>
-        {cover && <ResponsivePhoto isEager image={cover} alt="" sizes={PHOTO_SIZES} />}
+        {cover && (
+          <ResponsivePhoto class="report-cover" isEager image={cover} alt="" sizes={COVER_SIZES} />
+        )}
         <ReportFacts report={report} />
         {/* `sanitizeBody` produced bodyHtml before it was stored. */}
         <div class="report-body" dangerouslySetInnerHTML={{ __html: report.bodyHtml }} />
-        {otherPhotos.length > 0 && (
-          <div class="report-photos">
-            {otherPhotos.map((image, index) => (
-              <a href={getPhotoPath(image.storagePath, 'large')}>
-                <ResponsivePhoto
-                  image={image}
-                  alt={`Photo ${index + 2} of ${report.photos.length}`}
-                  sizes={PHOTO_SIZES}
-                />
-              </a>
-            ))}
-          </div>
-        )}
+        {otherPhotos.length > 0 && <PhotoGrid images={otherPhotos} subject={report.title} />}
         <BookingInvitation guide={guide} />
       </article>
     </GuideLayout>

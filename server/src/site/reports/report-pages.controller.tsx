@@ -3,12 +3,12 @@ import type { Request } from 'express';
 import { NotFoundError } from '../../common/errors/api-error.js';
 import { PublicReportsService } from '../../reports/public-reports.service.js';
 import { ReportViewCounter } from '../../reports/report-view-counter.js';
+import { PAGE_SIZE } from '../components/pager.js';
 import { GuidesService } from '../guides/guides.service.js';
 import { PageController, QueryFields, type TextFields } from '../http/page.decorators.js';
 import { renderPage } from '../http/render-page.js';
 import { isReaderRequest } from './is-reader-request.js';
 import { ReportPage } from './report-page.js';
-import { REPORTS_PER_PAGE } from './report-pager.js';
 import { ReportsPage } from './reports-page.js';
 
 @PageController('guides/:slug/reports')
@@ -20,20 +20,20 @@ export class ReportPagesController {
   ) {}
 
   @Get()
-  async renderReportsPage(
+  async getReportsPage(
     @Param('slug') slug: string,
     @QueryFields() { cursor }: TextFields,
   ): Promise<string> {
     const guide = await this.guidesService.getGuideBySlug(slug);
     const page = await this.publicReportsService.listWebsiteReports(guide.id, {
       cursor,
-      limit: REPORTS_PER_PAGE,
+      limit: PAGE_SIZE,
     });
     return renderPage(<ReportsPage guide={guide} page={page} cursor={cursor} />);
   }
 
   @Get(':id')
-  async renderReportPage(
+  async getReportPage(
     @Param('slug') slug: string,
     @Param('id') id: string,
     @Req() request: Request,

@@ -14,7 +14,7 @@ export function LatestReviewsSection({
   return (
     <Section
       id="reviews"
-      title="What guests say"
+      title="Latest reviews"
       link={{ href: `${guide.path}/reviews`, label: 'All reviews' }}
     >
       <div class="card-grid">

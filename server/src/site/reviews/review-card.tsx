@@ -1,5 +1,5 @@
 import type { VNode } from 'preact';
-import { formatLocal } from '../../common/format/format-time.js';
+import { formatShortDate } from '../../common/format/format-time.js';
 import type { ReviewDto } from '../../reviews/dto/review.dto.js';
 import { Stars } from './stars.js';
 
@@ -9,8 +9,8 @@ export type PublicReview = Pick<
 >;
 
 function getInitials(name: string): string {
-  const initials = name.split(' ').map(([initial]) => initial);
-  return initials.slice(0, 2).join('').toUpperCase();
+  const [firstInitial, ...otherInitials] = name.split(' ').map(([initial]) => initial);
+  return [firstInitial, otherInitials.at(-1)].join('').toUpperCase();
 }
 
 export function ReviewCard({
@@ -20,7 +20,6 @@ export function ReviewCard({
   review: PublicReview;
   guideName: string;
 }): VNode {
-  const details = [review.tripTitle, formatLocal(review.localDate, 'MMM yyyy')];
   return (
     <article class="card card-body review">
       <div class="review-author">
@@ -29,10 +28,15 @@ export function ReviewCard({
         </span>
         <div>
           <strong>{review.authorName}</strong>
-          <p class="caption">{details.filter(Boolean).join(' · ')}</p>
+          {review.tripTitle && <p class="caption">{review.tripTitle}</p>}
         </div>
       </div>
-      <Stars rating={review.rating} />
+      <div class="cluster spread">
+        <Stars rating={review.rating} />
+        <time class="caption" dateTime={review.localDate}>
+          {formatShortDate(review.localDate)}
+        </time>
+      </div>
       {review.text && <p class="multiline">{review.text}</p>}
       {review.reply && (
         <div class="review-reply">

@@ -20,6 +20,9 @@ export function ReviewFormPage({ guide, booking, form }: ReviewFormPageProps): V
         <div class="card card-body">
           <ReviewForm booking={booking} form={form} />
         </div>
+        <a class="text-link" href={booking.url}>
+          Back to your booking
+        </a>
       </div>
     </GuideLayout>
   );

@@ -11,7 +11,7 @@ const RATINGS = [1, 2, 3, 4, 5];
 export const REVIEW_ERROR_MESSAGES = {
   rating: 'Choose from one to five stars.',
   text: `Use at most ${formatCount(MAX_REVIEW_LENGTH, 'character')} in your review.`,
-  authorName: 'Enter a name of at most 100 characters.',
+  authorName: 'Enter a name to show, in up to 100 characters.',
 };
 
 function RatingField({ form }: { form: FormState }): VNode {
@@ -40,7 +40,7 @@ function RatingField({ form }: { form: FormState }): VNode {
 export function ReviewForm({ booking, form }: { booking: GuestBooking; form: FormState }): VNode {
   return (
     <form class="stack" method="post" action={`/bookings/${booking.accessToken}/review`}>
-      <ErrorSummary title="Your review is not posted yet" errors={form.errors} />
+      <ErrorSummary title="Your review isn’t posted yet" errors={form.errors} />
       <RatingField form={form} />
       <TextField
         form={form}

@@ -5,6 +5,7 @@ import { createGuestActor } from '../../common/access/create-guest-actor.js';
 import { REVIEW_ANCHOR } from '../../reviews/build-review-invitation.js';
 import { CreateReviewDto } from '../../reviews/dto/review.dto.js';
 import { ReviewsService } from '../../reviews/reviews.service.js';
+import { PAGE_SIZE } from '../components/pager.js';
 import { GuidesService } from '../guides/guides.service.js';
 import {
   FormFields,
@@ -18,8 +19,6 @@ import { hasErrors, validateForm } from '../http/validate-form.js';
 import { ReviewFormPage } from './review-form-page.js';
 import { REVIEW_ERROR_MESSAGES } from './review-form.js';
 import { ReviewsPage } from './reviews-page.js';
-
-const PAGE_SIZE = 12;
 
 @PageController()
 export class ReviewPagesController {
@@ -36,11 +35,11 @@ export class ReviewPagesController {
   ): Promise<string> {
     const guide = await this.guidesService.getGuideBySlug(slug);
     const actor = createGuestActor(guide.id, guide.timeZone);
-    const [summary, reviews] = await Promise.all([
+    const [summary, page] = await Promise.all([
       this.reviewsService.getSummary(actor),
       this.reviewsService.listReviews(actor, { cursor, limit: PAGE_SIZE }),
     ]);
-    return renderPage(<ReviewsPage guide={guide} summary={summary} reviews={reviews} />);
+    return renderPage(<ReviewsPage guide={guide} summary={summary} page={page} cursor={cursor} />);
   }
 
   @Post('bookings/:token/review')

@@ -2,21 +2,25 @@ import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { Database } from '../../common/database/database.js';
 import { matchListedReports, REPORT_PATH } from '../../reports/report-sql.js';
-import { SECTION_COLUMNS } from '../guides/guides.repository.js';
+import { matchSlug, SECTION_COLUMNS } from '../guides/guides.repository.js';
 
-/** The limit of the sitemap protocol. */
-const MAX_URL_COUNT = 50_000;
+/** The sitemap protocol's limit, for a sitemap and for an index. */
+const MAX_ENTRY_COUNT = 50_000;
 
 @Injectable()
 export class SitemapRepository {
   constructor(private readonly database: Database) {}
 
-  /** Lists the public pages that have content. Past the limit, the oldest reports are omitted. */
-  async listPaths(): Promise<string[]> {
+  async listSlugs(): Promise<string[]> {
+    const rows = await this.database.queryRows<{ slug: string }>(sql`
+      SELECT slug FROM businesses ORDER BY slug LIMIT ${MAX_ENTRY_COUNT}`);
+    return rows.map((row) => row.slug);
+  }
+
+  /** Lists a guide's pages that have content. The list is empty for an unknown `slug`. */
+  async listGuidePaths(slug: string): Promise<string[]> {
     const rows = await this.database.queryRows<{ path: string }>(sql`
-      SELECT '/' AS path, NULL::timestamptz AS published_at
-      UNION ALL
-      SELECT '/guides/' || business.slug || subpath, NULL
+      SELECT '/guides/' || business.slug || subpath AS path, NULL::timestamptz AS published_at
       FROM businesses business
       CROSS JOIN LATERAL (SELECT ${SECTION_COLUMNS}) sections
       CROSS JOIN LATERAL (
@@ -26,12 +30,13 @@ export class SitemapRepository {
         UNION ALL SELECT '/reviews' WHERE sections."hasReviews"
         UNION ALL SELECT '/trips/' || id FROM trips WHERE business_id = business.id AND active
       ) page
+      WHERE ${matchSlug(slug)}
       UNION ALL
       SELECT ${REPORT_PATH}, report.published_at
       FROM reports report JOIN businesses business ON business.id = report.business_id
-      WHERE ${matchListedReports('feed')} OR ${matchListedReports('website')}
+      WHERE ${matchSlug(slug)} AND (${matchListedReports('feed')} OR ${matchListedReports('website')})
       ORDER BY published_at DESC NULLS FIRST, path
-      LIMIT ${MAX_URL_COUNT}`);
+      LIMIT ${MAX_ENTRY_COUNT}`);
     return rows.map((row) => row.path);
   }
 }

@@ -1,14 +1,8 @@
-import { utc } from '@date-fns/utc';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { parseISO } from 'date-fns/parseISO';
 import type { DateRangeQueryDto } from '../../common/dto/date-range-query.dto.js';
-
-/** Local values are parsed as UTC, so that the host's zone cannot shift them. */
-function parseLocal(value: string): Date {
-  return parseISO(value, { in: utc });
-}
+import { parseLocal } from '../../common/format/format-time.js';
 
 export function getDatePart(value: string): string {
   return value.slice(0, 10);

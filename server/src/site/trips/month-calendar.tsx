@@ -1,6 +1,6 @@
 import { chevronBack, chevronForward } from 'ionicons/icons';
 import type { VNode } from 'preact';
-import { formatLocal } from '../../common/format/format-time.js';
+import { formatMonthName } from '../../common/format/format-time.js';
 import { Icon } from '../components/icon.js';
 import type { Guide } from '../guides/guide.js';
 import { getMonthPart, listMonthCells, shiftMonth } from './local-dates.js';
@@ -40,7 +40,7 @@ export function MonthCalendar({
   openDates,
   selectedDate,
 }: MonthCalendarProps): VNode {
-  const monthName = formatLocal(month, 'MMMM');
+  const monthName = formatMonthName(month);
 
   function renderCell(date: string | null, index: number): VNode {
     const dayNumber = date && Number(date.slice(-2));
@@ -59,7 +59,7 @@ export function MonthCalendar({
   return (
     <nav id={CALENDAR_ANCHOR} class="calendar" aria-label="Open dates">
       <div class="calendar-heading">
-        <h2 class="card-title">{formatLocal(month, 'MMMM yyyy')}</h2>
+        <h2 class="card-title">{`${monthName} ${month.slice(0, 4)}`}</h2>
         {month > getMonthPart(guide.today) && (
           <MonthLink month={shiftMonth(month, -1)} label="Previous month" icon={chevronBack} />
         )}

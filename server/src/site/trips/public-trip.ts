@@ -34,12 +34,8 @@ export function calculateAdvertisedPrice(trip: PublicTrip): PartyPriceDto {
   return calculatePrice(trip, Math.min(INCLUDED_PARTY_SIZE, trip.capacity));
 }
 
-/** `4 hours · up to 4 guests · Redfish, Trout` */
-export function formatTripFacts({ durationHours, capacity, species }: PublicTrip): string {
-  const facts = [
-    formatCount(durationHours, 'hour'),
-    `${capacity > 1 ? 'up to ' : ''}${formatCount(capacity, 'guest')}`,
-    species.join(', '),
-  ];
-  return facts.filter(Boolean).join(' · ');
+/** `4 hours · up to 4 guests` */
+export function formatTripFacts({ durationHours, capacity }: PublicTrip): string {
+  const party = `${capacity > 1 ? 'up to ' : ''}${formatCount(capacity, 'guest')}`;
+  return `${formatCount(durationHours, 'hour')} · ${party}`;
 }

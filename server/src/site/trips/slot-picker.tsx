@@ -1,12 +1,12 @@
 import { calendarOutline } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { formatMoney } from '../../common/format/format-money.js';
-import { formatLocal, formatTime } from '../../common/format/format-time.js';
-import { getTimeZoneName } from '../../common/time/get-time-zone-name.js';
+import { formatDate, formatLongDate, formatTime } from '../../common/format/format-time.js';
 import { Choice } from '../components/choice.js';
-import { ContactButtons } from '../components/contact-buttons.js';
+import { ContactButtons } from '../components/contact-links.js';
 import { Icon } from '../components/icon.js';
 import { Notice } from '../components/notice.js';
+import { TimesLegend } from '../components/times-legend.js';
 import { getDatePart } from './local-dates.js';
 import { CALENDAR_ANCHOR, MonthCalendar } from './month-calendar.js';
 import { buildTripAddress, calculateAdvertisedPrice } from './public-trip.js';
@@ -25,11 +25,9 @@ function TimeForm({
 }: GuideTrip & { date: string; localStarts: string[] }): VNode {
   const { partySize, totalPrice, depositDue } = calculateAdvertisedPrice(trip);
   return (
-    <form class="time-form" action={`${buildTripAddress(guide.path, trip.id)}/book`}>
+    <form action={`${buildTripAddress(guide.path, trip.id)}/book`}>
       <fieldset>
-        <legend class="field-label muted">
-          {formatLocal(date, 'EEEE, MMMM d')} · {getTimeZoneName(guide.timeZone)}
-        </legend>
+        <TimesLegend label={formatLongDate(date)} timeZone={guide.timeZone} />
         <div class="choices">
           {localStarts.map((localStart, index) => (
             <Choice name="localStart" value={localStart} isChecked={index === 0}>
@@ -64,6 +62,9 @@ function NoOpenDates({ guide }: Pick<GuideTrip, 'guide'>): VNode {
         {hasContact ? 'Get in touch to ask about a date.' : 'Check back soon for new dates.'}
       </p>
       <ContactButtons guide={guide} />
+      <a class="text-link" href={`${guide.path}#trips`}>
+        See all trips
+      </a>
     </div>
   );
 }
@@ -87,11 +88,8 @@ export function SlotPicker({ guide, trip, slotMonth, requestedDate = '' }: SlotP
       )}
       {firstOpenDate && (
         <Notice tone="neutral" icon={calendarOutline}>
-          No open days this month. The first open date is{' '}
-          <a href={`?date=${firstOpenDate}#${CALENDAR_ANCHOR}`}>
-            {formatLocal(firstOpenDate, 'MMMM d, yyyy')}
-          </a>
-          .
+          No open dates this month. The first open date is{' '}
+          <a href={`?date=${firstOpenDate}#${CALENDAR_ANCHOR}`}>{formatDate(firstOpenDate)}</a>.
         </Notice>
       )}
     </div>

@@ -4,7 +4,7 @@ import { formatCount } from '../../common/format/format-count.js';
 import { formatMoney } from '../../common/format/format-money.js';
 import { INCLUDED_PARTY_SIZE } from '../../trips/calculate-price.js';
 import { Fact } from '../components/fact.js';
-import type { Guide } from '../guides/guide.js';
+import { describeConfirmation } from '../guides/describe-confirmation.js';
 import type { GuideTrip } from './public-trips.service.js';
 
 function describePrice({ guide, trip }: GuideTrip): string {
@@ -14,12 +14,6 @@ function describePrice({ guide, trip }: GuideTrip): string {
     ? `${basePrice} for up to ${INCLUDED_PARTY_SIZE} guests, then ${formatMoney(trip.extraGuestPrice, guide)} each.`
     : `${basePrice} for up to ${formatCount(trip.capacity, 'guest')}.`;
   return `${price} ${trip.depositPct > 0 ? `The deposit is ${trip.depositPct}%.` : 'No deposit.'}`;
-}
-
-export function describeConfirmation({ instantBook }: Guide): string {
-  return instantBook
-    ? 'Your trip is confirmed as soon as you book.'
-    : 'We hold your time for up to 48 hours while we confirm your request.';
 }
 
 export function TripDetails({ guide, trip }: GuideTrip): VNode {

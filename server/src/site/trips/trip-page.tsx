@@ -1,23 +1,21 @@
-import { flash } from 'ionicons/icons';
 import type { VNode } from 'preact';
-import { Cover, getCoverPreviewPath } from '../components/cover.js';
-import { Pill } from '../components/pill.js';
-import { PhotoGrid } from '../gallery/photo-grid.js';
+import { buildCoverUrl } from '../assets/cover-source.js';
+import { Cover } from '../components/cover.js';
+import { InstantBookPill } from '../components/instant-book-pill.js';
+import { PhotoGrid } from '../components/photo-grid.js';
 import type { PageMetadata } from '../layout/document.js';
 import { GuideLayout } from '../layout/guide-layout.js';
 import { buildTripAddress, formatTripFacts } from './public-trip.js';
 import type { GuideTrip } from './public-trips.service.js';
 import { SlotPicker, type SlotPickerProps } from './slot-picker.js';
 import { TripDetails } from './trip-details.js';
+import { TripFacts } from './trip-facts.js';
 
 function buildTripMetadata({ guide, trip }: GuideTrip): PageMetadata {
   const url = buildTripAddress(guide.url, trip.id);
   const description =
     trip.description || `A guided fishing trip with ${guide.name}: ${formatTripFacts(trip)}.`;
-  const imageUrl = new URL(
-    getCoverPreviewPath({ image: trip.images[0], scene: trip.coverScene }),
-    url,
-  ).href;
+  const imageUrl = buildCoverUrl({ image: trip.images[0], scene: trip.coverScene }, url);
   const structuredData = {
     '@type': 'Product',
     name: trip.title,
@@ -50,13 +48,9 @@ export function TripPage(props: SlotPickerProps): VNode {
           <div class="stack tight">
             <div class="cluster spread">
               <h1>{trip.title}</h1>
-              {guide.instantBook && (
-                <Pill tone="success" icon={flash}>
-                  Instant Book
-                </Pill>
-              )}
+              {guide.instantBook && <InstantBookPill />}
             </div>
-            <p class="trip-facts">{formatTripFacts(trip)}</p>
+            <TripFacts trip={trip} />
           </div>
         </div>
         <div class="trip-booking">

@@ -17,15 +17,35 @@ export function ContactButtons({ guide }: { guide: Guide }): VNode | null {
   return (
     <div class="cluster">
       {contactPhone && (
-        <a class="button button-secondary" href={buildPhoneUrl(contactPhone)}>
+        <a class="button button-secondary button-small" href={buildPhoneUrl(contactPhone)}>
           <Icon icon={callOutline} />
-          {contactPhone}
+          Call us
         </a>
       )}
       {contactEmail && (
-        <a class="button button-secondary" href={`mailto:${contactEmail}`}>
+        <a class="button button-secondary button-small" href={`mailto:${contactEmail}`}>
           <Icon icon={mailOutline} />
-          {contactEmail}
+          Email us
+        </a>
+      )}
+    </div>
+  );
+}
+
+/** The phone number and address in full. A long address wraps at its `@` or a dot. */
+export function ContactLinks({ guide: { contactPhone, contactEmail } }: { guide: Guide }): VNode {
+  return (
+    <div class="contact-links">
+      {contactPhone && (
+        <a class="text-link" href={buildPhoneUrl(contactPhone)}>
+          <Icon icon={callOutline} />
+          <span>{contactPhone}</span>
+        </a>
+      )}
+      {contactEmail && (
+        <a class="text-link" href={`mailto:${contactEmail}`}>
+          <Icon icon={mailOutline} />
+          <span>{contactEmail.split(/(?=[@.])/).map((part) => [<wbr />, part])}</span>
         </a>
       )}
     </div>

@@ -1,15 +1,15 @@
 import {
   bagHandleOutline,
   callOutline,
-  documentTextOutline,
   locationOutline,
+  shieldCheckmarkOutline,
 } from 'ionicons/icons';
 import type { VNode } from 'preact';
 import { isActiveBooking } from '../../bookings/booking-record.js';
 import type { GuestBooking } from '../../bookings/guest-view/guest-booking.js';
 import { Fact } from '../components/fact.js';
 
-export function PreparationCard({ booking }: { booking: GuestBooking }): VNode | null {
+export function GoodToKnowCard({ booking }: { booking: GuestBooking }): VNode | null {
   const isActive = isActiveBooking(booking);
   const facts = [
     { icon: locationOutline, label: 'Meeting point', text: isActive && booking.meetingPoint },
@@ -20,7 +20,7 @@ export function PreparationCard({ booking }: { booking: GuestBooking }): VNode |
     },
     { icon: callOutline, label: 'We’ll reach you at', text: isActive && booking.guestPhone },
     {
-      icon: documentTextOutline,
+      icon: shieldCheckmarkOutline,
       label: 'Cancellation policy',
       text: booking.status !== 'completed' && booking.business.cancellationPolicy,
     },

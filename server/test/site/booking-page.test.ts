@@ -1,6 +1,5 @@
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
-import { createMemberFixture, createOwnerFixture } from '../support/account-fixtures.js';
 import {
   createLinkBooking,
   createPublicBooking,
@@ -29,6 +28,24 @@ describe('the booking page', () => {
     expect(await booking.getPageHtml()).not.toMatch(/Stored Name|555-0199/);
   });
 
+  it('tells a guest with an email to reply to it about changes', async () => {
+    const booking = await createQuickBooking(app);
+
+    expect(await booking.getPageHtml()).toContain('Reply to any email about this booking');
+  });
+
+  it('refers a guest without an email to the guide', async () => {
+    const booking = await createQuickBooking(app, { guest: { name: 'Dana' } });
+
+    expect(await booking.getPageHtml()).toContain('Get in touch with Sam Rivera directly.');
+  });
+
+  it('shows no reply address', async () => {
+    const booking = await createPublicBooking(app);
+
+    expect(await booking.getPageHtml()).not.toContain('@reply.skiffbook.test');
+  });
+
   it('shows no private notes', async () => {
     const booking = await createQuickBooking(app, { notes: 'Tips poorly' });
 
@@ -53,6 +70,12 @@ describe('the booking page', () => {
       expect(response).toMatchObject({ status: 404, type: 'text/html' });
     },
   );
+
+  it('offers no calendar file for a pending booking', async () => {
+    const booking = await createPublicBooking(app);
+
+    expect(await booking.getPageHtml()).not.toContain('Add to calendar');
+  });
 
   it('serves the trip as a calendar file in UTC', async () => {
     const booking = await createQuickBooking(app);
@@ -103,16 +126,8 @@ describe('the payment state', () => {
 
     expect(await booking.getPageHtml()).toContain('No payment is needed');
   });
-});
 
-describe('payment setup', () => {
-  it('reports that card payment is unavailable without a provider', async () => {
-    const owner = await createOwnerFixture(app);
-
-    expect((await owner.api.get('/payment-setup')).body.isCardPaymentAvailable).toBe(false);
-  });
-
-  it('puts the escaped instructions and the address on a page with an open link', async () => {
+  it('has the escaped instructions and the payment address while a link is open', async () => {
     const booking = await createLinkBooking(app);
 
     await booking.owner.api.put('/payment-setup', {
@@ -125,30 +140,12 @@ describe('payment setup', () => {
     );
   });
 
-  it.each([
-    [' pay.example.com/sam ', 'https://pay.example.com/sam'],
-    ['https://pay.example.com/$sam', 'https://pay.example.com/$sam'],
-    [' ', null],
-  ])('stores paymentUrl %j as %j', async (paymentUrl, expectedUrl) => {
-    const owner = await createOwnerFixture(app);
+  it('lists a refund', async () => {
+    const booking = await createQuickBooking(app, { paymentChoice: 'cash', cashAmount: 12_500 });
+    const [payment] = await booking.listPayments();
 
-    expect((await owner.api.put('/payment-setup', { paymentUrl })).body.paymentUrl).toBe(
-      expectedUrl,
-    );
-  });
+    await booking.postAction(`payments/${payment?.id}/refund`).expect(200);
 
-  it.each(['http://pay.example.com', 'javascript:alert(1)', 'sam@example.com', '@sam', 7])(
-    'returns 400 for paymentUrl %j',
-    async (paymentUrl) => {
-      const owner = await createOwnerFixture(app);
-
-      expect((await owner.api.put('/payment-setup', { paymentUrl })).status).toBe(400);
-    },
-  );
-
-  it.each(['get', 'put'] as const)('returns 403 to a %s by a guide', async (method) => {
-    const guide = await createMemberFixture(app, await createOwnerFixture(app), 'guide');
-
-    expect((await guide.api[method]('/payment-setup', {})).status).toBe(403);
+    expect(await booking.getPageHtml()).toContain('Refunded</dt><dd><strong>$125<');
   });
 });

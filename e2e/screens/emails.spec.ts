@@ -1,0 +1,38 @@
+import { defineSample } from '../support/definePage';
+
+const EMAIL_NAMES = [
+  'guest-request',
+  'guest-confirmation',
+  'guest-confirmation-deposit-due',
+  'guest-long-names',
+  'guest-reschedule',
+  'guest-reminder',
+  'guest-cancellation',
+  'guest-declined',
+  'guest-expired',
+  'guest-deposit-link',
+  'guest-balance-link',
+  'guest-receipt',
+  'guest-receipt-late',
+  'guest-review-invitation',
+  'guest-message',
+  'crew-request',
+  'crew-booking',
+  'crew-long-names',
+  'crew-confirmation',
+  'crew-reschedule',
+  'crew-cancellation',
+  'crew-declined',
+  'crew-expired',
+  'crew-payment',
+  'crew-payment-late',
+  'crew-assigned',
+  'crew-unassigned',
+  'invite',
+  'verification-code',
+  'reset-code',
+  'calendar-conflict',
+  'sync-failure',
+];
+
+for (const name of EMAIL_NAMES) defineSample(`email-${name}`);

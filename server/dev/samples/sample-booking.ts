@@ -1,0 +1,62 @@
+import type { GuestBooking, GuestPayment } from '../../src/bookings/guest-view/guest-booking.js';
+
+export const OPEN_LINK: GuestPayment = {
+  id: 'deposit',
+  amount: 12_500,
+  method: 'card_link',
+  status: 'open',
+  purpose: 'deposit',
+  isLate: false,
+  paidDate: null,
+  checkoutUrl: null,
+};
+
+/** A confirmed party of four that has paid nothing. Its addresses start with `origin`. */
+export function buildSampleBooking(origin: string): GuestBooking {
+  return {
+    id: 'booking',
+    businessId: 'business',
+    business: {
+      name: 'Pine Island Charters',
+      slug: 'pine-island-charters',
+      timeZone: 'America/New_York',
+      currency: 'USD',
+      currencyExponent: 2,
+      contactPhone: '(239) 555-0117',
+      contactEmail: 'hello@pineislandcharters.test',
+      cancellationPolicy: 'Cancel at least 7 days ahead for a full refund of your deposit.',
+      paymentInstructions: null,
+      paymentUrl: null,
+      paymentAccountId: null,
+    },
+    tripId: 'trip',
+    tripTitle: 'Half-Day Inshore',
+    coverScene: 'sunrise',
+    coverImage: null,
+    meetingPoint: 'Matlacha Park boat ramp, 4577 Pine Island Road',
+    guestInstructions: 'Bring polarized sunglasses, a hat and lunch.\nLicenses are included.',
+    assignedUserId: 'guide',
+    mateUserId: null,
+    guideName: 'Sam Rivera',
+    guestId: 'guest',
+    guestName: 'Dana Whitfield',
+    guestPhone: '(239) 555-0142',
+    guestEmail: 'dana@example.com',
+    start: '2027-03-12T12:00:00.000Z',
+    end: '2027-03-12T16:00:00.000Z',
+    localStart: '2027-03-12T07:00',
+    localEnd: '2027-03-12T11:00',
+    partySize: 4,
+    totalPrice: 50_000,
+    depositDue: 12_500,
+    amountPaid: 0,
+    payments: [],
+    source: 'public_site',
+    status: 'confirmed',
+    createdAt: '2027-03-01T15:00:00.000Z',
+    replyToken: 'reply',
+    accessToken: 'sample',
+    url: `${origin}/bookings/sample`,
+    websiteUrl: `${origin}/guides/pine-island-charters`,
+  };
+}

@@ -99,3 +99,13 @@ test('the emailed code resets the password and signs in', async ({ app, page }) 
 
   await expect(app.findText('Add your first trip')).toBeVisible();
 });
+
+test('an email typed in Sign in carries over to Sign up', async ({ app, page }) => {
+  await page.goto('/');
+  await app.fillFields({ Email: 'new@example.com' });
+
+  await app.pressButton('Create an account');
+  await app.findText('Create your account').waitFor();
+
+  await expect(app.findField('Email')).toHaveValue('new@example.com');
+});

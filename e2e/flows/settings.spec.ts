@@ -27,7 +27,7 @@ test('a new website address is saved after its effect is explained', async ({ ap
   await app.pressButton('Save details');
   await app.findText(/already shared stop working/).waitFor();
 
-  await app.answerDialog('Change address');
+  await app.answerDialog('Change website address');
 
   await expect(app.findText('Business details saved')).toBeVisible();
 });
@@ -52,7 +52,7 @@ test('the owner transfers the business and leaves it', async ({ app }) => {
   await app.pressButton('Transfer ownership');
   await app.selectOption(/^Alex Moreno/);
   await app.fillFields({ 'Current password': PASSWORD });
-  await app.pressButton('Transfer business');
+  await app.pressButton('Transfer ownership');
 
   await app.pressButton('Leave business');
   await app.answerDialog('Leave business');

@@ -63,6 +63,39 @@ test('signing up with an invited address asks for the code, then shows the invit
   await expect(app.findButton(/^Create a business/)).toBeVisible();
 });
 
+test('a user who signed up before being invited finds the invite', async ({ app }) => {
+  const invitee = await createAccountFixture();
+  await verifyEmail(invitee);
+  await app.openAs(invitee);
+  await app.findText('Create your business').waitFor();
+  await createInviteFixture(await createOwnerFixture(), invitee.email);
+
+  await app.pressButton('Check for an invite');
+
+  await expect(app.findButton('Accept')).toBeVisible();
+});
+
+test('checking without an invite names the address to invite', async ({ app }) => {
+  const account = await createAccountFixture();
+  await app.openAs(account);
+
+  await app.pressButton('Check for an invite');
+
+  await expect(app.findText(/^No invite yet/)).toContainText(account.email);
+});
+
+test('an invite is declined after a confirmation', async ({ app }) => {
+  const invitee = await createAccountFixture();
+  await verifyEmail(invitee);
+  await createInviteFixture(await createOwnerFixture(), invitee.email);
+  await app.openAs(invitee);
+
+  await app.pressButton('Decline');
+  await app.answerDialog('Decline invite');
+
+  await expect(app.findText('Create your business')).toBeVisible();
+});
+
 test('the owner grants a mate the Website Editor', async ({ app }) => {
   const owner = await createOwnerFixture();
   const mate = await createMemberFixture(owner, 'mate');
@@ -86,7 +119,7 @@ test('the owner removes a member', async ({ app }) => {
   await app.pressButton('Remove from team');
   await app.answerDialog('Remove from team');
 
-  await expect(app.findText('Bring your crew aboard')).toBeVisible();
+  await expect(app.findText('Bring your team aboard')).toBeVisible();
 });
 
 test('the owner assigns a free guide from Booking Detail', async ({ app }) => {

@@ -65,7 +65,7 @@ const OWNER_VISITS: Visit[] = [
   ['ChangePassword', 'settings', ['Password'], 'New password'],
   ['BusinessDetails', 'settings', ['Business details'], 'Save details'],
   ['PublicContact', 'settings', ['Public contact'], /^Save/],
-  ['TransferOwnership', 'settings', ['Transfer ownership'], 'Transfer business'],
+  ['TransferOwnership', 'settings', ['Transfer ownership'], 'New owner'],
 ];
 
 async function storeSession(route: 'login' | 'signup', email: string) {

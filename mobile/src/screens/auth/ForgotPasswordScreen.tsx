@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { z } from 'zod/v3';
 import { FormError } from '@/components/form/FormError';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { WelcomeScreen } from '@/components/screen/WelcomeScreen';
 import type { ScreenProps } from '@/navigation/types';
 import { useRequestPasswordReset } from '@/services/authService';
 import { emailSchema } from '@/utils/fieldSchemas';
+import { ACCOUNT_EMAIL_PROPS } from './accountFields';
 
 const schema = z.object({ email: emailSchema });
 
@@ -28,13 +29,10 @@ export function ForgotPasswordScreen({
     <WelcomeScreen title="Forgot your password?" message="We’ll email you a code to set a new one.">
       <TextField
         control={form.control}
-        name="email"
         label="Email"
-        placeholder="you@example.com"
-        autoComplete="email"
         enterKeyHint="send"
         onSubmitEditing={form.submitForm}
-        {...EMAIL_INPUT_PROPS}
+        {...ACCOUNT_EMAIL_PROPS}
       />
       <FormError form={form} />
       <SubmitButton form={form} label="Send code" className="mt-2" />

@@ -25,9 +25,14 @@ export function LaunchScreen({ error, onRetry }: LaunchScreenProps): ReactElemen
       <View className="flex-1 gap-3 self-stretch">
         {error ? (
           <>
-            <Text role="heading" variant="row" color="onPrimary" className="text-center">
-              {describeError(error)}
-            </Text>
+            <View className="gap-1 pb-1">
+              <Text role="heading" variant="section" color="onPrimary" className="text-center">
+                Couldn’t load your account
+              </Text>
+              <Text color="onPrimary" className="text-center">
+                {describeError(error)}
+              </Text>
+            </View>
             <Button label="Retry" variant="outline" onPress={onRetry} />
             <LinkButton label="Sign out" color="onPrimary" onPress={signOut} />
           </>

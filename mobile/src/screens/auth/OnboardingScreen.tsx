@@ -3,6 +3,7 @@ import { LinkButton } from '@/components/LinkButton';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/types';
 import { CreateBusinessScreen } from '@/screens/business/CreateBusinessScreen';
+import { InviteCheckRow } from '@/screens/team/received/InviteCheckRow';
 import { InviteeHomeScreen } from '@/screens/team/received/InviteeHomeScreen';
 import { requestSignOut } from '@/utils/requestSignOut';
 import { VerifyEmailScreen } from './VerifyEmailScreen';
@@ -20,7 +21,13 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>): Rea
       <LinkButton label="Sign out" className="px-3" onPress={requestSignOut} />
     </>
   );
-  if (!hasPendingInvite) return <CreateBusinessScreen footnote={accountLinks} />;
+  if (!hasPendingInvite) {
+    return (
+      <CreateBusinessScreen footnote={accountLinks}>
+        <InviteCheckRow />
+      </CreateBusinessScreen>
+    );
+  }
   if (user.emailVerified) return <InviteeHomeScreen />;
   return (
     <VerifyEmailScreen

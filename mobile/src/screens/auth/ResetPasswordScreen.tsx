@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useRequestPasswordReset, useResetPassword } from '@/services/authService';
 import { reportOutcome, showSuccess } from '@/utils/feedback';
 import { codeSchema, newPasswordSchema } from '@/utils/fieldSchemas';
-import { CODE_INPUT_PROPS } from './codeInputProps';
+import { EMAIL_CODE_PROPS } from './accountFields';
 
 const schema = z.object({ code: codeSchema, password: newPasswordSchema });
 
@@ -33,7 +33,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
       title="Check your email"
       message={`If ${email} has an account, a code is on its way.`}
     >
-      <TextField control={form.control} name="code" {...CODE_INPUT_PROPS} />
+      <TextField control={form.control} {...EMAIL_CODE_PROPS} />
       <PasswordField
         control={form.control}
         name="password"

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod/v3';
 import { FormError } from '@/components/form/FormError';
 import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { LinkButton } from '@/components/LinkButton';
 import { LogoMark } from '@/components/LogoMark';
@@ -13,11 +12,9 @@ import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/types';
 import { useSignIn } from '@/services/authService';
 import { emailSchema } from '@/utils/fieldSchemas';
+import { ACCOUNT_EMAIL_PROPS, currentPasswordSchema } from './accountFields';
 
-const schema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, 'Enter your password.'),
-});
+const schema = currentPasswordSchema.extend({ email: emailSchema });
 
 const HERO = (
   <View className="items-center px-4 pb-8 pt-9">
@@ -42,20 +39,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const footnote = (
     <>
       <Text color="textMuted">New to Skiffbook?</Text>
-      <LinkButton label="Create an account" onPress={() => navigation.navigate('SignUp')} />
+      <LinkButton
+        label="Create an account"
+        onPress={() => navigation.navigate('SignUp', { email: form.getValues('email') })}
+      />
     </>
   );
   return (
     <WelcomeScreen title="Welcome back" hero={HERO} footnote={footnote}>
       <TextField
         control={form.control}
-        name="email"
         label="Email"
-        placeholder="you@example.com"
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
-        {...EMAIL_INPUT_PROPS}
+        {...ACCOUNT_EMAIL_PROPS}
       />
       <PasswordField
         control={form.control}

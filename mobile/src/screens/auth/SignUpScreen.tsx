@@ -2,46 +2,52 @@ import type { ReactElement } from 'react';
 import { FormError } from '@/components/form/FormError';
 import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { LinkButton } from '@/components/LinkButton';
 import { WelcomeScreen } from '@/components/screen/WelcomeScreen';
+import { Text } from '@/components/Text';
+import type { ScreenProps } from '@/navigation/types';
 import { useSignUp } from '@/services/authService';
 import { emailSchema, newPasswordSchema } from '@/utils/fieldSchemas';
-import { profileSchema } from './profileSchema';
+import { ACCOUNT_EMAIL_PROPS, DISPLAY_NAME_PROPS, profileSchema } from './accountFields';
 
 const schema = profileSchema.extend({ email: emailSchema, password: newPasswordSchema });
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({ navigation, route }: ScreenProps<'SignUp'>): ReactElement {
   const signUp = useSignUp();
   const form = useZodForm({
     schema,
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email: route.params.email, password: '' },
     onSubmit: signUp.mutateAsync,
     fieldsByErrorCode: { EMAIL_TAKEN: 'email' },
   });
+  const footnote = (
+    <>
+      <Text color="textMuted">Have an account?</Text>
+      <LinkButton label="Sign in" onPress={() => navigation.goBack()} />
+    </>
+  );
+
   return (
     <WelcomeScreen
       title="Create your account"
-      message="Bookings, payments and your website, in one app."
+      message="It takes about a minute."
+      footnote={footnote}
     >
       <TextField
         control={form.control}
-        name="displayName"
-        label="Your name"
-        autoComplete="name"
+
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('email')}
-        {...NAME_INPUT_PROPS}
+        {...DISPLAY_NAME_PROPS}
       />
       <TextField
         control={form.control}
-        name="email"
         label="Email"
-        placeholder="you@example.com"
-        autoComplete="email"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
-        {...EMAIL_INPUT_PROPS}
+        {...ACCOUNT_EMAIL_PROPS}
       />
       <PasswordField
         control={form.control}

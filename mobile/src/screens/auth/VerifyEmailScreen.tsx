@@ -11,7 +11,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useResendVerification, useVerifyEmail } from '@/services/authService';
 import { reportOutcome, showSuccess } from '@/utils/feedback';
 import { codeSchema } from '@/utils/fieldSchemas';
-import { CODE_INPUT_PROPS } from './codeInputProps';
+import { EMAIL_CODE_PROPS } from './accountFields';
 
 const schema = z.object({ code: codeSchema });
 
@@ -33,14 +33,14 @@ export function VerifyEmailScreen({ footnote }: { footnote?: ReactNode }): React
   return (
     <WelcomeScreen
       title="Verify your email"
-      message={`Enter the code we sent to ${user.email}. A code works for 15 minutes.`}
+      message={`Enter the code we sent to ${user.email}. If it’s over 15 minutes old, send a new one.`}
       footnote={footnote}
     >
       <TextField
         control={form.control}
-        name="code"
+
         onSubmitEditing={form.submitForm}
-        {...CODE_INPUT_PROPS}
+        {...EMAIL_CODE_PROPS}
       />
       <FormError form={form} />
       <SubmitButton form={form} label="Verify email" className="mt-2" />

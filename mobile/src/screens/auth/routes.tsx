@@ -7,7 +7,7 @@ import { SignUpScreen } from './SignUpScreen';
 
 export type AuthRoutes = {
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: { email: string };
   ForgotPassword: { email: string };
   ResetPassword: { email: string };
   VerifyEmail: undefined;

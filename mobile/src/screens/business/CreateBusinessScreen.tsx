@@ -1,17 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { QueryView } from '@/components/query/QueryView';
 import { WelcomeScreen } from '@/components/screen/WelcomeScreen';
 import { useBusinessOptions } from '@/services/businessService';
 import { CreateBusinessForm } from './components/CreateBusinessForm';
 
-export function CreateBusinessScreen({ footnote }: { footnote?: ReactNode }): ReactElement {
+/** `children` precede the form. */
+export function CreateBusinessScreen({
+  footnote,
+  children,
+}: PropsWithChildren<{ footnote?: ReactNode }>): ReactElement {
   const optionsQuery = useBusinessOptions();
   return (
     <WelcomeScreen
       title="Create your business"
-      message="This is what guests see when they book with you."
+      message="Guests see this when they book."
       footnote={footnote}
     >
+      {children}
       <QueryView query={optionsQuery} subject="this form" skeletonHeights={[76, 76, 76, 76, 76]}>
         {(options) => <CreateBusinessForm options={options} />}
       </QueryView>

@@ -1,15 +1,19 @@
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PasswordField } from '@/components/form/PasswordField';
-import { EMAIL_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/navigation/types';
+import {
+  ACCOUNT_EMAIL_PROPS,
+  CURRENT_PASSWORD_PROPS,
+  currentPasswordSchema,
+} from '@/screens/auth/accountFields';
 import { useChangeEmail } from '@/services/accountSettingsService';
 import { showSuccess } from '@/utils/feedback';
 import { emailSchema } from '@/utils/fieldSchemas';
-import { CURRENT_PASSWORD_PROPS, passwordConfirmationSchema } from './passwordConfirmation';
 
-const schema = passwordConfirmationSchema.extend({ email: emailSchema });
+const schema = currentPasswordSchema.extend({ email: emailSchema });
 
 export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactElement {
   const changeEmail = useChangeEmail();
@@ -28,13 +32,13 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
     <FormScreen form={form} title="Change email" submitLabel="Save email">
       <TextField
         control={form.control}
-        name="email"
+
         label="New email"
         hint="You’ll sign in with this address. We’ll send it a code to verify it."
-        autoComplete="email"
+
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
-        {...EMAIL_INPUT_PROPS}
+        {...ACCOUNT_EMAIL_PROPS}
       />
       <PasswordField
         control={form.control}

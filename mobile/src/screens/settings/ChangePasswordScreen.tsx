@@ -3,12 +3,12 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { PasswordField } from '@/components/form/PasswordField';
 import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/navigation/types';
+import { CURRENT_PASSWORD_PROPS, currentPasswordSchema } from '@/screens/auth/accountFields';
 import { useChangePassword } from '@/services/accountSettingsService';
 import { showSuccess } from '@/utils/feedback';
 import { newPasswordSchema } from '@/utils/fieldSchemas';
-import { CURRENT_PASSWORD_PROPS, passwordConfirmationSchema } from './passwordConfirmation';
 
-const schema = passwordConfirmationSchema.extend({ newPassword: newPasswordSchema });
+const schema = currentPasswordSchema.extend({ newPassword: newPasswordSchema });
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {
   const changePassword = useChangePassword();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
-import { NAME_INPUT_PROPS, TextField } from '@/components/form/TextField';
+import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useAccount } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/types';
-import { profileSchema } from '@/screens/auth/profileSchema';
+import { DISPLAY_NAME_PROPS, profileSchema } from '@/screens/auth/accountFields';
 import { useUpdateProfile } from '@/services/accountSettingsService';
 import { showSuccess } from '@/utils/feedback';
 
@@ -24,12 +24,11 @@ export function ProfileEditorScreen({ navigation }: ScreenProps<'ProfileEditor'>
     <FormScreen form={form} title="Change name" submitLabel="Save name">
       <TextField
         control={form.control}
-        name="displayName"
-        label="Your name"
+
         hint="Your team and your guests see this name"
-        autoComplete="name"
+
         onSubmitEditing={form.submitForm}
-        {...NAME_INPUT_PROPS}
+        {...DISPLAY_NAME_PROPS}
       />
     </FormScreen>
   );

@@ -34,8 +34,8 @@ export function listChangeEffects(
   const effects: ChangeEffect[] = [];
   if (revised.slug !== current.slug) {
     effects.push({
-      subject: 'address',
-      message: `Your website’s link will end in “${revised.slug}”. Links to your site that you’ve already shared stop working. Guests’ booking links still work.`,
+      subject: 'website address',
+      message: `Your website’s link will end in “${revised.slug}”. Links that you’ve already shared stop working. Guests’ booking links still work.`,
     });
   }
   if (revised.timeZone !== current.timeZone) {

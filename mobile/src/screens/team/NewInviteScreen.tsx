@@ -31,7 +31,7 @@ export function NewInviteScreen({ navigation }: ScreenProps<'NewInvite'>): React
         name="email"
         label="Email"
         placeholder="name@example.com"
-        hint="They sign in with this address, and have 14 days to accept."
+        hint="They sign in with this address, and have 14 days to accept"
         autoComplete="off"
         {...EMAIL_INPUT_PROPS}
       />

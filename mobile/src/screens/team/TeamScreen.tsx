@@ -32,7 +32,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
         {isEmpty && (
           <EmptyState
             scene="offshore"
-            title="Bring your crew aboard"
+            title="Bring your team aboard"
             message="Invite guides and mates, then assign them trips. Everyone gets their own sign-in."
             action={{ label: 'Invite someone', onPress: openNewInvite }}
           />

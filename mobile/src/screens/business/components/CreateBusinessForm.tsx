@@ -6,6 +6,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useCreateBusiness } from '@/services/businessService';
 import type { Schemas } from '@/types/models';
+import { showSuccess } from '@/utils/feedback';
 import { BUSINESS_FIELDS_BY_ERROR_CODE, businessSchema, convertToSlug } from '../businessForm';
 import { BusinessFields } from './BusinessFields';
 
@@ -29,7 +30,10 @@ export function CreateBusinessForm({
       timeZone: findOptionId(options.timeZones, getCalendars()[0].timeZone) ?? '',
       currency: findOptionId(options.currencies, getLocales()[0].currencyCode) ?? 'USD',
     },
-    onSubmit: createBusiness.mutateAsync,
+    onSubmit: async (values) => {
+      await createBusiness.mutateAsync(values);
+      showSuccess('Business created');
+    },
     fieldsByErrorCode: BUSINESS_FIELDS_BY_ERROR_CODE,
   });
 

@@ -9,12 +9,14 @@ import { ROLE_LABELS } from '@/constants/roles';
 import { useAccount } from '@/hooks/useAccount';
 import { isOffline } from '@/stores/connectivityStore';
 import { selectBusiness } from '@/stores/sessionStore';
-import { showToast } from '@/utils/feedback';
+import type { Business } from '@/types/models';
+import { showSuccess, showToast } from '@/utils/feedback';
 
 /** A switch drops the offline data of the current business, so it needs a connection. */
-function switchBusiness(businessId: string): void {
-  if (isOffline()) showToast('error', 'You need a signal to switch businesses.');
-  else selectBusiness(businessId);
+function switchBusiness({ id, name }: Business): void {
+  if (isOffline()) return showToast('error', 'You need a signal to switch businesses.');
+  selectBusiness(id);
+  showSuccess(`Switched to ${name}`);
 }
 
 export function BusinessSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -32,7 +34,7 @@ export function BusinessSheet({ onClose }: { onClose: () => void }): ReactElemen
             isSelected={id === membership?.id}
             onSelect={() => {
               onClose();
-              if (id !== membership?.id) switchBusiness(business.id);
+              if (id !== membership?.id) switchBusiness(business);
             }}
           />
         ))}

@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { GRADIENTS } from '@/constants/tokens';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface ShortcutTileProps {
   label: string;
@@ -14,11 +15,12 @@ interface ShortcutTileProps {
 }
 
 export function ShortcutTile({ label, icon, gradient, onPress }: ShortcutTileProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="grow basis-[104px] gap-2.5 overflow-hidden rounded-card py-3 pl-3"
+      className={`flex-1 gap-2.5 overflow-hidden rounded-card py-3 ${isNarrow ? 'items-center px-1' : 'pl-3 pr-1'}`}
     >
       <LinearGradient
         colors={GRADIENTS[gradient]}
@@ -28,7 +30,12 @@ export function ShortcutTile({ label, icon, gradient, onPress }: ShortcutTilePro
       <View className="size-10 items-center justify-center rounded-control bg-onPrimaryTint">
         <Icon name={icon} color="onPrimary" />
       </View>
-      <Text variant="action" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={isNarrow ? 'label' : 'action'}
+        color="onPrimary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
     </Touchable>

@@ -9,7 +9,7 @@ export function ShortcutTiles(): ReactElement {
   const canEditHours = usePermission('editOwnHours');
   const canEditWebsite = usePermission('editWebsite');
   return (
-    <View className="flex-row flex-wrap gap-2 pt-1">
+    <View className="flex-row gap-2 pt-1">
       <ShortcutTile
         label="Trips"
         icon="boat"

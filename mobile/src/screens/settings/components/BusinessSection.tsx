@@ -14,13 +14,13 @@ export function BusinessSection(): ReactElement {
       <ListCard>
         <ListRow
           title="Business details"
-          subtitle="Name, link, time zone and currency"
+          subtitle="Name, website address, time zone and currency"
           leading={<IconWell icon="boat-outline" tone="success" />}
           onPress={() => navigation.navigate('BusinessDetails')}
         />
         <ListRow
           title="Public contact"
-          subtitle="The phone and email guests see"
+          subtitle="How guests reach you"
           leading={<IconWell icon="call-outline" tone="accent" />}
           onPress={() => navigation.navigate('PublicContact')}
         />

@@ -5,8 +5,8 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Sheet } from '@/components/Sheet';
+import { CURRENT_PASSWORD_PROPS, currentPasswordSchema } from '@/screens/auth/accountFields';
 import { showSuccess } from '@/utils/feedback';
-import { CURRENT_PASSWORD_PROPS, passwordConfirmationSchema } from '../passwordConfirmation';
 
 interface DeletionSheetProps {
   title: string;
@@ -25,7 +25,7 @@ export function DeletionSheet({
   onClose,
 }: DeletionSheetProps): ReactElement {
   const form = useZodForm({
-    schema: passwordConfirmationSchema,
+    schema: currentPasswordSchema,
     defaultValues: { password: '' },
     onSubmit: async (values) => {
       await onDelete(values);

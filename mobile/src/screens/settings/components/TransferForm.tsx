@@ -11,15 +11,15 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { RadioCard } from '@/components/RadioCard';
 import { RadioRow } from '@/components/RadioRow';
 import { ROLE_LABELS } from '@/constants/roles';
+import { CURRENT_PASSWORD_PROPS, currentPasswordSchema } from '@/screens/auth/accountFields';
 import { useTransferOwnership } from '@/services/businessService';
 import type { Member } from '@/services/memberService';
 import { showSuccess } from '@/utils/feedback';
 import { joinDetails } from '@/utils/formatText';
-import { CURRENT_PASSWORD_PROPS, passwordConfirmationSchema } from '../passwordConfirmation';
 
 export const TRANSFER_TITLE = 'Transfer ownership';
 
-const schema = passwordConfirmationSchema.extend({
+const schema = currentPasswordSchema.extend({
   membershipId: z.string().min(1, 'Choose the new owner.'),
 });
 
@@ -42,7 +42,7 @@ export function TransferForm({ candidates }: { candidates: Member[] }): ReactEle
   } = useController({ control: form.control, name: 'membershipId' });
 
   return (
-    <FormScreen isDestructive form={form} title={TRANSFER_TITLE} submitLabel="Transfer business">
+    <FormScreen isDestructive form={form} title={TRANSFER_TITLE} submitLabel={TRANSFER_TITLE}>
       <Banner
         tone="warning"
         icon="warning"

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { z } from 'zod/v3';
+import { Banner } from '@/components/Banner';
 import { FormError } from '@/components/form/FormError';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useZodForm } from '@/components/form/useZodForm';
@@ -15,6 +16,8 @@ interface AccessSheetProps extends PropsWithChildren {
   title: string;
   email: string | null;
   access: Access;
+  /** Shown while the form changes a guide to a mate. */
+  demotionWarning?: string;
   onSave: (access: Access) => Promise<unknown>;
   onClose: () => void;
 }
@@ -24,6 +27,7 @@ export function AccessSheet({
   title,
   email,
   access,
+  demotionWarning,
   onSave,
   onClose,
   children,
@@ -38,9 +42,15 @@ export function AccessSheet({
     },
   });
   const { isDirty } = useFormState({ control: form.control });
+  const { role } = useWatch({ control: form.control, name: 'access' });
+  const isDemotion = access.role === 'guide' && role === 'mate';
+
   return (
     <Sheet title={title} subtitle={email ?? undefined} onClose={onClose}>
       <AccessField control={form.control} name="access" />
+      {isDemotion && demotionWarning ? (
+        <Banner tone="warning" title="A mate can’t run trips" message={demotionWarning} />
+      ) : null}
       <FormError form={form} />
       {isDirty ? <SubmitButton form={form} label="Save changes" /> : children}
     </Sheet>

@@ -26,7 +26,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactElement {
   const revokeInvite = useInviteAction(invite.id, 'revoke');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function requestResend(): Promise<void> {
+  async function sendInviteAgain(): Promise<void> {
     setIsSheetOpen(false);
     await reportOutcome(resendInvite.mutateAsync(), 'Invite sent again');
   }
@@ -66,7 +66,7 @@ export function InviteRow({ invite }: { invite: Invite }): ReactElement {
         >
           <FieldRow>
             <Button label="Revoke" variant="dangerTonal" onPress={requestRevocation} />
-            <Button label="Resend" variant="tonal" onPress={requestResend} />
+            <Button label="Resend" variant="tonal" onPress={sendInviteAgain} />
           </FieldRow>
         </AccessSheet>
       )}

@@ -42,7 +42,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
     <>
       <ListRow
         {...rowProps}
-        subtitle={joinDetails(ROLE_LABELS[role], canEditWebsite && 'Edits the website')}
+        subtitle={joinDetails(ROLE_LABELS[role], canEditWebsite && 'Can edit the website')}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -50,6 +50,7 @@ export function MemberRow({ member }: { member: Member }): ReactElement {
           title={displayName}
           email={email}
           access={{ role, canEditWebsite }}
+          demotionWarning="Their upcoming trips as guide stay booked, and appear on Home for you to reassign."
           onSave={updateMember.mutateAsync}
           onClose={() => setIsSheetOpen(false)}
         >

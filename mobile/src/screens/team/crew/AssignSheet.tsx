@@ -23,7 +23,7 @@ interface AssignSheetProps {
 function describeAssignError(error: Error, members: Member[]): string {
   const busyMember = findMember(members, readConflicts(error)?.[0]?.userId ?? null);
   return busyMember
-    ? `${busyMember.displayName} isn’t free then. Pick someone else.`
+    ? `${busyMember.displayName} isn’t free then. Choose someone else.`
     : describeError(error);
 }
 
@@ -39,7 +39,7 @@ export function AssignSheet({ booking, members, onClose }: AssignSheetProps): Re
       onSuccess: (savedBooking) => {
         sendAssignmentPush(push, savedBooking, booking);
         onClose();
-        showSuccess('Crew assigned');
+        showSuccess('Crew saved');
       },
     });
   }

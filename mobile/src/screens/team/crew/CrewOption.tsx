@@ -3,6 +3,7 @@ import { Avatar } from '@/components/Avatar';
 import { Pill } from '@/components/Pill';
 import { RadioRow } from '@/components/RadioRow';
 import { ROLE_LABELS } from '@/constants/roles';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Member } from '@/services/memberService';
 import type { Conflict } from '@/types/models';
 import { getConflictTitle } from '@/utils/describeConflict';
@@ -17,6 +18,7 @@ interface CrewOptionProps {
 }
 
 export function CrewOption({ member, conflicts, ...radioProps }: CrewOptionProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const conflict = conflicts?.[0];
   const pill = conflict ? (
     <Pill label="Busy" tone="danger" />
@@ -32,7 +34,7 @@ export function CrewOption({ member, conflicts, ...radioProps }: CrewOptionProps
           ? `${getConflictTitle(conflict)}\n${formatSpan(conflict)}`
           : ROLE_LABELS[member.role]
       }
-      leading={<Avatar name={member.displayName} />}
+      leading={!isNarrow && <Avatar name={member.displayName} />}
       trailing={conflicts && pill}
     />
   );

@@ -6,7 +6,14 @@ import { RadioRow } from '@/components/RadioRow';
 import { describeError } from '@/services/describeError';
 import { type AssignmentTime, type Member, useMemberConflicts } from '@/services/memberService';
 import type { Conflict } from '@/types/models';
-import { type Crew, listGuideCandidates, listMateCandidates, replaceGuide } from './crew';
+import {
+  type Crew,
+  hasValidGuide,
+  hasValidMate,
+  listGuideCandidates,
+  listMateCandidates,
+  replaceGuide,
+} from './crew';
 import { CrewOption } from './CrewOption';
 
 interface CrewPickerProps {
@@ -33,7 +40,7 @@ export function CrewPicker({ members, crew, time, onChange }: CrewPickerProps): 
           action={{ label: 'Retry', onPress: refetch }}
         />
       )}
-      <Field label="Guide">
+      <Field label="Guide" error={hasValidGuide(members, crew) ? undefined : 'Choose a new guide.'}>
         <RadioCard label="Guide">
           {listGuideCandidates(members).map((member) => (
             <CrewOption
@@ -46,7 +53,10 @@ export function CrewPicker({ members, crew, time, onChange }: CrewPickerProps): 
           ))}
         </RadioCard>
       </Field>
-      <Field label="Mate">
+      <Field
+        label="Mate"
+        error={hasValidMate(members, crew) ? undefined : 'Choose a new mate, or no mate.'}
+      >
         <RadioCard label="Mate">
           <RadioRow
             title="No mate"

@@ -24,8 +24,16 @@ export function replaceGuide({ mateUserId }: Crew, assignedUserId: string): Crew
   return { assignedUserId, mateUserId: mateUserId === assignedUserId ? null : mateUserId };
 }
 
-/** False when an assignee has left the team, or the guide now has the role mate. */
+/** False when the guide has left the team, or now has the role mate. */
+export function hasValidGuide(members: Member[], { assignedUserId }: Crew): boolean {
+  return findMember(listGuideCandidates(members), assignedUserId) !== undefined;
+}
+
+/** False when the mate has left the team. */
+export function hasValidMate(members: Member[], { mateUserId }: Crew): boolean {
+  return !mateUserId || findMember(members, mateUserId) !== undefined;
+}
+
 export function isValidCrew(members: Member[], crew: Crew): boolean {
-  const hasGuide = findMember(listGuideCandidates(members), crew.assignedUserId) !== undefined;
-  return hasGuide && (!crew.mateUserId || findMember(members, crew.mateUserId) !== undefined);
+  return hasValidGuide(members, crew) && hasValidMate(members, crew);
 }

@@ -15,7 +15,7 @@ async function openAddPhotos(app: AppDriver, account: Account) {
   await app.pressButton('Add photos');
 }
 
-test('acceptance check 12: a photo with GPS metadata is on the map and under its trip', async ({
+test('acceptance 12: a photo with GPS metadata is on the map and under its trip', async ({
   app,
   page,
 }) => {
@@ -30,7 +30,7 @@ test('acceptance check 12: a photo with GPS metadata is on the map and under its
   await app.pressButton('Filter by trip, All trips');
   await app.selectOption('Half-Day Inshore');
 
-  await expect(app.findButton('Photo from June 10, 2026')).toBeVisible();
+  await expect(app.findButton(/^Photo from Wed, Jun 10/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Photo from/ })).toHaveCount(1);
   await app.selectOption('Map');
   await expect(app.findButton('1 photo at 26.6250° N, 82.1875° W')).toBeInViewport();
@@ -59,7 +59,7 @@ test('a photo added offline survives a restart and uploads on reconnect', async 
   await app.findButton('New photo, not uploaded').waitFor();
   await app.goOnline();
 
-  await expect(app.findButton('Photo from June 10, 2026')).toBeVisible();
+  await expect(app.findButton(/^Photo from Wed, Jun 10/)).toBeVisible();
 });
 
 test('a pin is placed by hand on a photo without one', async ({ app }) => {
@@ -88,7 +88,17 @@ test('deleting a photo first says where it is used', async ({ app, page }) => {
   await app.pressButton('Delete');
 
   await expect(page.getByRole('alertdialog')).toContainText('The trip “Half-Day Inshore”');
+});
+
+test('a photo is deleted from the viewer', async ({ app }) => {
+  const owner = await createOwnerFixture();
+  await createPhotoFixture(owner);
+  await app.openAs(owner, '/photos');
+  await app.pressButton(/^Photo from/);
+
+  await app.pressButton('Delete');
   await app.answerDialog('Delete photo');
+
   await expect(app.findText('Keep every catch')).toBeVisible();
 });
 
@@ -131,6 +141,18 @@ test('the date filter shows the photos of one month', async ({ app, page }) => {
   await app.pressButton('Filter by date, Any date');
   await app.selectOption(/^May 2026/);
 
-  await expect(app.findButton('Photo from May 31, 2026')).toBeVisible();
+  await expect(app.findButton(/^Photo from Sun, May 31/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Photo from/ })).toHaveCount(1);
+});
+
+test('a filter without matches is cleared in one tap', async ({ app }) => {
+  const { owner } = await createBusinessFixture();
+  await createPhotoFixture(owner);
+  await app.openAs(owner, '/photos');
+  await app.pressButton('Filter by trip, All trips');
+  await app.selectOption('Half-Day Inshore');
+
+  await app.pressButton('Show all photos');
+
+  await expect(app.findButton(/^Photo from/)).toBeVisible();
 });

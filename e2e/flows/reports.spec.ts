@@ -1,5 +1,6 @@
-import { EventEmitter, once } from 'node:events';
-import { createOwnerFixture } from '../support/api';
+import { type Account, createOwnerFixture } from '../support/api';
+import type { AppDriver } from '../support/AppDriver';
+import { delayWrites } from '../support/delayWrites';
 import { expect, test } from '../support/fixtures';
 import { choosePhotoFiles } from '../support/photos';
 import {
@@ -7,6 +8,20 @@ import {
   createPublishedReportFixture,
   findLatestReport,
 } from '../support/reports';
+import { createMemberFixture } from '../support/team';
+
+/** Presses Publish on a report whose photo is uploaded once the returned function is called. */
+async function publishDuringUpload(app: AppDriver, owner: Account) {
+  const resumeUpload = await delayWrites(app.page, 'photos');
+  await app.openAs(owner, '/reports');
+  await app.pressButton('Write a report');
+  await app.pressButton('Add photos');
+  await choosePhotoFiles(app);
+  await app.findButton(/^Cover photo/).waitFor();
+  await app.fillFields({ Title: 'Tailing reds', Report: 'Nine reds on gold spoons.' });
+  await app.pressButton('Publish');
+  return resumeUpload;
+}
 
 test('acceptance 8: a draft published to the website is in its preview', async ({ app, page }) => {
   const owner = await createOwnerFixture();
@@ -25,25 +40,30 @@ test('acceptance 8: a draft published to the website is in its preview', async (
   await expect(preview.getByRole('link', { name: 'Snook on the bar' })).toBeVisible();
 });
 
-test('one tap waits for the photo, publishes and opens the share sheet', async ({ app, page }) => {
+test('a report stays a draft until its photo is uploaded', async ({ app }) => {
   const owner = await createOwnerFixture();
-  const uploadGate = new EventEmitter();
-  const uploadRelease = once(uploadGate, 'release');
-  await page.route('**/api/v1/photos', async (route) => {
-    if (route.request().method() === 'POST') await uploadRelease;
-    await route.continue();
-  });
-  await app.openAs(owner, '/reports');
-  await app.pressButton('Write');
-  await app.pressButton('Add photos');
-  await choosePhotoFiles(app);
-  await app.findButton(/^Cover photo/).waitFor();
-  await app.fillFields({ Title: 'Tailing reds', Report: 'Nine reds on gold spoons.' });
 
-  await app.pressButton('Publish');
+  await publishDuringUpload(app, owner);
   await app.findText('Draft saved').waitFor();
+
   expect(await findLatestReport(owner)).toMatchObject({ status: 'draft', photos: [] });
-  uploadGate.emit('release');
+});
+
+test('a publication that fails after its editor has closed is reported', async ({ app }) => {
+  await app.failRequests('photos');
+  const resumeUpload = await publishDuringUpload(app, await createOwnerFixture());
+  await app.pressButton('Close');
+
+  resumeUpload();
+
+  await expect(app.findText('Couldn’t publish your report. It’s saved in Drafts.')).toBeVisible();
+});
+
+test('one tap publishes the report with its photo and opens the share sheet', async ({ app }) => {
+  const owner = await createOwnerFixture();
+  const resumeUpload = await publishDuringUpload(app, owner);
+
+  resumeUpload();
   await app.answerDialog('Share');
 
   await expect(app.findText('Today · 0 views · 1 share')).toBeVisible();
@@ -91,7 +111,7 @@ test('text written without signal survives a restart and syncs later', async ({ 
   await app.fillFields({ Title: 'Tailing reds', Report: 'Nine reds on gold spoons.' });
 
   await page.goto('/reports?view=drafts');
-  await app.pressButton(/^Tailing reds.*On this phone/);
+  await app.pressButton(/^Tailing reds.*Saved on phone/);
   await expect(app.findField('Report')).toHaveText('Nine reds on gold spoons.');
   await app.goOnline();
 
@@ -115,7 +135,7 @@ test('changes to a published report go live only on Update', async ({ app }) => 
   await expect(app.findButton('Finish')).toBeHidden();
 });
 
-test('an unpublished report is a draft that can be deleted', async ({ app }) => {
+test('an unpublished report moves to Drafts', async ({ app }) => {
   const owner = await createOwnerFixture();
   await createPublishedReportFixture(owner);
   await app.openAs(owner, '/reports');
@@ -125,7 +145,35 @@ test('an unpublished report is a draft that can be deleted', async ({ app }) => 
   await app.pressButton('Unpublish');
   await app.answerDialog('Unpublish');
   await app.selectOption('Drafts');
+
+  await expect(app.findButton(/^Snook on the bar/)).toContainText('Draft');
+});
+
+test('closing a changed draft says where it is kept', async ({ app }) => {
+  await app.openAs(await createOwnerFixture(), '/report-editor');
+  await app.fillFields({ Title: 'Tailing reds' });
+
+  await app.pressButton('Close');
+
+  await expect(app.findText('Saved to Drafts')).toBeVisible();
+});
+
+test('a mate publishes to the feed only', async ({ app }) => {
+  await app.openAs(await createMemberFixture(await createOwnerFixture(), 'mate'), '/report-editor');
+  await app.fillFields({ Title: 'Tailing reds', Report: 'Nine reds on gold spoons.' });
+  await app.toggleSwitch('Share to social');
+
+  await app.pressButton('Publish');
+
+  await expect(app.findText('On the feed')).toBeVisible();
+});
+
+test('a draft is deleted from its editor', async ({ app }) => {
+  const owner = await createOwnerFixture();
+  await createDraftFixture(owner);
+  await app.openAs(owner, '/reports?view=drafts');
   await app.pressButton(/^Snook on the bar/);
+
   await app.pressButton('Delete draft');
   await app.answerDialog('Delete draft');
 

@@ -56,7 +56,7 @@ export interface ImageViewerProps {
   urls: string[];
   initialIndex: number;
   header: ReactElement;
-  footer: ReactElement;
+  footer?: ReactElement;
   onIndexChange: (index: number) => void;
   onClose: () => void;
 }

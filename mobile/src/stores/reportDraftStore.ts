@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { ReportTarget, ReportValues } from '@/types/reports';
+import type { ReportValues } from '@/types/reports';
 import { useSessionStore } from './sessionStore';
 
 export interface ReportDraft {
@@ -20,38 +20,29 @@ export interface ReportDraft {
 interface ReportDraftState {
   /** By storage key. */
   drafts: Record<string, ReportDraft>;
-  /** The targets of the last publication, by storage key. */
-  targets: Record<string, ReportTarget[]>;
 }
 
 // Each draft has a key of its own: Android cannot read a value of more than about 2 MB.
-const DRAFT_KEY_PREFIX = 'skiffbook.reportDraft.';
-const TARGETS_KEY_PREFIX = 'skiffbook.reportTargets.';
+const KEY_PREFIX = 'skiffbook.reportDraft.';
 
-export const useReportDraftStore = create<ReportDraftState>(() => ({ drafts: {}, targets: {} }));
+export const useReportDraftStore = create<ReportDraftState>(() => ({ drafts: {} }));
 
 /** Keys name the user and the business, so no other session reads or sends what they hold. */
-function buildKey(prefix: string, id: string = ''): string {
+function buildKey(id: string = ''): string {
   const { userId, businessId } = useSessionStore.getState();
-  return `${prefix}${userId}.${businessId}.${id}`;
+  return `${KEY_PREFIX}${userId}.${businessId}.${id}`;
 }
 
 async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-async function readEntries<Value>(prefix: string): Promise<Record<string, Value>> {
-  const entries = await AsyncStorage.multiGet(await listKeys(prefix));
-  return Object.fromEntries(
-    entries.flatMap(([key, json]) => (json ? [[key, JSON.parse(json) as Value]] : [])),
-  );
-}
-
 export async function restoreReportDrafts(): Promise<void> {
-  useReportDraftStore.setState({
-    drafts: await readEntries<ReportDraft>(DRAFT_KEY_PREFIX),
-    targets: await readEntries<ReportTarget[]>(TARGETS_KEY_PREFIX),
-  });
+  const entries = await AsyncStorage.multiGet(await listKeys(KEY_PREFIX));
+  const drafts = Object.fromEntries(
+    entries.flatMap(([key, json]) => (json ? [[key, JSON.parse(json) as ReportDraft]] : [])),
+  );
+  useReportDraftStore.setState({ drafts });
 }
 
 /** The drafts of the signed-in user in the selected business, latest first. */
@@ -59,7 +50,7 @@ export function listReportDrafts(
   { drafts }: ReportDraftState = useReportDraftStore.getState(),
 ): ReportDraft[] {
   return Object.entries(drafts)
-    .flatMap(([key, draft]) => (key.startsWith(buildKey(DRAFT_KEY_PREFIX)) ? draft : []))
+    .flatMap(([key, draft]) => (key.startsWith(buildKey()) ? draft : []))
     .sort((first, second) => second.savedAtMs - first.savedAtMs);
 }
 
@@ -67,7 +58,7 @@ export function findReportDraft(
   id: string,
   { drafts }: ReportDraftState = useReportDraftStore.getState(),
 ): ReportDraft | undefined {
-  return drafts[buildKey(DRAFT_KEY_PREFIX, id)];
+  return drafts[buildKey(id)];
 }
 
 export function useReportDrafts(): ReportDraft[] {
@@ -82,7 +73,7 @@ export function useReportDraftState(id: string): ReportDraft['state'] | undefine
 
 /** Resolves once the draft is on disk. */
 export function saveReportDraft(fields: Omit<ReportDraft, 'savedAtMs'>): Promise<void> {
-  const key = buildKey(DRAFT_KEY_PREFIX, fields.id);
+  const key = buildKey(fields.id);
   const draft = { ...fields, savedAtMs: Date.now() };
   useReportDraftStore.setState(({ drafts }) => ({ drafts: { ...drafts, [key]: draft } }));
   return AsyncStorage.setItem(key, JSON.stringify(draft));
@@ -95,26 +86,15 @@ export async function setReportDraftState(id: string, state: ReportDraft['state'
 }
 
 export function removeReportDraft(id: string): Promise<void> {
-  const key = buildKey(DRAFT_KEY_PREFIX, id);
+  const key = buildKey(id);
   const { [key]: removedDraft, ...drafts } = useReportDraftStore.getState().drafts;
   useReportDraftStore.setState({ drafts });
   return AsyncStorage.removeItem(key);
 }
 
-/** Removes the drafts and targets of `userId` in every business. */
+/** Removes the drafts of `userId` in every business. */
 export async function removeUserReportDrafts(userId: string): Promise<void> {
-  const prefixes = [DRAFT_KEY_PREFIX, TARGETS_KEY_PREFIX].map((prefix) => `${prefix}${userId}.`);
-  const keys = await Promise.all(prefixes.map(listKeys));
-  await Promise.all(keys.flat().map((key) => AsyncStorage.removeItem(key)));
+  const keys = await listKeys(`${KEY_PREFIX}${userId}.`);
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
   await restoreReportDrafts();
-}
-
-export function getLastTargets(): ReportTarget[] | undefined {
-  return useReportDraftStore.getState().targets[buildKey(TARGETS_KEY_PREFIX)];
-}
-
-export function saveLastTargets(lastTargets: ReportTarget[]): Promise<void> {
-  const key = buildKey(TARGETS_KEY_PREFIX);
-  useReportDraftStore.setState(({ targets }) => ({ targets: { ...targets, [key]: lastTargets } }));
-  return AsyncStorage.setItem(key, JSON.stringify(lastTargets));
 }

@@ -12,12 +12,12 @@ const BANNERS = {
   },
   locationDenied: {
     title: 'Location access is off',
-    message: 'You can still place a pin by hand.',
+    message: 'You can still drop a pin by hand.',
     action: SETTINGS_ACTION,
   },
   locationUnavailable: {
     title: 'Couldn’t find where you are',
-    message: 'You can still place a pin by hand.',
+    message: 'You can still drop a pin by hand.',
   },
   pickerFailed: {
     title: 'Couldn’t get that photo',

@@ -42,7 +42,7 @@ export function PhotoOrderMenu({
   }
   actions.push({
     label: 'Remove',
-    description: 'It stays in your Photos',
+    description: 'It stays in Photos',
     icon: 'remove-circle-outline',
     tone: 'danger',
     onPress: () => onChange(otherIds),

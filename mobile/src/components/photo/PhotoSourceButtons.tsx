@@ -8,8 +8,8 @@ import { Button } from '../Button';
 import { type DeviceProblem, DeviceProblemBanner } from './DeviceProblemBanner';
 
 const NO_POSITION_MESSAGES = {
-  denied: 'Location access is off, so this photo has no pin. You can place one by hand.',
-  unavailable: 'Couldn’t find where you are, so this photo has no pin. You can place one by hand.',
+  denied: 'Location access is off, so this photo has no pin. You can drop one by hand.',
+  unavailable: 'Couldn’t find where you are, so this photo has no pin. You can drop one by hand.',
 };
 
 interface PhotoSourceButtonsProps {

@@ -67,7 +67,7 @@ export function PinMap({
       <View>
         <Text variant="row">{formatCoordinates(pin)}</Text>
         <Text variant="caption" color="textMuted">
-          Move the map until the pin is on your spot.
+          Move the map until the pin is on your spot
         </Text>
       </View>
       <View className="flex-row gap-3 pb-4">

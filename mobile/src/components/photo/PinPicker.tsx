@@ -16,7 +16,7 @@ export function PinPicker({ value, onConfirm, onDismiss }: PinPickerProps): Reac
     <Sheet
       isFullHeight
       title="Drop a pin"
-      subtitle="Guests never see your pins."
+      subtitle="Guests never see your pins"
       onClose={onDismiss}
     >
       {!value && isPending ? (

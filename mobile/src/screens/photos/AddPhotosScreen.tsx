@@ -15,13 +15,13 @@ import {
   applyTripAndPin,
   countUnlocatedPhotos,
   describePinUse,
-  NEW_PHOTOS_SCHEMA,
+  newPhotosSchema,
 } from './photoForm';
 
 export function AddPhotosScreen({ navigation, route }: ScreenProps<'AddPhotos'>): ReactElement {
   const { photoFiles } = useAdapters();
   const form = useZodForm({
-    schema: NEW_PHOTOS_SCHEMA,
+    schema: newPhotosSchema,
     defaultValues: { photos: [], tripId: route.params.tripId ?? null, pin: null },
     onSubmit: async (values) => {
       await queuePhotos(photoFiles, applyTripAndPin(values));

@@ -4,7 +4,6 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { PhotoFilter } from '@/services/photoService';
-import { PhotoFilterBar } from './filters/PhotoFilterBar';
 import { PhotoGridView } from './grid/PhotoGridView';
 import { PhotoMapView } from './map/PhotoMapView';
 
@@ -16,7 +15,7 @@ const VIEW_OPTIONS = [
 export function PhotosScreen(): ReactElement {
   const [view, setView] = useState<'grid' | 'map'>('grid');
   const [filter, setFilter] = useState<PhotoFilter>({});
-  const filterBar = <PhotoFilterBar filter={filter} onChange={setFilter} />;
+
   return (
     <Screen
       header={
@@ -28,9 +27,9 @@ export function PhotosScreen(): ReactElement {
       }
     >
       {view === 'grid' ? (
-        <PhotoGridView filter={filter} filterBar={filterBar} />
+        <PhotoGridView filter={filter} onChangeFilter={setFilter} />
       ) : (
-        <PhotoMapView filter={filter} filterBar={filterBar} />
+        <PhotoMapView filter={filter} onChangeFilter={setFilter} />
       )}
     </Screen>
   );

@@ -22,7 +22,7 @@ export function FeedReportScreen({ route }: ScreenProps<'FeedReport'>): ReactEle
     <ScreenHeader title="Report">
       {reportQuery.data && (
         <IconButton
-          icon="share-social-outline"
+          icon="share-outline"
           label="Share"
           onPress={() => shareReport(reportQuery.data)}
         />

@@ -46,7 +46,7 @@ function ReportDetail({ report }: { report: Report }): ReactElement {
       {isPublished && (
         <Button
           label="Share"
-          icon="share-social-outline"
+          icon="share-outline"
           className="flex-1"
           onPress={() => shareReport(report)}
         />

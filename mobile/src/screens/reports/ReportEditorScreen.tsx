@@ -4,7 +4,7 @@ import { QueryScreen } from '@/components/query/QueryScreen';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import type { ScreenProps } from '@/navigation/types';
 import { useEditableReport } from '@/services/reportService';
-import { getLastTargets } from '@/stores/reportDraftStore';
+import { getLastTargets } from '@/stores/reportTargetStore';
 import { getDatePart } from '@/utils/localTime';
 import { ReportEditor } from './editor/ReportEditor';
 import { createReportValues } from './editor/reportForm';

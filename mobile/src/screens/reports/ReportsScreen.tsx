@@ -2,7 +2,6 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { FloatingButton } from '@/components/FloatingButton';
 import { SearchBox } from '@/components/form/SearchBox';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/screen/Screen';
@@ -59,10 +58,11 @@ export function ReportsScreen({
           onChange={(nextView) => navigation.setParams({ view: nextView, liveReportId: undefined })}
         />
       </View>
-      {view === 'published' && <PublishedList search={search} liveReportId={liveReportId} />}
-      {view === 'drafts' && <DraftList search={search} />}
-      {view === 'feed' && <FeedList search={search} />}
-      <FloatingButton label="Write" onPress={startReport} />
+      {view === 'published' && (
+        <PublishedList search={search} onWrite={startReport} liveReportId={liveReportId} />
+      )}
+      {view === 'drafts' && <DraftList search={search} onWrite={startReport} />}
+      {view === 'feed' && <FeedList search={search} onWrite={startReport} />}
     </Screen>
   );
 }

@@ -1,9 +1,5 @@
-import {
-  findReportDraft,
-  removeReportDraft,
-  saveLastTargets,
-  setReportDraftState,
-} from '@/stores/reportDraftStore';
+import { findReportDraft, removeReportDraft, setReportDraftState } from '@/stores/reportDraftStore';
+import { saveLastTargets } from '@/stores/reportTargetStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import type { Report, ReportValues } from '@/types/reports';
 import { callApi } from '../apiClient';
@@ -15,7 +11,7 @@ async function sendPublication(id: string, values: ReportValues): Promise<Report
   if (savedReport.status === 'published') return savedReport;
 
   const { targets } = values;
-  await saveLastTargets(targets);
+  saveLastTargets(targets);
   return callApi((api) =>
     api.POST('/api/v1/reports/{id}/publish', { params: { path: { id } }, body: { targets } }),
   );

@@ -3,7 +3,6 @@ import { respondWithError, stubApi } from '@test/stubApi';
 import { createReportValues } from '@/screens/reports/editor/reportForm';
 import {
   findReportDraft,
-  getLastTargets,
   listReportDrafts,
   type ReportDraft,
   removeUserReportDrafts,
@@ -11,6 +10,7 @@ import {
   saveReportDraft,
   useReportDraftStore,
 } from '@/stores/reportDraftStore';
+import { getLastTargets } from '@/stores/reportTargetStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { setServerUrl } from '../apiClient';
 import { publishReport } from './publishReport';

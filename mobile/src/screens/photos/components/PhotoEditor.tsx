@@ -6,7 +6,7 @@ import { PhotoImage } from '@/components/photo/PhotoImage';
 import { type Photo, useUpdatePhoto } from '@/services/photoService';
 import { showSuccess } from '@/utils/feedback';
 import { getCoordinates } from '@/utils/mapRegion';
-import { PHOTO_SCHEMA } from '../photoForm';
+import { photoSchema } from '../photoForm';
 import { usePhotoDeletion } from '../usePhotoDeletion';
 import { PinField } from './PinField';
 import { TripLinkField } from './TripLinkField';
@@ -16,7 +16,7 @@ export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
   const updatePhoto = useUpdatePhoto(photo.id);
   const deletion = usePhotoDeletion(photo.id);
   const form = useZodForm({
-    schema: PHOTO_SCHEMA,
+    schema: photoSchema,
     defaultValues: { tripId: photo.tripId, pin: getCoordinates(photo) },
     onSubmit: async ({ tripId, pin }) => {
       await updatePhoto.mutateAsync({ tripId, lat: null, lng: null, ...pin });
@@ -33,7 +33,7 @@ export function PhotoEditor({ photo }: { photo: Photo }): ReactElement {
         style={{ aspectRatio: 3 / 2, borderRadius: 16 }}
       />
       <TripLinkField control={form.control} name="tripId" />
-      <PinField control={form.control} name="pin" hint="Guests never see your pins." />
+      <PinField control={form.control} name="pin" hint="Guests never see your pins" />
     </FormScreen>
   );
 }

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { type PhotoFilter, usePhotoMonths } from '@/services/photoService';
 import { formatCount } from '@/utils/formatText';
-import { formatLongDate, formatMonth } from '@/utils/formatTime';
+import { formatDate, formatMonth } from '@/utils/formatTime';
 import { getDatePart, getMonthDates, getMonthPart } from '@/utils/localTime';
 
 type Dates = Pick<PhotoFilter, 'startDate' | 'endDate'>;
@@ -48,7 +48,7 @@ export function DateFilterSheet({
         <RadioRow title="Any date" isSelected={!startDate} onSelect={() => onSelect({})} />
         <RadioRow
           title="Pick a day"
-          subtitle={selectedDay && formatLongDate(selectedDay)}
+          subtitle={selectedDay && formatDate(selectedDay)}
           isSelected={selectedDay !== undefined}
           onSelect={() => setIsPickingDay(true)}
         />

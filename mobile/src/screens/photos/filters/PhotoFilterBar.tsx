@@ -7,9 +7,9 @@ import { formatLocal, formatShortDate } from '@/utils/formatTime';
 import { TripSheet } from '../components/TripSheet';
 import { DateFilterSheet } from './DateFilterSheet';
 
-interface PhotoFilterBarProps {
+export interface PhotoFilterProps {
   filter: PhotoFilter;
-  onChange: (filter: PhotoFilter) => void;
+  onChangeFilter: (filter: PhotoFilter) => void;
 }
 
 function describeDates({ startDate, endDate }: PhotoFilter): string {
@@ -17,7 +17,7 @@ function describeDates({ startDate, endDate }: PhotoFilter): string {
   return startDate === endDate ? formatShortDate(startDate) : formatLocal(startDate, 'MMM yyyy');
 }
 
-export function PhotoFilterBar({ filter, onChange }: PhotoFilterBarProps): ReactElement {
+export function PhotoFilterBar({ filter, onChangeFilter }: PhotoFilterProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'trip' | 'date' | null>(null);
   const tripId = filter.tripId ?? null;
   const tripText = useTrip(tripId)?.title ?? 'All trips';
@@ -25,7 +25,7 @@ export function PhotoFilterBar({ filter, onChange }: PhotoFilterBarProps): React
 
   function applyFilter(nextFilter: PhotoFilter): void {
     setOpenSheet(null);
-    onChange(nextFilter);
+    onChangeFilter(nextFilter);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { FloatingButton } from '@/components/FloatingButton';
 import { PhotoGrid } from '@/components/photo/PhotoGrid';
 import { PhotoTile } from '@/components/photo/PhotoTile';
@@ -8,12 +9,12 @@ import { EmptyState } from '@/components/query/EmptyState';
 import { Notice } from '@/components/query/Notice';
 import { type Photo, usePhotos } from '@/services/photoService';
 import { useQueuedUploads } from '@/stores/uploadQueueStore';
-import { formatPhotoDate } from '../formatPhotoDate';
-import type { PhotoViewProps } from '../PhotoViewProps';
+import { formatDate } from '@/utils/formatTime';
+import { PhotoFilterBar, type PhotoFilterProps } from '../filters/PhotoFilterBar';
 import { PhotoViewer } from '../viewer/PhotoViewer';
 import { UploadsSection } from './UploadsSection';
 
-export function PhotoGridView({ filter, filterBar }: PhotoViewProps): ReactElement {
+export function PhotoGridView({ filter, onChangeFilter }: PhotoFilterProps): ReactElement {
   const navigation = useNavigation();
   const photosQuery = usePhotos(filter);
   const queuedIds = useQueuedUploads().map(({ id }) => id);
@@ -31,7 +32,11 @@ export function PhotoGridView({ filter, filterBar }: PhotoViewProps): ReactEleme
 
   return (
     <>
-      {!hasNoPhotos && <View className="px-4 pb-3">{filterBar}</View>}
+      {!hasNoPhotos && (
+        <View className="px-4 pb-3">
+          <PhotoFilterBar filter={filter} onChangeFilter={onChangeFilter} />
+        </View>
+      )}
       <PhotoGrid
         hasFloatingButton
         query={photosQuery}
@@ -40,18 +45,20 @@ export function PhotoGridView({ filter, filterBar }: PhotoViewProps): ReactEleme
         renderTile={(photo) => (
           <PhotoTile
             photoId={photo.id}
-            label={`Photo from ${formatPhotoDate(photo)}`}
+            label={`Photo from ${formatDate(photo.localDate)}`}
             onPress={() => setOpenPhoto(photo)}
           />
         )}
         empty={
           <>
             {isFiltered && (
-              <Notice
-                icon="images-outline"
-                title="No matches"
-                message="Try another trip or date."
-              />
+              <Notice icon="images-outline" title="No matches" message="Try another trip or date.">
+                <Button
+                  label="Show all photos"
+                  variant="tonal"
+                  onPress={() => onChangeFilter({})}
+                />
+              </Notice>
             )}
             {hasNoPhotos && (
               <EmptyState

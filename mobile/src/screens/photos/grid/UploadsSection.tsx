@@ -23,7 +23,7 @@ export function UploadsSection({ photoIds }: { photoIds: string[] }): ReactEleme
   }
 
   return (
-    <Section title="Uploading">
+    <Section title="Just added">
       <FailedUploadsBanner />
       <TileGrid>
         {photoIds.map((id) => (
@@ -33,7 +33,7 @@ export function UploadsSection({ photoIds }: { photoIds: string[] }): ReactEleme
       {menuPhotoId !== null && photoIds.includes(menuPhotoId) && (
         <PhotoMenu
           photoId={menuPhotoId}
-          title="Not uploaded yet"
+          title="New photo"
           actions={[
             {
               label: 'Discard',

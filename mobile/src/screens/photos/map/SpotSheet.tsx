@@ -11,8 +11,8 @@ import { Sheet } from '@/components/Sheet';
 import { type Photo, usePhoto } from '@/services/photoService';
 import { useTrip } from '@/services/tripService';
 import { formatCount, joinDetails } from '@/utils/formatText';
+import { formatDate } from '@/utils/formatTime';
 import { formatCoordinates } from '@/utils/mapRegion';
-import { formatPhotoDate } from '../formatPhotoDate';
 import type { PinCluster } from './clusterPins';
 
 interface SpotSheetProps {
@@ -56,7 +56,7 @@ export function SpotSheet({ spot, onOpenPhoto, onClose }: SpotSheetProps): React
         {(photo) => (
           <>
             <ListRow
-              title={formatPhotoDate(photo)}
+              title={formatDate(photo.localDate)}
               subtitle={joinDetails(
                 photoCount > 1 && `${index + 1} of ${photoCount}`,
                 trip?.title ?? 'No trip',

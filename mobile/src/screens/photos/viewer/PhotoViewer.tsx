@@ -1,13 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '@/adapters/Adapters';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { ViewerHeader } from '@/components/photo/ViewerHeader';
 import type { Photo } from '@/services/photoService';
 import { useTrip } from '@/services/tripService';
-import { joinDetails } from '@/utils/formatText';
-import { formatPhotoDate } from '../formatPhotoDate';
+import { formatDate } from '@/utils/formatTime';
 import { ViewerActions } from './ViewerActions';
 
 interface PhotoViewerProps {
@@ -19,12 +15,10 @@ interface PhotoViewerProps {
 /** Pages through `photos` as they were when it opened, so that a finished upload cannot shift them. */
 export function PhotoViewer({ initialPhoto, onClose, ...props }: PhotoViewerProps): ReactElement {
   const { ImageViewer } = useAdapters();
-  const insets = useSafeAreaInsets();
   const [photos] = useState(props.photos);
   const [urls] = useState(() => photos.map(({ url }) => url));
   const [photo, setPhoto] = useState(initialPhoto);
   const trip = useTrip(photo.tripId);
-  const positionText = photos.length > 1 && `${urls.indexOf(photo.url) + 1} of ${photos.length}`;
 
   return (
     <ImageViewer
@@ -33,20 +27,11 @@ export function PhotoViewer({ initialPhoto, onClose, ...props }: PhotoViewerProp
       onIndexChange={(index) => setPhoto(photos[index] ?? photo)}
       onClose={onClose}
       header={
-        <View
-          className="flex-row items-center gap-2 bg-scrim px-2 pb-2"
-          style={{ paddingTop: insets.top + 8 }}
-        >
-          <IconButton isPlain icon="close" label="Close" color="onPrimary" onPress={onClose} />
-          <View className="flex-1">
-            <Text role="heading" variant="row" color="onPrimary">
-              {formatPhotoDate(photo)}
-            </Text>
-            <Text variant="caption" color="onPrimary" numberOfLines={1}>
-              {joinDetails(positionText, trip?.title ?? 'No trip')}
-            </Text>
-          </View>
-        </View>
+        <ViewerHeader
+          title={formatDate(photo.localDate)}
+          subtitle={trip?.title}
+          onClose={onClose}
+        />
       }
       footer={<ViewerActions key={photo.id} photo={photo} onClose={onClose} />}
     />

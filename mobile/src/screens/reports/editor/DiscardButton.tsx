@@ -4,13 +4,13 @@ import { LinkButton } from '@/components/LinkButton';
 import type { EditableReport } from '@/services/reports/loadEditableReport';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import { removeReportDraft, useReportDraftState } from '@/stores/reportDraftStore';
-import { useRequestDeletion } from '../useRequestDeletion';
+import { useReportDeletion } from '../useReportDeletion';
 
 /** Deletes a draft, or drops the unsent changes to a published report. */
 export function DiscardButton({ report }: { report: EditableReport }): ReactElement | null {
   const navigation = useNavigation();
   const draftState = useReportDraftState(report.id);
-  const requestDeletion = useRequestDeletion(report.id, false);
+  const requestDeletion = useReportDeletion(report.id, false);
 
   async function requestDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -28,7 +28,7 @@ function SaveStatus({ reportId }: { reportId: string }): ReactElement | null {
     pending: isOffline ? 'Saved on phone' : 'Saving…',
     synced: 'Draft saved',
     rejected: 'Saved on phone',
-    revision: 'Not live yet',
+    revision: 'Changes not live',
   };
   return (
     <Text variant="caption" color="textMuted">

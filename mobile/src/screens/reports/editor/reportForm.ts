@@ -1,5 +1,5 @@
-import type { Control } from 'react-hook-form';
 import { z } from 'zod/v3';
+import type { ZodForm } from '@/components/form/useZodForm';
 import type { ReportTarget, ReportValues } from '@/types/reports';
 import { createTextSchema, type InputSchema } from '@/utils/fieldSchemas';
 import { speciesSchema } from '@/utils/speciesSchema';
@@ -11,9 +11,8 @@ export const MAX_PHOTO_COUNT = 20;
 
 const ALL_TARGETS = ['feed', 'website', 'social'] as const;
 
-export interface ReportFieldProps {
-  control: Control<ReportValues, unknown, ReportValues>;
-}
+export type ReportForm = ZodForm<ReportValues, ReportValues>;
+export type ReportFieldProps = Pick<ReportForm, 'control'>;
 
 /** The rules for publishing. A draft is saved without them. */
 export const reportSchema: InputSchema<ReportValues, ReportValues> = z.object({

@@ -1,38 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { useZodForm, type ZodForm } from '@/components/form/useZodForm';
+import { useZodForm } from '@/components/form/useZodForm';
 import { usePermission } from '@/hooks/useAccount';
 import type { EditableReport } from '@/services/reports/loadEditableReport';
 import { usePublishReport } from '@/services/reportService';
-import { findReportDraft, saveReportDraft } from '@/stores/reportDraftStore';
 import type { ReportValues } from '@/types/reports';
 import { showSuccess, showToast } from '@/utils/feedback';
 import type { ReportsTabParams } from '../routes';
 import { useShareReport } from '../useShareReport';
-import { hasContent, reportSchema } from './reportForm';
-
-type ReportForm = ZodForm<ReportValues, ReportValues>;
-
-/** Writes every change to the device at once. `watchReportDrafts` takes it to the server. */
-function useAutosave({ subscribe, getValues }: ReportForm, { id, status }: EditableReport): void {
-  useEffect(() => {
-    let savedJson = JSON.stringify(getValues());
-
-    function saveValues(): void {
-      const values = getValues();
-      const json = JSON.stringify(values);
-      const isUntouched = status === 'new' && !hasContent(values) && !findReportDraft(id);
-      if (json === savedJson || isUntouched) return;
-      savedJson = json;
-      saveReportDraft({ id, values, state: status === 'published' ? 'revision' : 'pending' }).catch(
-        () => showToast('error', 'Couldn’t save to this phone. Free up some storage.'),
-      );
-    }
-
-    return subscribe({ formState: { values: true }, callback: saveValues });
-  }, [subscribe, getValues, id, status]);
-}
+import { type ReportForm, reportSchema } from './reportForm';
+import { useAutosave } from './useAutosave';
 
 export function useReportForm(report: EditableReport): ReportForm {
   const navigation = useNavigation();
@@ -48,12 +25,23 @@ export function useReportForm(report: EditableReport): ReportForm {
     else navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Reports', params }));
   }
 
+  /** The form shows the error, unless the editor was closed while the photos were uploading. */
+  function handleFailure(error: unknown): undefined {
+    if (navigation.isFocused()) throw error;
+    showToast(
+      'error',
+      isUpdate
+        ? 'Couldn’t update your report. Your changes are saved on this phone.'
+        : 'Couldn’t publish your report. It’s saved in Drafts.',
+    );
+  }
+
   async function submitReport(values: ReportValues): Promise<void> {
     // React Native's own Keyboard cannot dismiss a keyboard that a WebView opened.
     void KeyboardController.dismiss();
-    const liveReport = await publishReport.mutateAsync(values);
+    const liveReport = await publishReport.mutateAsync(values).catch(handleFailure);
+    if (!liveReport) return;
     showSuccess(isUpdate ? 'Report updated' : 'Report published');
-    // The guide may have closed the editor while the photos were uploading.
     if (navigation.isFocused()) leaveEditor();
     const wasShared = isUpdate && targets.includes('social');
     if (values.targets.includes('social') && !wasShared) void shareReport(liveReport);

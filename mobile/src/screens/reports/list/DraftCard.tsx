@@ -35,7 +35,7 @@ export function DraftCard({ draft, today }: { draft: DraftPreview; today: string
         </Text>
         <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2">
           {draft.isOnlyOnDevice ? (
-            <Pill label="On this phone" tone="warning" />
+            <Pill label="Saved on phone" tone="warning" />
           ) : (
             <Pill label="Draft" tone="neutral" />
           )}

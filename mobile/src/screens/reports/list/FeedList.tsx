@@ -3,34 +3,31 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
-import { PagedList } from '@/components/query/PagedList';
 import { Text } from '@/components/Text';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { useFeed } from '@/services/reportService';
 import { joinDetails } from '@/utils/formatText';
 import { getDatePart } from '@/utils/localTime';
 import { formatReportDate } from '../reportText';
-import { EmptyReportList } from './EmptyReportList';
 import { ReportCard } from './ReportCard';
+import { ReportList, type ReportViewProps } from './ReportList';
 
-export function FeedList({ search }: { search: string }): ReactElement {
+export function FeedList({ search, onWrite }: ReportViewProps): ReactElement {
   const navigation = useNavigation();
   const today = getDatePart(useLocalNow());
   const feedQuery = useFeed(search);
   return (
-    <PagedList
-      hasFloatingButton
+    <ReportList
+      search={search}
+      onWrite={onWrite}
       query={feedQuery}
       skeletonHeights={[310, 310]}
       subject="the feed"
-      empty={
-        <EmptyReportList
-          search={search}
-          scene="offshore"
-          title="The feed is quiet"
-          message="Reports from every guide on Skiffbook show up here. Yours could be the first."
-        />
-      }
+      emptyState={{
+        scene: 'offshore',
+        title: 'The feed is quiet',
+        message: 'Reports from every guide on Skiffbook show up here. Yours could be the first.',
+      }}
       renderItem={(report) => (
         <ReportCard
           report={report}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import type { PillProps } from '@/components/Pill';
-import { PagedList } from '@/components/query/PagedList';
 import { Text } from '@/components/Text';
+import { usePermission } from '@/hooks/useAccount';
 import { useLocalNow } from '@/hooks/useLocalNow';
 import { useReports } from '@/services/reportService';
 import { useReportDraftState } from '@/stores/reportDraftStore';
@@ -11,8 +11,8 @@ import type { ReportSummary } from '@/types/reports';
 import { formatCount, joinDetails } from '@/utils/formatText';
 import { getDatePart } from '@/utils/localTime';
 import { describeTargets, formatReportDate } from '../reportText';
-import { EmptyReportList } from './EmptyReportList';
 import { ReportCard } from './ReportCard';
+import { ReportList, type ReportViewProps } from './ReportList';
 
 const PUBLISHED_PILL: PillProps = { label: 'Published', tone: 'success' };
 const REVISION_PILL: PillProps = { label: 'Changes not live', tone: 'warning' };
@@ -23,8 +23,7 @@ interface PublishedCardProps {
   onPress: () => void;
 }
 
-interface PublishedListProps {
-  search: string;
+interface PublishedListProps extends ReportViewProps {
   liveReportId: string | undefined;
 }
 
@@ -47,9 +46,11 @@ function PublishedCard({ report, today, onPress }: PublishedCardProps): ReactEle
   );
 }
 
-export function PublishedList({ search, liveReportId }: PublishedListProps): ReactElement {
+export function PublishedList({ search, onWrite, liveReportId }: PublishedListProps): ReactElement {
   const navigation = useNavigation();
   const today = getDatePart(useLocalNow());
+  const canEditWebsite = usePermission('editWebsite');
+  const targetsText = canEditWebsite ? 'the feed, your website and social' : 'the feed and social';
   const reportsQuery = useReports('published', search);
   const liveReport = reportsQuery.data?.find((report) => report.id === liveReportId);
   const openReport = (reportId: string): void => navigation.navigate('ReportDetail', { reportId });
@@ -64,22 +65,20 @@ export function PublishedList({ search, liveReportId }: PublishedListProps): Rea
     />
   );
   return (
-    <PagedList
+    <ReportList
       // A new key returns the list to its top, where the banner is.
       key={liveReportId}
-      hasFloatingButton
+      search={search}
+      onWrite={onWrite}
       query={reportsQuery}
       skeletonHeights={[232, 232]}
       subject="your reports"
       header={liveBanner}
-      empty={
-        <EmptyReportList
-          search={search}
-          scene="redfish"
-          title="Tell people what’s biting"
-          message="A few photos and lines from the dock, published to the feed, your website and social in one tap."
-        />
-      }
+      emptyState={{
+        scene: 'redfish',
+        title: 'Tell people what’s biting',
+        message: `A few photos and lines from the dock, published to ${targetsText} in one tap.`,
+      }}
       renderItem={(report) => (
         <PublishedCard report={report} today={today} onPress={() => openReport(report.id)} />
       )}

@@ -7,14 +7,14 @@ import { useUnpublishReport } from '@/services/reportService';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import type { Report } from '@/types/reports';
 import { reportOutcome } from '@/utils/feedback';
-import { useRequestDeletion } from '../useRequestDeletion';
+import { useReportDeletion } from '../useReportDeletion';
 
 const TITLE = 'Report options';
 
 export function ReportMenu({ report }: { report: Report }): ReactElement {
   const navigation = useNavigation();
   const unpublishReport = useUnpublishReport(report.id);
-  const requestDeletion = useRequestDeletion(report.id, report.status === 'published');
+  const requestDeletion = useReportDeletion(report.id, report.status === 'published');
   const [isOpen, setIsOpen] = useState(false);
   const { url } = report;
 
@@ -47,7 +47,7 @@ export function ReportMenu({ report }: { report: Report }): ReactElement {
     );
   }
   actions.push({
-    label: 'Delete',
+    label: 'Delete report',
     icon: 'trash-outline',
     tone: 'danger',
     onPress: requestDeletion,

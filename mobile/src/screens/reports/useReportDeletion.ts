@@ -5,7 +5,7 @@ import { reportOutcome } from '@/utils/feedback';
 
 const DRAFT_TEXT = {
   title: 'Delete this draft?',
-  message: 'Its text is deleted for good. Its photos stay in Photos.',
+  message: 'Its photos stay in Photos. This can’t be undone.',
   confirmLabel: 'Delete draft',
   cancelLabel: 'Keep draft',
 };
@@ -13,13 +13,13 @@ const DRAFT_TEXT = {
 const PUBLISHED_TEXT = {
   title: 'Delete this report?',
   message:
-    'Its link stops working, and its views and shares leave Insights. Its photos stay in Photos.',
+    'Its link stops working, and its views and shares leave Insights. Its photos stay in Photos. This can’t be undone.',
   confirmLabel: 'Delete report',
   cancelLabel: 'Keep report',
 };
 
 /** Returns a function that asks first, deletes the report and goes back to the tabs. */
-export function useRequestDeletion(reportId: string, isPublished: boolean): () => Promise<void> {
+export function useReportDeletion(reportId: string, isPublished: boolean): () => Promise<void> {
   const navigation = useNavigation();
   const deleteReport = useDeleteReport(reportId);
   return async () => {

@@ -2,14 +2,13 @@ import { createBusinessFixture } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
 import { SERVER_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { createReviewFixture } from '../support/reviews';
 import { createCompletedBookingFixture } from '../support/website';
 
 /** Opens Reviews for a business with one four-star review. */
 async function openReviews(app: AppDriver) {
   const { owner, trip } = await createBusinessFixture();
-  const { guestPageUrl } = await createCompletedBookingFixture(owner, trip);
-  const body = new URLSearchParams({ rating: '4', text: 'Windy but fun.', authorName: 'Dana W.' });
-  await fetch(`${guestPageUrl}/review`, { method: 'POST', body });
+  await createReviewFixture(owner, trip);
   await app.openAs(owner, '/reviews');
   return owner;
 }
@@ -63,4 +62,15 @@ test('a star filter without matches says so', async ({ app }) => {
   await app.selectOption('5 stars');
 
   await expect(app.findText('No 5-star reviews')).toBeVisible();
+});
+
+test('a deleted reply does not return in the editor', async ({ app }) => {
+  await openReviews(app);
+  await postReply(app, 'Reply to Dana W.', 'Thanks!');
+  await app.pressButton('Delete reply to Dana W.');
+  await app.answerDialog('Delete reply');
+
+  await app.pressButton('Reply to Dana W.');
+
+  await expect(app.findField('Your reply')).toHaveValue('');
 });

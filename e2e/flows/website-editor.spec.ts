@@ -1,5 +1,6 @@
 import { type Account, callApi, createOwnerFixture } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
+import { delayWrites } from '../support/delayWrites';
 import { expect, test } from '../support/fixtures';
 import { createPhotoFixture } from '../support/photos';
 
@@ -15,7 +16,7 @@ async function openGalleryOfTwo(app: AppDriver) {
 
 async function publishChanges(app: AppDriver) {
   await app.pressButton('Publish changes');
-  await app.findText('Your website is up to date').waitFor();
+  await app.findText('Changes published').waitFor();
 }
 
 async function listGalleryIds(owner: Account) {
@@ -77,4 +78,18 @@ test('photos are added to and removed from the gallery', async ({ app }) => {
   await publishChanges(app);
 
   expect(await listGalleryIds(owner)).toEqual([added.id, second.id]);
+});
+
+test('text typed during a publication stays as an unpublished change', async ({ app, page }) => {
+  const resumeWrites = await delayWrites(page, 'site-page');
+  await app.openAs(await createOwnerFixture(), '/website');
+  await app.fillFields({ Headline: 'Reds on the flats' });
+  await Promise.all([page.waitForRequest('**/site-page'), app.pressButton('Publish changes')]);
+  await app.fillFields({ About: 'Eighteen years on the water.' });
+
+  resumeWrites();
+  await app.findText('Changes published').waitFor();
+
+  await expect(app.findField('About')).toHaveValue('Eighteen years on the water.');
+  await expect(app.findButton('Publish changes')).toBeEnabled();
 });

@@ -34,6 +34,8 @@ export function useReview(id: string): UseQueryResult<Review> {
   return useQuery({
     queryKey: ['review', id],
     queryFn: () => callApi((api) => api.GET('/api/v1/reviews/{id}', { params: { path: { id } } })),
+    // The editor keeps the values that it opens with, so it must not open with outdated ones.
+    gcTime: 0,
   });
 }
 

@@ -5,14 +5,14 @@ import { type SitePage, useUpdateSitePage } from '@/services/websiteService';
 import { showSuccess } from '@/utils/feedback';
 import { createTextSchema } from '@/utils/fieldSchemas';
 
-const WEBSITE_SCHEMA = z.object({
+const websiteSchema = z.object({
   heroPhotoId: z.string().nullable(),
   headline: createTextSchema(100),
   about: createTextSchema(5000),
   galleryPhotoIds: z.array(z.string()),
 });
 
-type WebsiteValues = z.infer<typeof WEBSITE_SCHEMA>;
+type WebsiteValues = z.infer<typeof websiteSchema>;
 
 export type WebsiteForm = ZodForm<WebsiteValues, WebsiteValues>;
 
@@ -29,12 +29,16 @@ function getWebsiteValues({
 export function useWebsiteForm(sitePage: SitePage): WebsiteForm {
   const updateSitePage = useUpdateSitePage();
   const form: WebsiteForm = useZodForm({
-    schema: WEBSITE_SCHEMA,
+    schema: websiteSchema,
     defaultValues: getWebsiteValues(sitePage),
     onSubmit: async (values) => {
+      const submittedJson = JSON.stringify(form.getValues());
       await waitForUploads(values.galleryPhotoIds.concat(values.heroPhotoId ?? []));
-      form.reset(getWebsiteValues(await updateSitePage.mutateAsync(values)));
-      showSuccess('Your website is up to date');
+      const publishedPage = await updateSitePage.mutateAsync(values);
+      // Edits made during the wait stay in the form, as unpublished changes.
+      const hasNewerEdits = JSON.stringify(form.getValues()) !== submittedJson;
+      form.reset(getWebsiteValues(publishedPage), { keepValues: hasNewerEdits });
+      showSuccess('Changes published');
     },
   });
   return form;

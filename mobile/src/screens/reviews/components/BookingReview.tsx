@@ -26,7 +26,7 @@ export function BookingReview({ booking }: { booking: BookingDetail }): ReactEle
     <ListCard>
       <ListRow
         title={guestPhone ? 'Text the review link' : 'Share the review link'}
-        subtitle="No review yet"
+        subtitle={review === null ? 'No review yet' : 'Couldn’t check for a review'}
         leading={<IconWell icon="star-outline" tone="warning" />}
         onPress={() =>
           guestPhone

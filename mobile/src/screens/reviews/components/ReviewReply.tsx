@@ -16,7 +16,7 @@ export function ReviewReply({ review }: { review: Review }): ReactElement | null
   const deleteReply = useDeleteReply(review.id);
   const openEditor = (): void => navigation.navigate('ReviewReply', { reviewId: review.id });
 
-  async function confirmDeletion(): Promise<void> {
+  async function requestDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this reply?',
       message: 'It comes off your website. The review itself stays.',
@@ -58,7 +58,7 @@ export function ReviewReply({ review }: { review: Review }): ReactElement | null
               icon="trash-outline"
               color="textMuted"
               label={`Delete reply to ${review.authorName}`}
-              onPress={() => void confirmDeletion()}
+              onPress={requestDeletion}
             />
           </View>
         )}

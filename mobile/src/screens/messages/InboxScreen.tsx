@@ -15,12 +15,13 @@ export function InboxScreen(): ReactElement {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const inboxQuery = useInbox(search);
+  const hasNoMessages = !search && !inboxQuery.isPlaceholderData && inboxQuery.data?.length === 0;
   const openNewMessage = (): void => navigation.navigate('NewMessage');
   const empty = search ? (
     <Notice
       icon="search-outline"
       title="No matches"
-      message={`No guest or message in your inbox has “${search}”.`}
+      message={`No guest or message matches “${search}”.`}
     />
   ) : (
     <EmptyState
@@ -38,9 +39,11 @@ export function InboxScreen(): ReactElement {
         </ScreenHeader>
       }
     >
-      <View className="px-4 pb-3">
-        <SearchBox label="Search messages" onSearch={setSearch} />
-      </View>
+      {!hasNoMessages && (
+        <View className="px-4 pb-3">
+          <SearchBox label="Search messages" onSearch={setSearch} />
+        </View>
+      )}
       <PagedList
         query={inboxQuery}
         subject="your messages"

@@ -11,8 +11,9 @@ import { openLink, toDialString } from '@/utils/contactLinks';
 import { Chat } from './components/Chat';
 import { NoEmailBanner } from './components/NoEmailBanner';
 import { ThreadBookingCard } from './components/ThreadBookingCard';
-import { useThreadContext } from './useThreadContext';
+import { ThreadGuestCard } from './components/ThreadGuestCard';
 import { useMarkThreadRead } from './useMarkThreadRead';
+import { useThreadContext } from './useThreadContext';
 
 export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
   const threadQuery = useThread(route.params.guestId);
@@ -43,7 +44,7 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>): ReactElement {
           }
         >
           <View className="gap-2 px-4 pb-1">
-            {booking && <ThreadBookingCard booking={booking} />}
+            {booking ? <ThreadBookingCard booking={booking} /> : <ThreadGuestCard guest={guest} />}
             {!guest.email && <NoEmailBanner guest={guest} canText={dialString !== ''} />}
           </View>
           <Chat

@@ -58,9 +58,9 @@ export function InsightsSummary({ insights }: { insights: Insights }): ReactElem
         ]}
       />
       <Text variant="caption" color="textMuted" className="px-1">
-        From {formatShortDate(insights.startDate)} to today, against the {periodDays} days before.
-        Confirmed and completed bookings count on the day they were made, and revenue on the day it
-        was paid.
+        From {formatShortDate(insights.startDate)} to today, compared with the {periodDays} days
+        before. Confirmed and completed bookings count on the day they were made, and revenue on the
+        day it was paid.
       </Text>
     </>
   );

@@ -26,7 +26,7 @@ export function StatTile({
   formatValue,
 }: StatTileProps): ReactElement {
   const change = describeChange(value, previousValue);
-  const previousText = `${formatValue(previousValue)} before`;
+  const previousText = change && `vs. ${formatValue(previousValue)}`;
   const labelParts = [label, formatValue(value), change?.description, previousText];
   return (
     <Card className="flex-1 p-3.5">
@@ -42,9 +42,11 @@ export function StatTile({
         <Text variant="tag" color="neutral">
           {label}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {previousText}
-        </Text>
+        {previousText ? (
+          <Text variant="caption" color="textMuted">
+            {previousText}
+          </Text>
+        ) : null}
       </View>
     </Card>
   );

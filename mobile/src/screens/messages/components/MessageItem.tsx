@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { SYNC_PILLS } from '@/components/schedule/bookingPills';
 import { Text } from '@/components/Text';
 import { useBusiness } from '@/hooks/useAccount';
 import { useLocalNow } from '@/hooks/useLocalNow';
@@ -17,12 +18,12 @@ interface MessageItemProps {
   previousCreatedAt: ChatMessage['createdAt'] | undefined;
 }
 
-const STATUS_LABELS = { queued: 'Sending', sent: 'Sent', failed: 'Not sent' };
+const STATUS_LABELS = { queued: 'Sending', sent: 'Sent', failed: SYNC_PILLS.failed.label };
 
 function getStatusLabel(message: ChatMessage, isOffline: boolean): string | undefined {
   if (message.direction === 'in') return undefined;
   const isWaitingForSignal = isOffline && message.queuedWrite?.status === 'pending';
-  return isWaitingForSignal ? 'Pending sync' : STATUS_LABELS[message.deliveryStatus];
+  return isWaitingForSignal ? SYNC_PILLS.pending.label : STATUS_LABELS[message.deliveryStatus];
 }
 
 /** A bubble with its time and status, under the date if it is the day's first. */

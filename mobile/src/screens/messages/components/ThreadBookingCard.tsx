@@ -21,7 +21,7 @@ export function ThreadBookingCard({ booking }: { booking: Booking }): ReactEleme
   const { label, tone } = STATUS_PILLS[booking.status];
   return (
     <Card
-      className="flex-row items-center gap-2.5 py-2.5 pl-2.5 pr-3"
+      className={`flex-row items-center gap-2.5 py-2.5 pr-3 ${isNarrow ? 'pl-3.5' : 'pl-2.5'}`}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id }, { pop: true })}
     >
       {!isNarrow && <TripThumbnail tripId={booking.tripId} size={44} />}

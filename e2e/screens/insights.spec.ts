@@ -5,13 +5,14 @@ import {
   getRelativeDate,
 } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
+import { defineQueryStates } from '../support/defineQueryStates';
 import { defineScreen } from '../support/defineScreen';
+import { LONG_NAMES } from '../support/longNameBusiness';
 
 async function openWithTrips(app: AppDriver, tripCount: number) {
   const owner = await createOwnerFixture();
   for (let index = 1; index <= tripCount; index += 1) {
-    const title =
-      index % 4 === 0 ? `Boca Grande Pass Tarpon and Shark Marathon ${index}` : `Flats ${index}`;
+    const title = index % 4 === 0 ? LONG_NAMES.trip : `Flats ${index}`;
     await createBookingFixture(owner, await createTripFixture(owner, { title }), {
       localStart: `${getRelativeDate(index)}T08:00`,
       paymentChoice: 'cash',
@@ -25,7 +26,7 @@ async function openWithTrips(app: AppDriver, tripCount: number) {
 defineScreen('insights', async (app) => {
   await app.openAsSeedOwner('/insights');
   await app.selectOption('90 days');
-  await app.findText(/against the 90 days before/).waitFor();
+  await app.findText(/compared with the 90 days before/).waitFor();
 });
 
 defineScreen('insights-empty', (app) => openWithTrips(app, 0));
@@ -41,3 +42,19 @@ defineScreen('insights-export', async (app) => {
   await app.openAsSeedOwner('/insights');
   await app.pressButton('Export');
 });
+
+defineScreen('insights-end', async (app) => {
+  await app.openAsSeedOwner('/insights');
+  await app.selectOption('365 days');
+  await app.pressButton('By revenue');
+  await app.findText(/compared with the 365 days before/).scrollIntoViewIfNeeded();
+});
+
+defineScreen('insights-export-empty', async (app) => {
+  await openWithTrips(app, 0);
+  await app.pressButton('Export');
+  await app.pressButton('Export payments');
+  await app.findText(/^There are no payments/).waitFor();
+});
+
+defineQueryStates('insights', 'insights*', (app) => app.openAsSeedOwner('/insights'));

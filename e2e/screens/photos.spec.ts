@@ -1,7 +1,14 @@
 import { createOwnerFixture } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
+import { defineQueryStates } from '../support/defineQueryStates';
 import { defineScreen } from '../support/defineScreen';
-import { choosePhotoFiles, GPS_PHOTO_PATH, UNTAGGED_PHOTO_PATH } from '../support/photos';
+import { createLongNameBusinessFixture, LONG_NAMES } from '../support/longNameBusiness';
+import {
+  choosePhotoFiles,
+  createPhotoFixture,
+  GPS_PHOTO_PATH,
+  UNTAGGED_PHOTO_PATH,
+} from '../support/photos';
 
 async function openViewer(app: AppDriver) {
   await app.openAsSeedOwner('/photos');
@@ -25,6 +32,14 @@ async function chooseNewPhotos(app: AppDriver) {
   await app.findButton('Upload 2 photos').waitFor();
 }
 
+async function openTripFilter(app: AppDriver) {
+  const { owner } = await createLongNameBusinessFixture();
+  await createPhotoFixture(owner);
+  await app.openAs(owner, '/photos');
+  await app.pressButton(/^Filter by trip/);
+  await app.findControl('radio', LONG_NAMES.trip).waitFor();
+}
+
 defineScreen('photos', async (app) => {
   await app.openAsSeedOwner('/photos');
   await app.findButton(/^Photo from/).waitFor();
@@ -33,6 +48,29 @@ defineScreen('photos', async (app) => {
 defineScreen('photos-empty', async (app) => {
   await app.openAs(await createOwnerFixture(), '/photos');
   await app.findText('Keep every catch').waitFor();
+});
+
+defineQueryStates('photos', 'photos*', (app) => app.openAsSeedOwner('/photos'));
+
+defineScreen('photos-date-filter', async (app) => {
+  await app.openAsSeedOwner('/photos');
+  await app.pressButton(/^Filter by date/);
+  await app.findControl('radiogroup', 'Month').waitFor();
+});
+
+defineScreen('photos-trip-filter', openTripFilter);
+
+defineScreen('photos-no-matches', async (app) => {
+  await openTripFilter(app);
+  await app.selectOption(LONG_NAMES.trip);
+  await app.findText('No matches').waitFor();
+});
+
+defineScreen('photos-add-invalid', async (app) => {
+  await app.openAsSeedOwner('/photos');
+  await app.pressButton('Add photos');
+  await app.pressButton('Upload');
+  await app.findText(/^Take a photo/).waitFor();
 });
 
 defineScreen('photos-add', chooseNewPhotos);
@@ -45,6 +83,17 @@ defineScreen('photos-upload-failed', async (app) => {
 });
 
 defineScreen('photo-map', openMap);
+
+defineScreen('photo-map-empty', async (app) => {
+  await app.openAs(await createOwnerFixture(), '/photos');
+  await app.selectOption('Map');
+  await app.findText('No photos here').waitFor();
+});
+
+defineQueryStates('photo-map', 'photos/map*', async (app) => {
+  await app.openAsSeedOwner('/photos');
+  await app.selectOption('Map');
+});
 
 defineScreen('photo-map-spot', async (app) => {
   await openMap(app);
@@ -60,6 +109,12 @@ defineScreen('photo-editor', async (app) => {
   await app.findButton('Save photo').waitFor();
 });
 
+defineScreen('photo-delete', async (app) => {
+  await openViewer(app);
+  await app.pressButton('Delete');
+  await app.findText('Delete this photo?').waitFor();
+});
+
 defineScreen('photo-pin-picker', async (app) => {
   await app.openAsSeedOwner('/photos');
   await app.pressButton('Add photos');
@@ -68,8 +123,10 @@ defineScreen('photo-pin-picker', async (app) => {
 });
 
 defineScreen('photo-picker', async (app) => {
-  await app.openAsSeedOwner('/trips');
-  await app.pressButton('Add a trip');
+  await app.openAsSeedOwner('/report-editor');
   await app.pressButton('Add photos');
-  await app.page.getByRole('checkbox').nth(1).click();
+  await app.page
+    .getByRole('checkbox', { name: /^Photo from/ })
+    .nth(1)
+    .click();
 });

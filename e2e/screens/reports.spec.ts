@@ -1,9 +1,40 @@
 import { callApi, createOwnerFixture, getSeedAccount } from '../support/api';
+import type { AppDriver } from '../support/AppDriver';
+import { defineQueryStates } from '../support/defineQueryStates';
 import { defineScreen } from '../support/defineScreen';
+import { createLongNameBusinessFixture, LONG_NAMES } from '../support/longNameBusiness';
+import { createPublishedReportFixture, LONG_REPORT_FIELDS } from '../support/reports';
+
+async function getSeedReportId() {
+  const { items } = await callApi(await getSeedAccount('sam'), 'GET', '/reports?status=published');
+  return items[0].id;
+}
+
+async function openSeedReport(app: AppDriver) {
+  await app.openAsSeedOwner(`/reports/${await getSeedReportId()}`);
+}
+
+/** Leaves a published report with a change that is not live. */
+async function openRevisedReport(app: AppDriver) {
+  const owner = await createOwnerFixture();
+  await createPublishedReportFixture(owner);
+  await app.openAs(owner, '/reports');
+  await app.pressButton(/^Snook on the bar/);
+  await app.pressButton('Edit');
+  await app.fillFields({ Title: 'Ten snook' });
+  await app.pressButton('Close');
+  await app.findButton('Finish').waitFor();
+}
+
+async function openFeedWithLongNames(app: AppDriver) {
+  const { owner } = await createLongNameBusinessFixture();
+  await createPublishedReportFixture(owner, LONG_REPORT_FIELDS, ['feed']);
+  await app.openAs(owner, '/reports?view=feed');
+  await app.findText(LONG_NAMES.business).waitFor();
+}
 
 defineScreen('reports', async (app) => {
-  const { items } = await callApi(await getSeedAccount('sam'), 'GET', '/reports?status=published');
-  await app.openAsSeedOwner(`/reports?liveReportId=${items[0].id}`);
+  await app.openAsSeedOwner(`/reports?liveReportId=${await getSeedReportId()}`);
   await app.findText('Your report is live').waitFor();
 });
 
@@ -31,27 +62,52 @@ defineScreen('report-detail', async (app) => {
 });
 
 defineScreen('report-feed-photo', async (app) => {
-  const { items } = await callApi(await getSeedAccount('sam'), 'GET', '/reports?status=published');
-  await app.openAsSeedOwner(`/feed/${items[0].id}`);
+  await app.openAsSeedOwner(`/feed/${await getSeedReportId()}`);
   await app.pressButton('Photo 2 of 2');
-  await app.findText('2 of 2').waitFor();
+  await app.findText('Photo 2 of 2').waitFor();
 });
 
-defineScreen('report-editor', async (app) => {
-  await app.openAsSeedOwner('/reports?view=drafts');
-  await app.pressButton(/^Trout on topwater/);
-  await app.findText('three strikes').waitFor();
+defineScreen('reports-no-matches', async (app) => {
+  await app.openAsSeedOwner('/reports');
+  await app.pressButton('Search');
+  await app.fillFields({ 'Search reports': 'marlin' });
+  await app.findText('No matches').waitFor();
 });
 
-defineScreen('report-editor-invalid', async (app) => {
-  await app.openAsSeedOwner('/report-editor');
-  await app.pressButton('Publish');
-  await app.findText('Give your report a title.').waitFor();
+defineScreen('reports-revised', async (app) => {
+  await openRevisedReport(app);
+  await app.pressButton('Back');
+  await app.findText('Changes not live').waitFor();
 });
 
-defineScreen('report-editor-species', async (app) => {
-  await app.openAsSeedOwner('/reports?view=drafts');
-  await app.pressButton(/^Trout on topwater/);
-  await app.pressButton(/Add species$/);
-  await app.findButton('Add Redfish').waitFor();
+defineScreen('reports-feed-long-names', openFeedWithLongNames);
+
+defineScreen('report-feed-long-names', async (app) => {
+  await openFeedWithLongNames(app);
+  await app.findText(LONG_NAMES.business).click();
+  await app.findButton('Share').waitFor();
 });
+
+defineScreen('report-detail-end', async (app) => {
+  await openSeedReport(app);
+  await app.findButton('Photo 2 of 2').scrollIntoViewIfNeeded();
+});
+
+defineScreen('report-detail-revised', openRevisedReport);
+
+defineScreen('report-options', async (app) => {
+  await openSeedReport(app);
+  await app.pressButton('Report options');
+  await app.findButton('Copy link').waitFor();
+});
+
+defineScreen('report-delete', async (app) => {
+  await openSeedReport(app);
+  await app.pressButton('Report options');
+  await app.pressButton('Delete report');
+  await app.findText('Delete this report?').waitFor();
+});
+
+defineQueryStates('reports', 'reports*', (app) => app.openAsSeedOwner('/reports'));
+
+defineQueryStates('report-detail', 'reports/*', openSeedReport);

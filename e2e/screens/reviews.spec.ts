@@ -1,5 +1,23 @@
-import { createBusinessFixture, createOwnerFixture } from '../support/api';
+import { createOwnerFixture, getSeedAccount } from '../support/api';
+import type { AppDriver } from '../support/AppDriver';
+import { defineQueryStates } from '../support/defineQueryStates';
 import { defineScreen } from '../support/defineScreen';
+import { createLongNameBusinessFixture, LONG_NAMES } from '../support/longNameBusiness';
+import { createReviewFixture } from '../support/reviews';
+
+async function openWithLongNames(app: AppDriver) {
+  const { owner, trip } = await createLongNameBusinessFixture();
+  await createReviewFixture(owner, trip, LONG_NAMES.guest);
+  await app.openAs(owner, '/reviews');
+}
+
+async function postReply(app: AppDriver) {
+  await openWithLongNames(app);
+  await app.pressButton(/^Reply to /);
+  await app.fillFields({ 'Your reply': 'Thanks. Come back in May for tarpon.' });
+  await app.pressButton('Post reply');
+  await app.findButton(/^Edit reply/).waitFor();
+}
 
 defineScreen('reviews', async (app) => {
   await app.openAsSeedOwner('/reviews');
@@ -20,3 +38,24 @@ defineScreen('review-reply-invalid', async (app) => {
   await app.pressButton('Post reply');
   await app.findText('Write your reply.').waitFor();
 });
+
+defineScreen('reviews-mate', async (app) => {
+  await app.openAs(await getSeedAccount('jo'), '/reviews');
+  await app.findText('Reply').scrollIntoViewIfNeeded();
+});
+
+defineScreen('reviews-no-matches', async (app) => {
+  await openWithLongNames(app);
+  await app.selectOption('5 stars');
+  await app.findText('No 5-star reviews').waitFor();
+});
+
+defineScreen('reviews-long-names', postReply);
+
+defineScreen('review-reply-delete', async (app) => {
+  await postReply(app);
+  await app.pressButton(/^Delete reply to /);
+  await app.findText('Delete this reply?').waitFor();
+});
+
+defineQueryStates('reviews', 'reviews/summary', (app) => app.openAsSeedOwner('/reviews'));

@@ -21,12 +21,20 @@ export function LaunchScreen({ error, onRetry }: LaunchScreenProps): ReactElemen
     <View role="main" className="flex-1 items-center bg-primary px-8">
       <StatusBar style="light" />
       <View className="flex-1" />
-      <LogoMark size={140} />
+      <View accessible role="heading" aria-level={1} aria-label="Skiffbook">
+        <LogoMark size={140} />
+      </View>
       <View className="flex-1 gap-3 self-stretch">
         {error ? (
           <>
             <View className="gap-1 pb-1">
-              <Text role="heading" variant="section" color="onPrimary" className="text-center">
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="section"
+                color="onPrimary"
+                className="text-center"
+              >
                 Couldn’t load your account
               </Text>
               <Text color="onPrimary" className="text-center">

@@ -13,7 +13,7 @@ export function CreateBusinessScreen({
   return (
     <WelcomeScreen
       title="Create your business"
-      message="Guests see this when they book."
+
       footnote={footnote}
     >
       {children}

@@ -18,7 +18,7 @@ export function InviteCheckRow(): ReactElement {
   }
 
   return (
-    <View className="-my-2.5 flex-row flex-wrap items-center gap-x-1.5">
+    <View className="-mb-2.5 -mt-5 flex-row flex-wrap items-center gap-x-1.5">
       <Text color="textMuted">Joining a team?</Text>
       <LinkButton label="Check for an invite" onPress={checkForInvite} />
     </View>

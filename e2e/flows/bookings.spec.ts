@@ -51,7 +51,7 @@ test('a booking is rescheduled', async ({ app }) => {
   await app.selectOption('10:00 AM');
   await app.pressButton('Move booking');
 
-  await expect(app.findText(/10:00 AM – 2:00 PM/)).toBeVisible();
+  await expect(app.findText(/10:00\sAM\s–\s2:00\sPM/)).toBeVisible();
 });
 
 test('a larger party is repriced', async ({ app }) => {

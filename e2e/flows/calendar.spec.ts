@@ -103,7 +103,9 @@ test('Quick Book hints that a time is outside the hours', async ({ app }) => {
 
   await app.pressButton('Book Wednesday, June 10 at 3:00 PM');
 
-  await expect(app.findText(/^This runs outside your hours \(6 AM – 6 PM\)/)).toBeVisible();
+  await expect(
+    app.findText('This runs outside your hours (6 AM – 6 PM), but you can still book it.'),
+  ).toBeVisible();
 });
 
 test('the member filter shows only that person’s bookings', async ({ app }) => {

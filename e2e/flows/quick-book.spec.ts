@@ -83,7 +83,7 @@ test('any other time can be booked', async ({ app }) => {
   await app.pickDateTime('04:45');
   await app.pressButton('Book trip');
 
-  await expect(app.findText(/4:45 – 8:45 AM/)).toBeVisible();
+  await expect(app.findText(/4:45\s–\s8:45\sAM/)).toBeVisible();
 });
 
 test('a repeat guest is booked from Home in six taps', async ({ app, page }) => {

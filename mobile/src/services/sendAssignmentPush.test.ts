@@ -15,7 +15,7 @@ it('notifies the mate of a new booking, and not the signed-in guide', () => {
       userId: 'jo',
       payload: {
         title: 'You’re the mate on Half-Day Inshore',
-        body: 'Wed, Jun 10, 2099 · 8:00 AM · Dana Whitfield',
+        body: 'Wed, Jun\u00A010,\u00A02099 · 8:00\u00A0AM · Dana Whitfield',
       },
     },
   ]);

@@ -1,18 +1,29 @@
 import { enUS } from 'date-fns/locale/en-US';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** `1 guest`, `4 guests` */
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** `4 guests`, with a no-break space. */
+/** Replaces spaces with no-break spaces, so that a line never breaks inside `text`. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
+export function allowWrapping(text: string): string {
+  return text.replaceAll(NO_BREAK_SPACE, ' ');
+}
+
+/** `4 guests`, on one line. */
 export function formatGuestCount(count: number): string {
-  return formatCount(count, 'guest').replace(' ', '\u00A0');
+  return preventWrapping(formatCount(count, 'guest'));
 }
 
 /** `3rd trip` */
 export function formatTripNumber(tripNumber: number): string {
-  return `${enUS.localize.ordinalNumber(tripNumber)} trip`;
+  return `${enUS.localize.ordinalNumber(tripNumber)}${NO_BREAK_SPACE}trip`;
 }
 
 /** Joins the parts that are present: `Half-Day Inshore · 4 guests`. */

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { preventWrapping } from './formatText';
 import {
   coversWholeDays,
   getDatePart,
@@ -8,8 +9,9 @@ import {
   shiftDate,
 } from './localTime';
 
+/** Formats a local value with a date-fns `pattern`. The result stays on one line. */
 export function formatLocal(value: string, pattern: string): string {
-  return format(parseLocal(value), pattern);
+  return preventWrapping(format(parseLocal(value), pattern));
 }
 
 /** Appends the year to a date outside the current year. */
@@ -25,12 +27,12 @@ export function formatShortDate(value: string): string {
 
 /** `Fri, Mar 12` */
 export function formatDate(value: string): string {
-  return formatWithYear(value, 'EEE, MMM d');
+  return `${formatLocal(value, 'EEE')}, ${formatShortDate(value)}`;
 }
 
 /** `Friday, March 12` */
 export function formatLongDate(value: string): string {
-  return formatLocal(value, 'EEEE, MMMM d');
+  return `${formatLocal(value, 'EEEE')}, ${formatLocal(value, 'MMMM d')}`;
 }
 
 /** `March 2027` */
@@ -41,6 +43,11 @@ export function formatMonth(value: string): string {
 /** `7:00 AM`, from a time of day or a local date-time. */
 export function formatTime(value: string): string {
   return formatLocal(`2000-01-01T${value.slice(-5)}`, 'h:mm a');
+}
+
+/** `7a` or `7:30a`, for a column or bar too narrow for `formatTime`. */
+export function formatCompactTime(value: string): string {
+  return formatLocal(`2000-01-01T${value.slice(-5)}`, 'h:mmaaaaa').replace(':00', '');
 }
 
 /** `Fri, Mar 12 · 7:00 AM` */
@@ -54,7 +61,7 @@ export function formatTimeRange({ localStart, localEnd }: LocalRange): string {
   const end = formatTime(localEnd);
   const isSamePeriod =
     getDatePart(localStart) === getDatePart(localEnd) && start.slice(-2) === end.slice(-2);
-  return `${isSamePeriod ? start.slice(0, -3) : start} – ${end}`;
+  return preventWrapping(`${isSamePeriod ? start.slice(0, -3) : start} – ${end}`);
 }
 
 /** `Mar 7 – 13`, or `Mar 28 – Apr 3` */
@@ -74,6 +81,6 @@ export function formatSpan(range: LocalRange): string {
   }
   if (startDate === endDate) return formatTimeRange(range);
   return [range.localStart, range.localEnd]
-    .map((time) => formatLocal(time, 'MMM d, h:mm a'))
+    .map((time) => `${formatLocal(time, 'MMM d')}, ${formatTime(time)}`)
     .join(' – ');
 }

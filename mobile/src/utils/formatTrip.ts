@@ -1,7 +1,10 @@
 import type { Trip } from '@/types/models';
-import { formatCount, formatGuestCount, joinDetails } from './formatText';
+import { formatCount, joinDetails, preventWrapping } from './formatText';
 
 /** `4 hours · up to 4 guests` */
 export function formatTripFacts({ durationHours, capacity }: Trip): string {
-  return joinDetails(formatCount(durationHours, 'hour'), `up to ${formatGuestCount(capacity)}`);
+  return joinDetails(
+    formatCount(durationHours, 'hour'),
+    preventWrapping(`up to ${formatCount(capacity, 'guest')}`),
+  );
 }

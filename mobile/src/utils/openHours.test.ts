@@ -1,11 +1,4 @@
-import {
-  describeOutsideHours,
-  formatWindow,
-  isDateClosed,
-  listClosedRanges,
-  listWindowsOnDate,
-  selectOpenWindows,
-} from './openHours';
+import { isDateClosed, listClosedRanges, listWindowsOnDate, selectOpenWindows } from './openHours';
 
 const DATE = '2099-06-10';
 const MEMBER_HOURS = [
@@ -43,24 +36,4 @@ it('counts a date without windows as closed', () => {
 
 it('counts no date as closed for a business without hours', () => {
   expect(isDateClosed(selectOpenWindows([]), DATE)).toBe(false);
-});
-
-it.each([
-  ['2099-06-10T08:00', '2099-06-10T12:00', undefined],
-  ['2099-06-10T20:00', '2099-06-11T00:00', undefined],
-  [
-    '2099-06-10T09:00',
-    '2099-06-10T13:00',
-    'This runs outside your hours (6 AM – 12 PM, 6 PM – 12 AM), but you can still book it.',
-  ],
-  ['2099-06-11T08:00', '2099-06-11T12:00', 'You’re closed this day, but you can still book it.'],
-])('hints at a trip from %s to %s with %j', (localStart, localEnd, expectedHint) => {
-  expect(describeOutsideHours(OWNER_WINDOWS, { localStart, localEnd })).toBe(expectedHint);
-});
-
-it.each([
-  ['06:30', '12:00', '6:30 AM – 12 PM'],
-  ['00:00', '24:00', '24 hours'],
-])('formats %s to %s as %s', (start, end, expectedText) => {
-  expect(formatWindow({ start, end })).toBe(expectedText);
 });

@@ -1,6 +1,4 @@
 import type { Schemas } from '@/types/models';
-import { formatCount } from './formatText';
-import { formatDateRange, formatTime } from './formatTime';
 import { getDatePart, type LocalRange, shiftTime } from './localTime';
 
 export type MemberHours = Schemas['MemberHoursDto'];
@@ -60,40 +58,10 @@ export function listClosedRanges(openWindows: OpenWindows, date: string): LocalR
     .map((gap) => toLocalRange(date, gap));
 }
 
-/** `6 AM – 12:30 PM` */
-export function formatWindow({ start, end }: TimeWindow): string {
-  if (start === START_OF_DAY && end === END_OF_DAY) return '24 hours';
-  return [start, end].map((time) => formatTime(time).replace(':00', '')).join(' – ');
-}
-
-export function formatWindows(windows: TimeWindow[]): string {
-  return windows.map(formatWindow).join(', ');
-}
-
-/** Returns a hint for a trip that does not fit inside one window. */
-export function describeOutsideHours(
-  openWindows: OpenWindows,
-  trip: LocalRange,
-): string | undefined {
-  if (!openWindows) return undefined;
-  const date = getDatePart(trip.localStart);
-  const windows = listWindowsOnDate(openWindows, date);
-  if (windows.length === 0) return 'You’re closed this day, but you can still book it.';
-  const isInside = windows
-    .map((window) => toLocalRange(date, window))
-    .some(({ localStart, localEnd }) => localStart <= trip.localStart && trip.localEnd <= localEnd);
-  if (isInside) return undefined;
-  return `This runs outside your hours (${formatWindows(windows)}), but you can still book it.`;
-}
-
-/** `1 booking stays`, `2 bookings stay` */
-export function describeKeptBookings(bookingCount: number): string {
-  return `${formatCount(bookingCount, 'booking')} ${bookingCount === 1 ? 'stays' : 'stay'}`;
-}
-
-/** `Fri, Mar 12 closed. 2 bookings stay.` */
-export function describeClosure(override: Schemas['DateOverrideDto']): string {
-  const summary = `${formatDateRange(override.startDate, override.endDate)} closed`;
-  if (override.bookingCount === 0) return summary;
-  return `${summary}. ${describeKeptBookings(override.bookingCount)}.`;
+export function isInsideOneWindow(windows: TimeWindow[], range: LocalRange): boolean {
+  return windows
+    .map((window) => toLocalRange(getDatePart(range.localStart), window))
+    .some(
+      ({ localStart, localEnd }) => localStart <= range.localStart && range.localEnd <= localEnd,
+    );
 }

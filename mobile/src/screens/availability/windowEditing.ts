@@ -1,5 +1,6 @@
+import { formatWindow } from '@/utils/formatHours';
 import { convertHourToTime } from '@/utils/localTime';
-import { convertTimeToMinutes, formatWindow, type TimeWindow } from '@/utils/openHours';
+import { convertTimeToMinutes, type TimeWindow } from '@/utils/openHours';
 
 export const MAX_WINDOW_COUNT = 12;
 

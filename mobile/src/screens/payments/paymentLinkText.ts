@@ -3,6 +3,7 @@ import { queryClient } from '@/services/queryClient';
 import type { BookingDetail, Business } from '@/types/models';
 import { toDialString } from '@/utils/contactLinks';
 import { showToast } from '@/utils/feedback';
+import { allowWrapping } from '@/utils/formatText';
 import { formatDate } from '@/utils/formatTime';
 import { formatMoney } from '@/utils/money';
 import { openTextMessage } from '@/utils/openTextMessage';
@@ -17,7 +18,9 @@ export function getLinkChannel(email: string | null, phone: string | null): Link
 
 export function describePaymentLink(booking: BookingDetail, business: Business): string {
   const { amount, purpose } = booking.amountDue;
-  return `${business.name}: pay the ${formatMoney(amount, business)} ${purpose} for ${booking.tripTitle} on ${formatDate(booking.localStart)}`;
+  // One no-break space would switch the whole SMS to UCS-2, which halves a segment's length.
+  const date = allowWrapping(formatDate(booking.localStart));
+  return `${business.name}: pay the ${formatMoney(amount, business)} ${purpose} for ${booking.tripTitle} on ${date}`;
 }
 
 export function textPaymentLink(booking: BookingDetail, business: Business): Promise<boolean> {

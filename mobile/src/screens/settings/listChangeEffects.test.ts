@@ -8,7 +8,7 @@ it('lists no effect for unchanged settings', () => {
 
 it.each([
   [{ slug: 'matlacha' }, 'will end in “matlacha”'],
-  [{ timeZone: 'Asia/Kolkata' }, 'a trip at 7:00 AM today shows as 3:30 AM'],
+  [{ timeZone: 'Asia/Kolkata' }, 'a trip at 7:00\u00A0AM today shows as 3:30\u00A0AM'],
   [{ currency: 'JPY' }, '400 USD becomes 400 JPY'],
 ])('explains the change %o', (changes, expectedText) => {
   const [effect] = listChangeEffects(CURRENT, { ...CURRENT, ...changes });

@@ -7,8 +7,8 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { AvailabilityRule } from '@/services/availabilityService';
+import { formatWindows } from '@/utils/formatHours';
 import { formatCount } from '@/utils/formatText';
-import { formatWindows } from '@/utils/openHours';
 import {
   formatWeekday,
   listOpenWeekdays,

@@ -1,7 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { type DimensionValue, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { convertTimeToMinutes, formatWindow, type TimeWindow } from '@/utils/openHours';
+import { formatWindow } from '@/utils/formatHours';
+import { formatCompactTime } from '@/utils/formatTime';
+import { convertTimeToMinutes, type TimeWindow } from '@/utils/openHours';
 
 const TRACK = { start: '04:00', end: '22:00' };
 const CHARACTER_WIDTH = 7;
@@ -30,7 +32,7 @@ function listSegments(windows: TimeWindow[]): Segment[] {
   }
   return windows.map((window) => ({
     ...window,
-    label: formatWindow(window).replace(/[ M]/g, '').toLowerCase(),
+    label: `${formatCompactTime(window.start)}–${formatCompactTime(window.end)}`,
   }));
 }
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { useAvailability, useOverrideBookingCount } from '@/services/availabilityService';
+import { describeKeptBookings } from '@/utils/formatHours';
 import { formatDateRange } from '@/utils/formatTime';
-import { describeKeptBookings } from '@/utils/openHours';
 import { listPrecedingOverrides } from '../overrideForm';
 
 interface OverrideNoticesProps {

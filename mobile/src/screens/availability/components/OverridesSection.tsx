@@ -5,9 +5,9 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import type { DateOverride } from '@/services/availabilityService';
+import { describeKeptBookings, formatWindows } from '@/utils/formatHours';
 import { joinDetails } from '@/utils/formatText';
 import { formatDateRange } from '@/utils/formatTime';
-import { describeKeptBookings, formatWindows } from '@/utils/openHours';
 
 function describeOverride({ windows, bookingCount }: DateOverride): string {
   if (windows.length > 0) return `Open ${formatWindows(windows)}`;

@@ -3,7 +3,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Switch } from '@/components/Switch';
 import { MAX_FONT_SCALE, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatWindows, type TimeWindow } from '@/utils/openHours';
+import { formatWindows } from '@/utils/formatHours';
+import type { TimeWindow } from '@/utils/openHours';
 import { formatWeekday } from '../weeklyHours';
 import { HoursBar } from './HoursBar';
 

@@ -3,7 +3,8 @@ import { ListCard } from '@/components/ListCard';
 import { EmptyState } from '@/components/query/EmptyState';
 import { Section } from '@/components/Section';
 import type { AvailabilityRule } from '@/services/availabilityService';
-import { formatWindow, type TimeWindow } from '@/utils/openHours';
+import { formatWindow } from '@/utils/formatHours';
+import type { TimeWindow } from '@/utils/openHours';
 import {
   listOpenWeekdays,
   listWeekdayWindows,

@@ -4,7 +4,8 @@ import { DateTimeBox } from '@/components/form/DateTimeBox';
 import { Field } from '@/components/form/Field';
 import { IconButton } from '@/components/IconButton';
 import { LinkButton } from '@/components/LinkButton';
-import { END_OF_DAY, formatWindow, START_OF_DAY, type TimeWindow } from '@/utils/openHours';
+import { formatWindow } from '@/utils/formatHours';
+import { END_OF_DAY, START_OF_DAY, type TimeWindow } from '@/utils/openHours';
 import { addWindow, findWindowError, MAX_WINDOW_COUNT } from '../windowEditing';
 
 interface WindowRowProps {

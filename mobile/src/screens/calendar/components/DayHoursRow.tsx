@@ -7,13 +7,9 @@ import { Text } from '@/components/Text';
 import { useMembership, usePermission } from '@/hooks/useAccount';
 import { useCloseDate, useMemberHours, useReopenDate } from '@/services/availabilityService';
 import { reportOutcome, showError, showSuccess } from '@/utils/feedback';
+import { describeClosure, formatWindows } from '@/utils/formatHours';
 import { formatDate } from '@/utils/formatTime';
-import {
-  describeClosure,
-  formatWindows,
-  listWindowsOnDate,
-  selectOpenWindows,
-} from '@/utils/openHours';
+import { listWindowsOnDate, selectOpenWindows } from '@/utils/openHours';
 
 interface DateSwitchProps {
   date: string;

@@ -14,7 +14,7 @@ defineScreen('availability-empty', async (app) => {
 
 defineScreen('availability-overlap', async (app) => {
   await app.openAsSeedOwner('/availability');
-  await app.pressButton(/^Saturday hours/);
+  await app.pressButton(/hours, 5 AM/);
   await app.pressButton('From, 4:00 PM');
   await app.pickDateTime('11:00');
   await app.findText(/overlaps/).waitFor();

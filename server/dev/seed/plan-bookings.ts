@@ -58,6 +58,9 @@ const FEATURED_PLANS = [
   }),
 ];
 
+/** The weekday of this day has no weekly hours. */
+const CLOSED_DAY_OFFSET = 3;
+
 const TYPICAL_DAYS: Departure[][] = [
   [{ time: '07:00', trip: 'inshore' }],
   [{ time: '13:00', trip: 'inshore' }],
@@ -105,5 +108,5 @@ export function planBookings(): BookingPlan[] {
       plans.push(...planRandomDay(dayOffset, guestNames));
     }
   }
-  return plans;
+  return plans.filter(({ dayOffset }) => (dayOffset - CLOSED_DAY_OFFSET) % 7 !== 0);
 }

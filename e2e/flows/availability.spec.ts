@@ -98,7 +98,7 @@ test('special dates are removed from their editor', async ({ app }) => {
   await app.pressButton(/Closed/);
 
   await app.pressButton('Remove special dates');
-  await app.answerDialog('Remove');
+  await app.answerDialog('Remove dates');
 
   await expect(app.findText('None coming up')).toBeVisible();
 });

@@ -30,7 +30,7 @@ test('a finished trip is marked as a no-show', async ({ app }) => {
   await openBooking(app, { localStart: `${getRelativeDate(-1)}T08:00` });
 
   await app.pressButton('No-show');
-  await app.answerDialog('Mark no-show');
+  await app.answerDialog('Mark as no-show');
 
   await expect(app.findText('Marked as a no-show')).toBeVisible();
 });

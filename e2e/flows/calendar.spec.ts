@@ -83,7 +83,7 @@ test('the list finds a booking by phone number', async ({ app }) => {
 test('one tap closes the selected day, and says that its booking stays', async ({ app }) => {
   await openCalendar(app, 'month', WEDNESDAYS);
 
-  await app.toggleSwitch('Open for online booking');
+  await app.toggleSwitch('Open on your website');
 
   await expect(app.findText('Wed, Jun 10, 2099 closed. 1 booking stays.')).toBeVisible();
   await expect(app.findControl('radio', 'Wednesday, June 10, 1 booking, closed')).toBeVisible();
@@ -93,7 +93,7 @@ test('one tap reopens a closed day', async ({ app }) => {
   await openCalendar(app, 'week', WEDNESDAYS);
   await app.selectOption('Thursday, June 11, closed');
 
-  await app.toggleSwitch('Open for online booking');
+  await app.toggleSwitch('Open on your website');
 
   await expect(app.findText('6 AM – 6 PM')).toBeVisible();
 });

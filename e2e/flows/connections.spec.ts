@@ -109,7 +109,7 @@ test('removing the feed and disconnecting Google leaves no calendars', async ({ 
 
   await app.pressButton(/^FishingBooker/);
   await app.pressButton('Remove calendar');
-  await app.answerDialog('Remove');
+  await app.answerDialog('Remove calendar');
   await app.pressButton('Disconnect');
   await app.answerDialog('Disconnect');
 

@@ -68,7 +68,7 @@ test('the owner marks a payment refunded', async ({ app }) => {
 
   await app.pressButton(/^Cash/);
   await app.pressButton('Mark as refunded');
-  await app.answerDialog('Mark refunded');
+  await app.answerDialog('Mark as refunded');
 
   await expect(app.findText('$0 of $500 paid')).toBeVisible();
 });

@@ -99,5 +99,5 @@ test('a repeat guest is booked from Home in six taps', async ({ app, page }) => 
   await app.pressButton(/^Dana Whitfield/);
   await app.pressButton('Book trip');
 
-  await expect(app.findText('Booked in the app · 2nd trip')).toBeVisible();
+  await expect(app.findText('Booked with Quick Book · 2nd trip')).toBeVisible();
 });

@@ -35,7 +35,7 @@ test('the list shows a trip that was switched off as hidden', async ({ app }) =>
   await app.openAs(owner, '/trips');
 
   await app.pressButton(/^Half-Day Inshore/);
-  await app.toggleSwitch('Active');
+  await app.toggleSwitch('On your website');
   await app.pressButton('Save trip');
 
   await expect(app.findText('Hidden from guests')).toBeVisible();

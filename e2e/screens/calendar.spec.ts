@@ -35,6 +35,6 @@ defineScreen('block-editor', async (app) => {
 
 defineScreen('calendar-member-filter', async (app) => {
   await app.openAsSeedOwner('/calendar?member=all');
-  await app.selectOption('Sam Rivera');
+  await app.selectOption('You');
   await app.findButton('Block time').waitFor();
 });

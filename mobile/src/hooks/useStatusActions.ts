@@ -28,9 +28,10 @@ export function useStatusActions(booking: Booking): StatusActions {
       booking.amountPaid > 0
         ? ` The ${formatMoney(booking.amountPaid, business)} paid isn’t refunded automatically.`
         : '';
+    const emailNote = booking.guestEmail ? '' : ' They have no email, so tell them yourself.';
     const isConfirmed = await requestConfirmation({
       title: `${verb} this booking?`,
-      message: `${booking.guestName}’s time on ${formatDate(booking.localStart)} opens up again. This can’t be undone.${refundNote}`,
+      message: `${booking.guestName}’s time on ${formatDate(booking.localStart)} opens up again. This can’t be undone.${emailNote}${refundNote}`,
       confirmLabel: `${verb} booking`,
       cancelLabel: 'Keep booking',
     });
@@ -45,8 +46,8 @@ export function useStatusActions(booking: Booking): StatusActions {
     const isConfirmed = await requestConfirmation({
       title: 'Mark as a no-show?',
       message: `${booking.guestName}’s booking is closed and any payments stay. This can’t be undone.`,
-      confirmLabel: 'Mark no-show',
-      cancelLabel: 'Go back',
+      confirmLabel: 'Mark as no-show',
+      cancelLabel: 'Keep booking',
     });
     if (isConfirmed) await reportOutcome(changeStatus('no-show'), 'Marked as a no-show');
   }

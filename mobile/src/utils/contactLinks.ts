@@ -11,5 +11,5 @@ export function toDialString(phone: string): string {
 
 /** Opens a `tel:`, `sms:`, `mailto:` or web link in the app that handles it. */
 export function openLink(url: string): void {
-  Linking.openURL(url).catch(() => showToast('error', 'This device has no app for that.'));
+  Linking.openURL(url).catch(() => showToast('error', 'This phone has no app for that.'));
 }

@@ -76,6 +76,15 @@ export function getDayRange(startDate: string, endDate: string = startDate): Loc
   return { localStart: `${startDate}T00:00`, localEnd: `${shiftDate(endDate, 1)}T00:00` };
 }
 
+/** For a range whose start moves: a single date stays one, and the end never precedes the start. */
+export function getAdjustedEndDate(
+  startDate: string,
+  endDate: string,
+  nextStartDate: string,
+): string {
+  return endDate === startDate || endDate < nextStartDate ? nextStartDate : endDate;
+}
+
 export function coversWholeDays({ localStart, localEnd }: LocalRange): boolean {
   return getTimePart(localStart) === '00:00' && getTimePart(localEnd) === '00:00';
 }

@@ -9,7 +9,7 @@ export async function openTextMessage(phone: string, body: string): Promise<bool
     await Linking.openURL(`sms:${toDialString(phone)}?&body=${encodeURIComponent(body)}`);
     return true;
   } catch {
-    showToast('error', 'This device can’t send text messages.');
+    showToast('error', 'This phone can’t send text messages.');
     return false;
   }
 }

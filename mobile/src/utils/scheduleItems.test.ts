@@ -1,5 +1,5 @@
 import { buildBlock, buildBooking, buildBusyTime } from '@test/fixtures';
-import { listConflicts, listScheduleItems } from './scheduleItems';
+import { filterItemsByMember, listConflicts, listScheduleItems } from './scheduleItems';
 
 const CALENDAR = { bookings: [buildBooking()], blocks: [], busyTimes: [] };
 const SAME_RANGE = { localStart: '2099-06-10T08:00', localEnd: '2099-06-10T12:00' };
@@ -28,4 +28,16 @@ it.each([
   expect(listConflicts(listScheduleItems([{ ...CALENDAR, ...overrides }]))).toHaveLength(
     expectedCount,
   );
+});
+
+it.each([
+  [undefined, ['booking', 'busy']],
+  ['jo', ['booking']],
+  ['alex', ['busy']],
+])('filters a schedule by the member %s', (userId, expectedKinds) => {
+  const bookings = [buildBooking({ mateUserId: 'jo', status: 'completed' })];
+  const busyTimes = [buildBusyTime({ userId: 'alex' })];
+  const items = listScheduleItems([{ bookings, blocks: [], busyTimes }]);
+
+  expect(filterItemsByMember(items, userId).map((item) => item.kind)).toEqual(expectedKinds);
 });

@@ -101,6 +101,17 @@ export function listOccupyingItems(items: ScheduleItem[], userIds: string[]): Sc
   );
 }
 
+/** Keeps what belongs on the schedule of `userId`, or everything without one. */
+export function filterItemsByMember(items: ScheduleItem[], userId?: string): ScheduleItem[] {
+  if (!userId) return items;
+  // A finished booking occupies no one, but it is still on its assignees' schedules.
+  return items.filter((item) =>
+    item.kind === 'booking'
+      ? listAssigneeIds(item.booking).includes(userId)
+      : listOccupyingItems([item], [userId]).length > 0,
+  );
+}
+
 /** A busy time with exactly a booking's range is that booking, listed on another calendar. */
 function isCopyOfBooking(item: ScheduleItem, bookingItem: BookingItem): boolean {
   const isSameRange =

@@ -22,7 +22,7 @@ export function QueuedWriteActions({ write, onDiscard }: QueuedWriteActionsProps
       title: `Discard this ${write.kind}?`,
       message: `It’s deleted from this phone and won’t be sent${write.kind === 'booking' ? ', along with its unsent payments and messages' : ''}.`,
       confirmLabel: `Discard ${write.kind}`,
-      cancelLabel: 'Keep it',
+      cancelLabel: `Keep ${write.kind}`,
     });
     if (!isConfirmed) return;
     onDiscard?.();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useBusiness } from '@/hooks/useAccount';
 import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
 import { formatGuestCount, joinDetails } from '@/utils/formatText';
 import { formatShortDate, formatTime, formatTimeRange } from '@/utils/formatTime';
-import { CONFLICT_PILL, getBookingPill, SYNC_PILLS } from './bookingPills';
+import { CONFLICT_PILL, SYNC_PILLS } from './bookingPills';
 import { ScheduleCard } from './ScheduleCard';
+import { useBookingPill } from './useBookingPill';
 
 interface BookingCardProps {
   booking: Booking;
@@ -24,9 +24,9 @@ export function BookingCard({
   isGuestHidden = false,
 }: BookingCardProps): ReactElement {
   const navigation = useNavigation();
-  const business = useBusiness();
+  const bookingPill = useBookingPill(booking);
   const queuedBooking = useQueuedBooking(booking.id);
-  const savedPill = hasConflict ? CONFLICT_PILL : getBookingPill(booking, business);
+  const savedPill = hasConflict ? CONFLICT_PILL : bookingPill;
   const { localStart } = booking;
   return (
     <ScheduleCard
@@ -42,6 +42,7 @@ export function BookingCard({
         !isGuestHidden && booking.tripTitle,
         formatGuestCount(booking.partySize),
       )}
+      userId={booking.assignedUserId}
       pill={queuedBooking ? SYNC_PILLS[queuedBooking.status] : savedPill}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />

@@ -7,6 +7,7 @@ import { listConflicts, type ScheduleItem } from '@/utils/scheduleItems';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { ConflictBadge } from './ConflictBadge';
+import { DayMarks } from './DayMarks';
 import { Hatching } from './Hatching';
 
 interface DayCellProps {
@@ -18,13 +19,6 @@ interface DayCellProps {
   isClosed: boolean;
   onPress: () => void;
   onLongPress?: () => void;
-}
-
-const MAX_MARK_COUNT = 3;
-
-function getMarkClassName(item: ScheduleItem): string {
-  if (item.kind !== 'booking') return 'bg-neutralFill';
-  return item.booking.status === 'pending' ? 'bg-warningFill' : 'bg-link';
 }
 
 export function DayCell({
@@ -69,14 +63,7 @@ export function DayCell({
         >
           {formatLocal(date, 'd')}
         </Text>
-        <View className="h-1 max-w-full flex-row gap-[3px] px-1">
-          {markedItems.slice(0, MAX_MARK_COUNT).map((item) => (
-            <View
-              key={item.id}
-              className={`w-2.5 shrink rounded-full ${isSelected ? 'bg-onPrimary' : getMarkClassName(item)}`}
-            />
-          ))}
-        </View>
+        <DayMarks items={markedItems} isSelected={isSelected} />
       </View>
       {hasConflict && <ConflictBadge />}
     </Touchable>

@@ -12,7 +12,7 @@ import { useDeleteDateOverride, useSaveDateOverride } from '@/services/availabil
 import { useMembers } from '@/services/memberService';
 import { showSuccess } from '@/utils/feedback';
 import { describeClosure } from '@/utils/formatHours';
-import { shiftDate } from '@/utils/localTime';
+import { getAdjustedEndDate, shiftDate } from '@/utils/localTime';
 import { OverrideNotices } from './components/OverrideNotices';
 import { WindowsEditor } from './components/WindowsEditor';
 import { getOverrideValues, overrideSchema } from './overrideForm';
@@ -52,11 +52,9 @@ export function DateOverrideEditorScreen({
     name: 'windows',
   }).field;
 
-  /** A single date stays a single date, and a range never ends before it starts. */
   function adjustEndDate(nextStartDate: string): void {
-    if (endDate === startDate || endDate < nextStartDate) {
-      form.setValue('endDate', nextStartDate, { shouldValidate: true });
-    }
+    const nextEndDate = getAdjustedEndDate(startDate, endDate, nextStartDate);
+    form.setValue('endDate', nextEndDate, { shouldValidate: true });
   }
 
   const deletion: Deletion = {
@@ -64,8 +62,8 @@ export function DateOverrideEditorScreen({
     confirmation: {
       title: 'Remove these special dates?',
       message: 'They go back to your usual hours.',
-      confirmLabel: 'Remove',
-      cancelLabel: 'Keep',
+      confirmLabel: 'Remove dates',
+      cancelLabel: 'Keep dates',
     },
     onDelete: async () => {
       await deleteOverride.mutateAsync(overrideId);

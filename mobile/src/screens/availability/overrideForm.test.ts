@@ -1,4 +1,4 @@
-import { listPrecedingOverrides, overrideSchema } from './overrideForm';
+import { listHigherPriorityOverrides, overrideSchema } from './overrideForm';
 
 const DATES = { startDate: '2099-06-10', endDate: '2099-06-12' };
 const INVERTED_WINDOWS = [{ start: '12:00', end: '06:00' }];
@@ -21,8 +21,11 @@ it.each([
   ['2099-06-01', '2099-06-30', 0],
   ['2099-06-11', '2099-06-13', 1],
   ['2099-06-09', '2099-06-11', 0],
-])('lists %s to %s %i times as preceding June 10 to 12', (startDate, endDate, expectedCount) => {
-  const override = { id: 'other', startDate, endDate, windows: [], bookingCount: 0 };
+])(
+  'lists %s to %s %i times as having priority over June 10 to 12',
+  (startDate, endDate, expectedCount) => {
+    const override = { id: 'other', startDate, endDate, windows: [], bookingCount: 0 };
 
-  expect(listPrecedingOverrides([override], DATES)).toHaveLength(expectedCount);
-});
+    expect(listHigherPriorityOverrides([override], DATES)).toHaveLength(expectedCount);
+  },
+);

@@ -35,18 +35,18 @@ export function getOverrideValues({
     : { kind: 'closed', startDate, endDate, windows: [TYPICAL_WINDOW] };
 }
 
-function measureRange({ startDate, endDate }: DateRange): number {
+function countRangeMinutes({ startDate, endDate }: DateRange): number {
   return countMinutes(getDayRange(startDate, endDate));
 }
 
-/** Lists the overrides that win over `range` on some of its dates: the shorter, then the later. */
-export function listPrecedingOverrides(
+/** Lists the overrides with priority over `range` on some of its dates: the shorter, then the later. */
+export function listHigherPriorityOverrides(
   overrides: DateOverride[],
   range: DateRange,
 ): DateOverride[] {
   return overrides.filter((other) => {
     const isOverlapping = other.startDate <= range.endDate && range.startDate <= other.endDate;
-    const lengthDifference = measureRange(other) - measureRange(range);
+    const lengthDifference = countRangeMinutes(other) - countRangeMinutes(range);
     const isLaterOfEquals = lengthDifference === 0 && other.startDate > range.startDate;
     return isOverlapping && (lengthDifference < 0 || isLaterOfEquals);
   });

@@ -9,6 +9,8 @@ export interface QuickBookParams {
   /** A local date-time, or only a date. */
   localStart?: string;
   guest?: Guest;
+  /** Defaults to the signed-in user. */
+  assignedUserId?: string;
   /** Fills the form from a queued booking that the server refused. */
   failedBookingId?: string;
 }

@@ -9,11 +9,19 @@ import type { Deletion } from '@/components/form/useDeletion';
 import { useZodForm } from '@/components/form/useZodForm';
 import { IconWell } from '@/components/IconWell';
 import { ListCard } from '@/components/ListCard';
-import { useMembership, usePermission } from '@/hooks/useAccount';
+import { useMembership } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigation/types';
 import { useDeleteBlock, useSaveBlock } from '@/services/calendarService';
 import { showSuccess } from '@/utils/feedback';
+import {
+  countMinutes,
+  getAdjustedEndDate,
+  getDatePart,
+  getTimePart,
+  shiftTime,
+} from '@/utils/localTime';
 import { blockSchema, getBlockRange, getBlockValues } from './blockForm';
+import { BlockMemberField } from './components/BlockMemberField';
 import { BlockOverlapWarning } from './components/BlockOverlapWarning';
 
 const DATE_TIME_WEIGHTS = [4, 3];
@@ -23,30 +31,41 @@ export function BlockEditorScreen({
   route: { params },
 }: ScreenProps<'BlockEditor'>): ReactElement {
   const block = 'id' in params ? params : undefined;
-  const membership = useMembership();
-  const userId = block?.userId ?? membership.userId;
-  const canBlockEveryone = usePermission('manageAllBlocks');
+  const ownUserId = useMembership().userId;
   const saveBlock = useSaveBlock(block?.id);
   const deleteBlock = useDeleteBlock();
   const form = useZodForm({
     schema: blockSchema,
-    defaultValues: getBlockValues(params),
+    defaultValues: getBlockValues(params, ownUserId),
     onSubmit: async (values) => {
       await saveBlock.mutateAsync({
         ...getBlockRange(values),
         reason: values.reason,
-        userId: values.isForEveryone ? null : userId,
+        userId: values.userId,
       });
       showSuccess('Time blocked');
       navigation.goBack();
     },
   });
   const { control } = form;
-  const [isAllDay, isForEveryone] = useWatch({ control, name: ['isAllDay', 'isForEveryone'] });
+  const [isAllDay, startDate, endDate, userId] = useWatch({
+    control,
+    name: ['isAllDay', 'startDate', 'endDate', 'userId'],
+  });
   const range = useWatch({ control, compute: getBlockRange });
 
-  function advanceEndDate(startDate: string): void {
-    if (form.getValues('endDate') < startDate) form.setValue('endDate', startDate);
+  function adjustEndDate(nextStartDate: string): void {
+    const nextEndDate = getAdjustedEndDate(startDate, endDate, nextStartDate);
+    form.setValue('endDate', nextEndDate, { shouldValidate: true });
+  }
+
+  /** A start that moves past the end takes the end with it. */
+  function adjustEndTime(nextStartTime: string): void {
+    const localStart = `${startDate}T${nextStartTime}`;
+    if (localStart < range.localEnd) return;
+    const localEnd = shiftTime(localStart, Math.abs(countMinutes(range)));
+    form.setValue('endDate', getDatePart(localEnd));
+    form.setValue('endTime', getTimePart(localEnd), { shouldValidate: true });
   }
 
   const deletion: Deletion | undefined = block && {
@@ -70,6 +89,10 @@ export function BlockEditorScreen({
       submitLabel="Save block"
       deletion={deletion}
     >
+      <BlockMemberField
+        userId={userId}
+        onChange={(nextUserId) => form.setValue('userId', nextUserId, { shouldDirty: true })}
+      />
       <ListCard>
         <SwitchField
           control={control}
@@ -77,15 +100,6 @@ export function BlockEditorScreen({
           title="All day"
           leading={<IconWell icon="sunny-outline" tone="warning" />}
         />
-        {canBlockEveryone && (
-          <SwitchField
-            control={control}
-            name="isForEveryone"
-            title="Whole business"
-            subtitle="No one on your team can be booked"
-            leading={<IconWell icon="people-outline" tone="info" />}
-          />
-        )}
       </ListCard>
       <FieldRow weights={DATE_TIME_WEIGHTS}>
         <DateTimeField
@@ -93,15 +107,23 @@ export function BlockEditorScreen({
           name="startDate"
           mode="date"
           label="First day"
-          onChange={advanceEndDate}
+          onChange={adjustEndDate}
         />
-        {!isAllDay && <DateTimeField control={control} name="startTime" mode="time" label="From" />}
+        {!isAllDay && (
+          <DateTimeField
+            control={control}
+            name="startTime"
+            mode="time"
+            label="From"
+            onChange={adjustEndTime}
+          />
+        )}
       </FieldRow>
       <FieldRow weights={DATE_TIME_WEIGHTS}>
         <DateTimeField control={control} name="endDate" mode="date" label="Last day" />
         {!isAllDay && <DateTimeField control={control} name="endTime" mode="time" label="Until" />}
       </FieldRow>
-      <BlockOverlapWarning range={range} userId={isForEveryone ? null : userId} />
+      {range.localStart < range.localEnd && <BlockOverlapWarning range={range} userId={userId} />}
       <TextField
         control={control}
         name="reason"

@@ -5,7 +5,6 @@ import { FloatingButton } from '@/components/FloatingButton';
 import { Screen } from '@/components/screen/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useLocalNow } from '@/hooks/useLocalNow';
-import { useQuickBookAction } from '@/hooks/useQuickBookAction';
 import type { TabRoutes } from '@/navigation/types';
 import { useMembers } from '@/services/memberService';
 import { getDatePart } from '@/utils/localTime';
@@ -14,8 +13,10 @@ import { CalendarHeader } from './components/CalendarHeader';
 import { CalendarMenu } from './components/CalendarMenu';
 import { ALL_MEMBERS, MemberFilter } from './components/MemberFilter';
 import { MonthView } from './components/MonthView';
-import { WeekView } from './components/WeekView';
 import type { DateSelection } from './DateSelection';
+import { useCalendarActions } from './useCalendarActions';
+import { useIsLargeTeam } from './useIsLargeTeam';
+import { WeekView } from './week/WeekView';
 
 const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -31,21 +32,27 @@ export function CalendarScreen({
   const { view = 'month', date = today, filter = 'upcoming', member } = route.params ?? {};
   // A filter on someone who has left the team falls back to everyone.
   const userId = useMembers().data?.find((other) => other.userId === member)?.userId;
-  const quickBookAction = useQuickBookAction({ localStart: date });
+  const isLargeTeam = useIsLargeTeam();
+  const isFilterShown = isLargeTeam || member !== undefined;
+  const { openQuickBook } = useCalendarActions(userId);
+  // Hour cells open Quick Book themselves, and a floating button would cover them.
+  const hasHourCells = view === 'week' && (!isLargeTeam || userId !== undefined);
   const selection: DateSelection = {
     date,
     today,
     onSelectDate: (nextDate) => navigation.setParams({ date: nextDate }),
   };
   const selectMember = (nextMember?: string): void => navigation.setParams({ member: nextMember });
+  const toggleFilter = (): void => selectMember(member ? undefined : ALL_MEMBERS);
 
   const header = (
     <CalendarHeader view={view} {...selection}>
       <CalendarMenu
         view={view}
         {...selection}
-        isFilterShown={member !== undefined}
-        onToggleFilter={() => selectMember(member ? undefined : ALL_MEMBERS)}
+        userId={userId}
+        isFilterShown={isFilterShown}
+        onToggleFilter={isLargeTeam ? undefined : toggleFilter}
       />
     </CalendarHeader>
   );
@@ -58,10 +65,17 @@ export function CalendarScreen({
           value={view}
           onChange={(nextView) => navigation.setParams({ view: nextView })}
         />
-        {member ? <MemberFilter member={userId ?? ALL_MEMBERS} onChange={selectMember} /> : null}
+        {isFilterShown && <MemberFilter member={userId ?? ALL_MEMBERS} onChange={selectMember} />}
       </View>
       {view === 'month' && <MonthView {...selection} userId={userId} />}
-      {view === 'week' && <WeekView {...selection} userId={userId} />}
+      {view === 'week' && (
+        <WeekView
+          {...selection}
+          userId={userId}
+          hasHourCells={hasHourCells}
+          onSelectMember={selectMember}
+        />
+      )}
       {view === 'list' && (
         <BookingListView
           filter={filter}
@@ -69,7 +83,9 @@ export function CalendarScreen({
           onChangeFilter={(nextFilter) => navigation.setParams({ filter: nextFilter })}
         />
       )}
-      {quickBookAction && view !== 'week' && <FloatingButton {...quickBookAction} />}
+      {openQuickBook && !hasHourCells && (
+        <FloatingButton label="Quick Book" onPress={() => openQuickBook(date)} />
+      )}
     </Screen>
   );
 }

@@ -18,7 +18,8 @@ const fieldsSchema = z.object({
   endDate: z.string(),
   endTime: z.string(),
   reason: createTextSchema(200),
-  isForEveryone: z.boolean(),
+  /** Null covers every member. */
+  userId: z.string().nullable(),
 });
 
 type BlockValues = z.infer<typeof fieldsSchema>;
@@ -47,7 +48,7 @@ export const blockSchema = fieldsSchema.superRefine((values, context) => {
   }
 });
 
-export function getBlockValues(block: LocalRange & Partial<Block>): BlockValues {
+export function getBlockValues(block: LocalRange & Partial<Block>, ownUserId: string): BlockValues {
   const isAllDay = coversWholeDays(block);
   return {
     isAllDay,
@@ -56,6 +57,6 @@ export function getBlockValues(block: LocalRange & Partial<Block>): BlockValues 
     endDate: shiftDate(block.localEnd, isAllDay ? -1 : 0),
     endTime: isAllDay ? '12:00' : getTimePart(block.localEnd),
     reason: block.reason ?? '',
-    isForEveryone: block.userId === null,
+    userId: block.userId === undefined ? ownUserId : block.userId,
   };
 }

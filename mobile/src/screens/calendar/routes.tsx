@@ -18,8 +18,8 @@ export interface CalendarTabParams {
 }
 
 export type CalendarRoutes = {
-  /** An existing block, or the range of a new one. */
-  BlockEditor: Block | LocalRange;
+  /** An existing block, or the range of a new one. `userId` defaults to the signed-in user. */
+  BlockEditor: Block | (LocalRange & { userId?: string });
 };
 
 export function renderCalendarScreens(): ReactElement {

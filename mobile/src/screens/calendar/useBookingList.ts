@@ -5,7 +5,7 @@ import type { PagedQuery } from '@/services/usePagedQuery';
 import { useIsOffline } from '@/stores/connectivityStore';
 import { useQueuedBookingPreviews } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
-import { filterLocalBookings } from './calendarFilters';
+import { filterLocalBookings } from './filterLocalBookings';
 
 /** Lists queued bookings first. Offline, the cached calendar stands in for a list that never loaded. */
 export function useBookingList(filter: BookingFilter): PagedQuery<Booking> {

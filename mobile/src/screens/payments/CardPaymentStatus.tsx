@@ -1,23 +1,17 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/IconWell';
-import { Pill, type PillProps } from '@/components/Pill';
+import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 
 export function CardPaymentStatus({ isAvailable }: { isAvailable: boolean }): ReactElement {
-  const pill: PillProps = isAvailable
-    ? { label: 'Available', tone: 'success', icon: 'checkmark' }
-    : { label: 'Not available', tone: 'neutral' };
   return (
-    <Card>
-      <View className="flex-row items-center gap-3">
-        <IconWell icon="card-outline" tone={pill.tone} />
-        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="row">Card payment</Text>
-          <Pill {...pill} />
-        </View>
-      </View>
+    <Card className="px-4 pb-4 pt-1.5">
+      <ListRow
+        title="Card payment"
+        subtitle={isAvailable ? 'Available' : 'Not available'}
+        leading={<IconWell icon="card-outline" tone={isAvailable ? 'success' : 'neutral'} />}
+      />
       <Text color="textMuted">
         {isAvailable
           ? 'Guests pay your links by card, and a paid deposit confirms the booking by itself.'

@@ -34,7 +34,7 @@ export function usePaymentAction(booking: Booking, payment: Payment): SheetActio
     const isConfirmed = await requestConfirmation({
       title: `Mark ${amount} as refunded?`,
       message: `It leaves this booking and your revenue, and can’t be undone. Skiffbook sends no money, so refund ${booking.guestName} yourself.`,
-      confirmLabel: 'Mark refunded',
+      confirmLabel: 'Mark as refunded',
       cancelLabel: 'Keep payment',
     });
     if (isConfirmed) await reportOutcome(refundPayment.mutateAsync(payment), 'Marked as refunded');

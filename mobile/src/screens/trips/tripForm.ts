@@ -9,6 +9,7 @@ import {
   type InputSchema,
 } from '@/utils/fieldSchemas';
 import { type Currency, formatMoneyInput } from '@/utils/money';
+import { speciesSchema } from '@/utils/speciesSchema';
 
 interface TripFormValues {
   coverScene: SceneName;
@@ -36,13 +37,7 @@ export function createTripSchema(
     coverScene: z.enum(SCENE_NAMES),
     photoIds: z.array(z.string()),
     title: createTextSchema(100).min(1, 'Give the trip a name.'),
-    species: z
-      .array(z.string())
-      .max(20, 'List at most 20 species.')
-      .refine(
-        (names) => names.every((name) => name.length <= 40),
-        'Use at most 40 characters for each species.',
-      ),
+    species: speciesSchema,
     durationHours: createNumberSchema(z.number().min(0.5).max(24), 'Enter 0.5 to 24 hours.'),
     capacity: createNumberSchema(z.number().int().min(1).max(100), 'Enter 1 to 100 guests.'),
     basePrice: createMoneySchema(currency, 'Enter the price.'),

@@ -17,7 +17,6 @@ const OFFLINE_QUERY_NAMES: unknown[] = [
   'inbox',
   'unreadCount',
   'thread',
-  'messages',
 ];
 
 for (const name of OFFLINE_QUERY_NAMES) queryClient.setQueryDefaults([name], { gcTime: Infinity });

@@ -62,7 +62,7 @@ export function HoursSheet({
   }
   if (windows.length === 0) {
     return (
-      <Sheet title={name} subtitle="Closed to online booking" onClose={closeSheet}>
+      <Sheet title={name} subtitle="Closed on your website" onClose={closeSheet}>
         {errorBanner}
         <Button label={`Open on ${name}`} onPress={onOpenWeekday} />
       </Sheet>

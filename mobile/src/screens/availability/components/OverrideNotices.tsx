@@ -3,7 +3,7 @@ import { Banner } from '@/components/Banner';
 import { useAvailability, useOverrideBookingCount } from '@/services/availabilityService';
 import { describeKeptBookings } from '@/utils/formatHours';
 import { formatDateRange } from '@/utils/formatTime';
-import { listPrecedingOverrides } from '../overrideForm';
+import { listHigherPriorityOverrides } from '../overrideForm';
 
 interface OverrideNoticesProps {
   overrideId: string;
@@ -17,7 +17,7 @@ export function OverrideNotices({ overrideId, ...range }: OverrideNoticesProps):
   const bookingCount = useOverrideBookingCount(range) ?? 0;
   const overrides = useAvailability(range.userId).data?.overrides ?? [];
   const otherOverrides = overrides.filter((override) => override.id !== overrideId);
-  const precedingDates = listPrecedingOverrides(otherOverrides, range).map((override) =>
+  const keptDates = listHigherPriorityOverrides(otherOverrides, range).map((override) =>
     formatDateRange(override.startDate, override.endDate),
   );
   return (
@@ -30,12 +30,12 @@ export function OverrideNotices({ overrideId, ...range }: OverrideNoticesProps):
           message="This only affects new bookings. Nothing is canceled."
         />
       )}
-      {precedingDates.length > 0 && (
+      {keptDates.length > 0 && (
         <Banner
           tone="info"
           icon="information-circle"
           title="Some days keep their own setting"
-          message={precedingDates.join('; ')}
+          message={keptDates.join('; ')}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconWell } from '@/components/IconWell';
 import { LinkButton } from '@/components/LinkButton';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { type AvailabilityPreview, useAvailabilityPreview } from '@/services/availabilityService';
 import { formatCount } from '@/utils/formatText';
 
@@ -21,12 +22,13 @@ function describePreview(
 
 export function PreviewFooter(): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { data: preview } = useAvailabilityPreview();
   return (
     <View className="-my-2.5">
       <ListRow
         {...describePreview(preview)}
-        leading={<IconWell icon="eye-outline" tone="info" />}
+        leading={!isNarrow && <IconWell icon="eye-outline" tone="info" />}
         trailing={
           <LinkButton label="Preview" onPress={() => navigation.navigate('AvailabilityPreview')} />
         }

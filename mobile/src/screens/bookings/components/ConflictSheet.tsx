@@ -26,6 +26,7 @@ function ConflictCard({ conflict }: { conflict: Conflict }): ReactElement {
       timeText={formatSpan(conflict)}
       title={getConflictTitle(conflict)}
       subtitle={trip?.title}
+      userId={conflict.userId}
     />
   );
 }
@@ -52,7 +53,7 @@ export function ConflictSheet({
   return (
     <Sheet
       title="That time is taken"
-      subtitle="Nothing was saved. What you entered is kept."
+      subtitle="What you entered is kept"
       leading={<IconWell icon="alert-circle" tone="danger" />}
       onClose={onClose}
     >

@@ -6,6 +6,7 @@ import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { QueuedWriteCard } from '@/components/offline/QueuedWriteCard';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
+import { useBookingWithQueuedPayments } from '@/hooks/useBookingWithQueuedPayments';
 import { MessagesRow } from '@/screens/messages/components/MessagesRow';
 import { BookingReview } from '@/screens/reviews/components/BookingReview';
 import { useQueuedBooking, useQueuedPayments } from '@/stores/writeQueueStore';
@@ -27,7 +28,11 @@ interface BookingDetailViewProps {
   detail: BookingDetail | undefined;
 }
 
-export function BookingDetailView({ booking, detail }: BookingDetailViewProps): ReactElement {
+export function BookingDetailView({
+  booking: savedBooking,
+  detail,
+}: BookingDetailViewProps): ReactElement {
+  const booking = useBookingWithQueuedPayments(savedBooking);
   const queuedBooking = useQueuedBooking(booking.id);
   const queuedPayments = useQueuedPayments(booking.id);
   const [isPaymentSheetOpen, setIsPaymentSheetOpen] = useState(false);
@@ -52,7 +57,7 @@ export function BookingDetailView({ booking, detail }: BookingDetailViewProps): 
         ))}
         <GuestCard booking={booking} tripNumber={detail?.guestTripNumber} />
         {detail ? (
-          <PaymentsCard booking={detail} onRecordPayment={openPaymentSheet} />
+          <PaymentsCard booking={{ ...detail, ...booking }} onRecordPayment={openPaymentSheet} />
         ) : (
           <BalanceCard booking={booking} />
         )}

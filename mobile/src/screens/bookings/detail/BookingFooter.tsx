@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { needsStatusDecision, StatusButtons } from '@/components/schedule/StatusButtons';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Booking } from '@/types/models';
 
 interface BookingFooterProps {
@@ -21,6 +22,7 @@ export function hasFooterActions(booking: Booking): boolean {
 
 export function BookingFooter({ booking, onRecordPayment }: BookingFooterProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   if (needsStatusDecision(booking)) return <StatusButtons booking={booking} />;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -28,6 +30,7 @@ export function BookingFooter({ booking, onRecordPayment }: BookingFooterProps):
         <Button
           label="Reschedule"
           variant="outline"
+          isCompact={isNarrow}
           className="grow"
           onPress={() =>
             navigation.navigate('EditBooking', { bookingId: booking.id, mode: 'reschedule' })
@@ -35,7 +38,12 @@ export function BookingFooter({ booking, onRecordPayment }: BookingFooterProps):
         />
       )}
       {booking.allowedActions.includes('recordPayment') && (
-        <Button label="Record payment" className="grow-[3]" onPress={onRecordPayment} />
+        <Button
+          label="Record payment"
+          isCompact={isNarrow}
+          className="grow-[3]"
+          onPress={onRecordPayment}
+        />
       )}
     </View>
   );

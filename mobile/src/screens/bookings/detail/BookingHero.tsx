@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { TripCover } from '@/components/trip/TripCover';
 import { useQueuedBooking } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
-import { formatGuestCount } from '@/utils/formatText';
+import { formatGuestCount, joinDetails } from '@/utils/formatText';
 import { formatDate, formatTimeRange } from '@/utils/formatTime';
 import { BookingMenu } from './BookingMenu';
 
@@ -29,7 +29,7 @@ export function BookingHero({ booking }: { booking: Booking }): ReactElement {
         <BookingMenu booking={booking} />
       </View>
       <Card className="mx-4 -mt-9 gap-0.5 px-4 py-3.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap-reverse items-center justify-between gap-x-2 gap-y-1">
           <Text role="heading" variant="heading" className="shrink">
             {booking.tripTitle}
           </Text>
@@ -37,12 +37,13 @@ export function BookingHero({ booking }: { booking: Booking }): ReactElement {
             {...(queuedBooking ? SYNC_PILLS[queuedBooking.status] : STATUS_PILLS[booking.status])}
           />
         </View>
-        {/* Separate texts wrap between the details, never inside one. */}
-        <View className="flex-row flex-wrap gap-x-1">
-          <Text color="textMuted">{`${formatDate(booking.localStart)} ·`}</Text>
-          <Text color="textMuted">{`${formatTimeRange(booking)} ·`}</Text>
-          <Text color="textMuted">{formatGuestCount(booking.partySize)}</Text>
-        </View>
+        <Text color="textMuted">
+          {joinDetails(
+            formatDate(booking.localStart),
+            formatTimeRange(booking),
+            formatGuestCount(booking.partySize),
+          )}
+        </Text>
       </Card>
     </View>
   );

@@ -9,7 +9,7 @@ import type { Booking } from '@/types/models';
 import { formatTripNumber, joinDetails } from '@/utils/formatText';
 
 const SOURCE_LABELS: Record<Booking['source'], string> = {
-  app_quick: 'Booked in the app',
+  app_quick: 'Booked with Quick Book',
   public_site: 'Booked on your website',
   external: 'Booked on another site',
 };

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { getLinkChannel } from '@/screens/payments/paymentLinkText';
 import { usePaymentLink } from '@/screens/payments/usePaymentLink';
 import type { BookingDetail } from '@/types/models';
 
 export function PaymentLinkButtons({ booking }: { booking: BookingDetail }): ReactElement {
   const { hasOpenLink, activeChannel, sendLink } = usePaymentLink(booking);
+  const isNarrow = useIsNarrow();
   const channel = getLinkChannel(booking.guestEmail, booking.guestPhone);
   const linkName = `${booking.amountDue.purpose} link`;
   const buttons = {
@@ -20,7 +22,8 @@ export function PaymentLinkButtons({ booking }: { booking: BookingDetail }): Rea
       {shownChannels.map((shownChannel) => (
         <Button
           key={shownChannel}
-          {...buttons[shownChannel]}
+          label={buttons[shownChannel].label}
+          icon={isNarrow ? undefined : buttons[shownChannel].icon}
           isCompact
           variant="tonal"
           className="grow"

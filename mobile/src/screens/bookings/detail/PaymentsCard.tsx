@@ -8,6 +8,7 @@ import { needsStatusDecision } from '@/components/schedule/StatusButtons';
 import { Text } from '@/components/Text';
 import { useBusiness } from '@/hooks/useAccount';
 import { useColors } from '@/hooks/useColors';
+import { PaymentSetupWarning } from '@/screens/payments/PaymentSetupWarning';
 import type { BookingDetail } from '@/types/models';
 import { formatMoney } from '@/utils/money';
 import { describeBalance } from './describeBalance';
@@ -22,7 +23,11 @@ interface PaymentsCardProps {
 export function PaymentsCard({ booking, onRecordPayment }: PaymentsCardProps): ReactElement {
   const business = useBusiness();
   const colors = useColors();
-  const { amountPaid, totalPrice, payments } = booking;
+  const { amountPaid, totalPrice } = booking;
+  // An expired link matters only until another link or a payment follows it.
+  const payments = booking.payments.filter(
+    (payment) => payment.status !== 'expired' || payment === booking.payments.at(-1),
+  );
   // Otherwise the footer has this button.
   const hasRecordButton =
     booking.allowedActions.includes('recordPayment') && needsStatusDecision(booking);
@@ -53,9 +58,10 @@ export function PaymentsCard({ booking, onRecordPayment }: PaymentsCardProps): R
         <Banner
           tone="warning"
           title="Paid after its link had expired"
-          message="Check whether the guest needs a refund."
+          message="If you send it back, tap the payment to mark it as refunded."
         />
       )}
+      {payments.some((payment) => payment.status === 'open') && <PaymentSetupWarning />}
       {booking.allowedActions.includes('sendPaymentLink') && (
         <PaymentLinkButtons booking={booking} />
       )}

@@ -8,7 +8,6 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Sheet } from '@/components/Sheet';
 import { useBusiness } from '@/hooks/useAccount';
 import { useQueueableWrite } from '@/services/bookingService';
-import { useQueuedPayments } from '@/stores/writeQueueStore';
 import type { Booking } from '@/types/models';
 import { showSuccess } from '@/utils/feedback';
 import { formatMoney, formatMoneyInput } from '@/utils/money';
@@ -28,13 +27,9 @@ interface RecordPaymentSheetProps {
 export function RecordPaymentSheet({ booking, onClose }: RecordPaymentSheetProps): ReactElement {
   const business = useBusiness();
   const saveWrite = useQueueableWrite();
-  const queuedAmount = useQueuedPayments(booking.id)
-    .filter((write) => write.status === 'pending')
-    .reduce((sum, write) => sum + write.request.amount, 0);
-  const amountPaid = booking.amountPaid + queuedAmount;
   // One id for every attempt, so that a retry cannot record the payment twice.
   const [paymentId] = useState(randomUUID);
-  const balance = Math.max(0, booking.totalPrice - amountPaid);
+  const balance = Math.max(0, booking.totalPrice - booking.amountPaid);
   const form = useZodForm({
     schema: z.object({
       amount: createReceivedAmountSchema(balance, business),
@@ -55,14 +50,14 @@ export function RecordPaymentSheet({ booking, onClose }: RecordPaymentSheetProps
   });
   return (
     <Sheet
-      title="Record a payment"
+      title="Record payment"
       subtitle={`${booking.guestName} owes ${formatMoney(balance, business)}`}
       onClose={onClose}
     >
       <AmountField
         control={form.control}
         name="amount"
-        depositAmount={booking.depositDue - amountPaid}
+        depositAmount={booking.depositDue - booking.amountPaid}
         fullAmount={balance}
         onPickAmount={(text) => form.setValue('amount', text, { shouldValidate: true })}
       />

@@ -7,20 +7,28 @@ import { useMemberHours } from '@/services/availabilityService';
 import { useSchedule } from '@/services/calendarService';
 import { getMonthDates, getMonthPart } from '@/utils/localTime';
 import { selectOpenWindows } from '@/utils/openHours';
+import { filterItemsByMember } from '@/utils/scheduleItems';
 
 interface DateSheetProps {
   date: string;
   today: string;
+  guideUserId: string | undefined;
   onSelect: (date: string) => void;
   onClose: () => void;
 }
 
-/** Picks a date from a month that shows what is already booked or closed. */
-export function DateSheet({ date, today, onSelect, onClose }: DateSheetProps): ReactElement {
+/** Picks a date from a month that shows when the guide is already booked or closed. */
+export function DateSheet({
+  date,
+  today,
+  guideUserId,
+  onSelect,
+  onClose,
+}: DateSheetProps): ReactElement {
   const [month, setMonth] = useState(getMonthPart(date));
   const { startDate, endDate } = getMonthDates(month);
   const { data: items = [] } = useSchedule(startDate, endDate);
-  const openWindows = selectOpenWindows(useMemberHours(startDate, endDate));
+  const openWindows = selectOpenWindows(useMemberHours(startDate, endDate), guideUserId);
   return (
     <Sheet title="Pick a date" onClose={onClose}>
       <MonthSwitcher month={month} onChange={setMonth} />
@@ -30,7 +38,7 @@ export function DateSheet({ date, today, onSelect, onClose }: DateSheetProps): R
           month={month}
           selectedDate={date}
           today={today}
-          items={items}
+          items={filterItemsByMember(items, guideUserId)}
           openWindows={openWindows}
           onSelectDate={onSelect}
         />

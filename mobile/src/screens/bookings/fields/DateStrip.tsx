@@ -11,13 +11,14 @@ import { DateSheet } from './DateSheet';
 interface DateStripProps {
   date: string;
   today: string;
+  guideUserId: string | undefined;
   onChange: (date: string) => void;
 }
 
 const CELL_CLASS_NAME = 'min-h-[58px] flex-1 items-center justify-center rounded-control border';
 
 /** A few days around the selected one, and a button for any other date. */
-export function DateStrip({ date, today, onChange }: DateStripProps): ReactElement {
+export function DateStrip({ date, today, guideUserId, onChange }: DateStripProps): ReactElement {
   const dayCount = useIsNarrow() ? 4 : 5;
   const [preferredStartDate, setPreferredStartDate] = useState(today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -61,6 +62,7 @@ export function DateStrip({ date, today, onChange }: DateStripProps): ReactEleme
         <DateSheet
           date={date}
           today={today}
+          guideUserId={guideUserId}
           onClose={() => setIsSheetOpen(false)}
           onSelect={(day) => {
             setIsSheetOpen(false);

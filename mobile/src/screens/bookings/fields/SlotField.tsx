@@ -38,7 +38,8 @@ export function SlotField<Input extends FieldValues, Output>({
   const time = getTimePart(localStart);
   const { data: items = [] } = useSchedule(date, shiftDate(date, 1));
   const blockingItem = time ? findBlockingItem(items, criteria, localStart) : undefined;
-  const openWindows = selectOpenWindows(useMemberHours(date, date), criteria.userIds[0]);
+  const [guideUserId] = criteria.userIds;
+  const openWindows = selectOpenWindows(useMemberHours(date, date), guideUserId);
 
   function getHint(): string | undefined {
     if (!time) return undefined;
@@ -57,6 +58,7 @@ export function SlotField<Input extends FieldValues, Output>({
       <DateStrip
         date={date}
         today={getDatePart(localNow)}
+        guideUserId={guideUserId}
         onChange={(nextDate) => onChange(time ? `${nextDate}T${time}` : nextDate)}
       />
       <TimeChips

@@ -5,6 +5,8 @@ import { Chip } from '@/components/Chip';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatTime } from '@/utils/formatTime';
 
+const FOUR_COLUMN_WIDTH = 320;
+
 interface TimeChipsProps {
   suggestedTimes: string[];
   /** Empty until a time is picked. */
@@ -20,7 +22,7 @@ export function TimeChips({
   onChange,
 }: TimeChipsProps): ReactElement {
   const { DateTimePicker } = useAdapters();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(FOUR_COLUMN_WIDTH);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const times = [...new Set([...suggestedTimes, selectedTime])].filter(Boolean).sort();
   const cellClassName = `p-[3px] ${isNarrow ? 'w-1/3' : 'w-1/4'}`;
@@ -34,16 +36,16 @@ export function TimeChips({
             isSelected={time === selectedTime}
             isStruckOut={isTaken(time)}
             onPress={() => onChange(time)}
-            className="px-1"
+            className="px-0"
           />
         </View>
       ))}
-      <View className={cellClassName}>
+      <View className={`grow ${cellClassName}`}>
         <Chip
           label="Other"
           accessibilityLabel="Other time"
           onPress={() => setIsPickerOpen(true)}
-          className="px-1"
+          className="px-0"
         />
       </View>
       {isPickerOpen && (

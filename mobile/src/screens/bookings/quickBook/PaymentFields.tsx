@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { getLinkChannel, type LinkChannel } from '@/screens/payments/paymentLinkText';
+import { PaymentSetupWarning } from '@/screens/payments/PaymentSetupWarning';
 import type { PartyPrice } from '@/types/models';
 import { AmountField } from '../fields/AmountField';
 import type { QuickBookFieldsProps } from './quickBookValues';
@@ -39,6 +40,7 @@ export function PaymentFields({ form, price }: PaymentFieldsProps): ReactElement
         options={PAYMENT_OPTIONS}
         hint={paymentChoice === 'card_link' ? LINK_HINTS[linkChannel] : undefined}
       />
+      {paymentChoice === 'card_link' && <PaymentSetupWarning />}
       {paymentChoice === 'cash' && price && (
         <AmountField
           control={control}

@@ -71,7 +71,7 @@ export function getNewBookingValues(
     guest: getGuestValues(params.guest),
     repeatGuest: params.guest ?? null,
     partySize: Math.min(2, trip.capacity),
-    crew: { assignedUserId: userId, mateUserId: null },
+    crew: { assignedUserId: params.assignedUserId ?? userId, mateUserId: null },
     paymentChoice: 'none',
     cashAmount: '',
     notes: '',

@@ -6,13 +6,15 @@ import { usePermission } from '@/hooks/useAccount';
 import { useMembers } from '@/services/memberService';
 import { formatLongDate } from '@/utils/formatTime';
 import { getDayRange } from '@/utils/localTime';
-import type { DateSelection } from '../DateSelection';
+import type { CalendarViewProps } from '../DateSelection';
 import type { CalendarView } from '../routes';
+import { useCalendarActions } from '../useCalendarActions';
 
-interface CalendarMenuProps extends DateSelection {
+interface CalendarMenuProps extends CalendarViewProps {
   view: CalendarView;
   isFilterShown: boolean;
-  onToggleFilter: () => void;
+  /** Undefined when the filter is always shown. */
+  onToggleFilter: (() => void) | undefined;
 }
 
 export function CalendarMenu({
@@ -20,10 +22,12 @@ export function CalendarMenu({
   date,
   today,
   onSelectDate,
+  userId,
   isFilterShown,
   onToggleFilter,
 }: CalendarMenuProps): ReactElement {
   const navigation = useNavigation();
+  const { openBlockEditor } = useCalendarActions(userId);
   const [isOpen, setIsOpen] = useState(false);
   const { data: members = [] } = useMembers();
   const canFilter = usePermission('viewAllBookings') && members.length > 1;
@@ -37,30 +41,31 @@ export function CalendarMenu({
       icon: 'today-outline',
       onPress: (): void => onSelectDate(today),
     },
-    (canFilter || isFilterShown) && {
-      label: isFilterShown ? 'Remove team filter' : 'Filter by team member',
-      description: isFilterShown ? 'See everyone’s schedule' : 'See one person’s schedule',
-      icon: 'people-outline',
-      tone: 'accent',
-      onPress: onToggleFilter,
-    },
+    (canFilter || isFilterShown) &&
+      onToggleFilter !== undefined && {
+        label: isFilterShown ? 'Remove team filter' : 'Filter by team member',
+        description: isFilterShown ? 'See everyone’s schedule' : 'See one person’s schedule',
+        icon: 'people-outline',
+        tone: 'accent',
+        onPress: onToggleFilter,
+      },
     {
       label: 'Block time',
       description: 'Hours, a day or several days',
       icon: 'ban-outline',
       tone: 'neutral',
-      onPress: (): void => navigation.navigate('BlockEditor', getDayRange(date)),
+      onPress: (): void => openBlockEditor(getDayRange(date)),
     },
     canEditHours && {
       label: 'Availability',
-      description: 'When guests can book online',
+      description: 'When guests can book',
       icon: 'time-outline',
       tone: 'success',
       onPress: (): void => navigation.navigate('Availability'),
     },
     {
       label: 'Calendar connections',
-      description: 'Google Calendar and other booking sites',
+      description: 'Google and booking sites',
       icon: 'sync-outline',
       onPress: (): void => navigation.navigate('CalendarConnections'),
     },

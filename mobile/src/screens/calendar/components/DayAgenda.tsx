@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconWell } from '@/components/IconWell';
 import { ListCard } from '@/components/ListCard';
@@ -7,11 +6,11 @@ import { BookingCard } from '@/components/schedule/BookingCard';
 import { CONFLICT_PILL } from '@/components/schedule/bookingPills';
 import { ScheduleCard } from '@/components/schedule/ScheduleCard';
 import { Section } from '@/components/Section';
-import { useQuickBookAction } from '@/hooks/useQuickBookAction';
 import { formatLongDate, formatSpan } from '@/utils/formatTime';
 import { getDayRange } from '@/utils/localTime';
 import { listConflictingIds, listItemsOnDate, type ScheduleItem } from '@/utils/scheduleItems';
 import type { CalendarViewProps } from '../DateSelection';
+import { useCalendarActions } from '../useCalendarActions';
 import { useOpenItem } from '../useOpenItem';
 import { DayHoursRow } from './DayHoursRow';
 
@@ -30,6 +29,7 @@ function AgendaCard({
       kind={item.kind}
       timeText={formatSpan(item)}
       title={item.title}
+      userId={item.kind === 'block' ? item.block.userId : item.busyTime.userId}
       pill={hasConflict ? CONFLICT_PILL : undefined}
       onPress={openItem}
     />
@@ -41,17 +41,13 @@ interface DayAgendaProps extends Omit<CalendarViewProps, 'onSelectDate'> {
 }
 
 export function DayAgenda({ date, today, userId, items }: DayAgendaProps): ReactElement {
-  const navigation = useNavigation();
-  const quickBookAction = useQuickBookAction({ localStart: date });
+  const { openQuickBook, openBlockEditor } = useCalendarActions(userId);
   const dayItems = listItemsOnDate(items, date);
   const conflictingIds = listConflictingIds(dayItems);
   return (
     <Section
       title={formatLongDate(date)}
-      action={{
-        label: 'Block time',
-        onPress: () => navigation.navigate('BlockEditor', getDayRange(date)),
-      }}
+      action={{ label: 'Block time', onPress: () => openBlockEditor(getDayRange(date)) }}
     >
       {date >= today && <DayHoursRow date={date} filteredUserId={userId} />}
       {dayItems.map((item) => (
@@ -61,9 +57,9 @@ export function DayAgenda({ date, today, userId, items }: DayAgendaProps): React
         <ListCard>
           <ListRow
             title="Nothing booked"
-            subtitle={quickBookAction && 'Tap to book a trip on this day'}
+            subtitle={openQuickBook && 'Tap to book this day'}
             leading={<IconWell icon="sunny-outline" tone="success" />}
-            onPress={quickBookAction?.onPress}
+            onPress={openQuickBook && ((): void => openQuickBook(date))}
           />
         </ListCard>
       )}

@@ -31,7 +31,7 @@ function DateSwitch({ isOpen, ...target }: DateSwitchProps): ReactElement {
 
   return (
     <Switch
-      label="Open for online booking"
+      label="Open on your website"
       isOn={reopenDate.isPending || (isOpen && !closeDate.isPending)}
       isDisabled={closeDate.isPending || reopenDate.isPending}
       onChange={changeDate}
@@ -61,9 +61,7 @@ export function DayHoursRow({ date, filteredUserId }: DayHoursRowProps): ReactEl
         color={isOpen ? 'success' : 'neutral'}
       />
       <View className="flex-1 py-1.5">
-        <Text variant="action">
-          {isOpen ? 'Open for online booking' : 'Closed to online booking'}
-        </Text>
+        <Text variant="action">{isOpen ? 'Open on your website' : 'Closed on your website'}</Text>
         <Text variant="caption" color="textMuted">
           {isOpen ? formatWindows(windows) : 'Quick Book still works'}
         </Text>

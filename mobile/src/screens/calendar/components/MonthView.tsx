@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { QueryView } from '@/components/query/QueryView';
 import { MonthGrid } from '@/components/schedule/MonthGrid';
@@ -8,12 +7,13 @@ import { useMemberHours } from '@/services/availabilityService';
 import { useSchedule } from '@/services/calendarService';
 import { getDayRange, getMonthDates, getMonthPart } from '@/utils/localTime';
 import { selectOpenWindows } from '@/utils/openHours';
-import { filterItemsByMember } from '../calendarFilters';
+import { filterItemsByMember } from '@/utils/scheduleItems';
 import type { CalendarViewProps } from '../DateSelection';
+import { useCalendarActions } from '../useCalendarActions';
 import { DayAgenda } from './DayAgenda';
 
 export function MonthView({ date, today, userId, onSelectDate }: CalendarViewProps): ReactElement {
-  const navigation = useNavigation();
+  const { openBlockEditor } = useCalendarActions(userId);
   const month = getMonthPart(date);
   const { startDate, endDate } = getMonthDates(month);
   const scheduleQuery = useSchedule(startDate, endDate);
@@ -31,7 +31,7 @@ export function MonthView({ date, today, userId, onSelectDate }: CalendarViewPro
               items={filterItemsByMember(items, userId)}
               openWindows={openWindows}
               onSelectDate={onSelectDate}
-              onLongPressDate={(day) => navigation.navigate('BlockEditor', getDayRange(day))}
+              onLongPressDate={(day) => openBlockEditor(getDayRange(day))}
             />
             <DayAgenda
               date={date}

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
+import type { LabelledAction } from '@/components/LinkButton';
 import { Switch } from '@/components/Switch';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -18,10 +20,16 @@ interface SourceRowProps {
 }
 
 export function SourceRow({ source, isErrorHidden = false }: SourceRowProps): ReactElement {
+  const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const updateSource = useUpdateSource(source.id);
   const pendingChanges = updateSource.isPending ? updateSource.variables : undefined;
   const statusText = describeSource(source, useNow());
+  const editAction: LabelledAction = {
+    label: 'Edit',
+    accessibilityLabel: `Edit the link of ${source.name}`,
+    onPress: () => navigation.navigate('FeedEditor', { sourceId: source.id }),
+  };
   return (
     <View className="gap-2 py-2.5">
       <View className="flex-row items-center gap-3">
@@ -43,7 +51,13 @@ export function SourceRow({ source, isErrorHidden = false }: SourceRowProps): Re
         />
       </View>
       {source.lastError !== null && !isErrorHidden && (
-        <Banner tone="warning" icon="warning" title="Last sync failed" message={source.lastError} />
+        <Banner
+          tone="warning"
+          icon="warning"
+          title="Last sync failed"
+          message={source.lastError}
+          action={source.kind === 'ical' ? editAction : undefined}
+        />
       )}
       {isSheetOpen && (
         <SourceSheet source={source} subtitle={statusText} onClose={() => setIsSheetOpen(false)} />

@@ -36,7 +36,7 @@ export function SourceSheet({ source, subtitle, onClose }: SourceSheetProps): Re
     const isConfirmed = await requestConfirmation({
       title: `Remove ${source.name}?`,
       message: 'Its busy times leave your calendar, and guests can book those hours.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Remove calendar',
       cancelLabel: 'Keep calendar',
     });
     if (isConfirmed) await reportOutcome(removeFeed.mutateAsync(source.id), 'Calendar removed');

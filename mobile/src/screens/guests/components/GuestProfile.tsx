@@ -3,12 +3,25 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ContactButtons } from '@/components/guest/ContactButtons';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconWell } from '@/components/IconWell';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { NotesCard } from '@/components/NotesCard';
 import { Text } from '@/components/Text';
 import type { Guest } from '@/types/models';
+import { formatCount } from '@/utils/formatText';
+
+function ContactLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name={icon} size={16} />
+      <Text selectable color="textMuted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 interface GuestProfileProps {
   guest: Guest;
@@ -16,7 +29,6 @@ interface GuestProfileProps {
 }
 
 export function GuestProfile({ guest, onEdit }: GuestProfileProps): ReactElement {
-  const contactText = [guest.phone, guest.email].filter(Boolean).join('\n');
   return (
     <>
       <Card>
@@ -24,10 +36,12 @@ export function GuestProfile({ guest, onEdit }: GuestProfileProps): ReactElement
           <Avatar isLarge name={guest.name} />
           <View className="flex-1">
             <Text variant="heading">{guest.name}</Text>
-            <Text selectable color="textMuted">
-              {contactText || 'No phone or email'}
-            </Text>
+            <Text color="textMuted">{formatCount(guest.bookingCount, 'trip')}</Text>
           </View>
+        </View>
+        <View className="gap-1">
+          <ContactLine icon="call-outline" text={guest.phone ?? 'No phone'} />
+          <ContactLine icon="mail-outline" text={guest.email ?? 'No email'} />
         </View>
         <ContactButtons phone={guest.phone} email={guest.email} />
       </Card>

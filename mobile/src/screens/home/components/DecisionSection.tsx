@@ -4,13 +4,32 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
-import { getBookingPill } from '@/components/schedule/bookingPills';
 import { needsStatusDecision, StatusButtons } from '@/components/schedule/StatusButtons';
+import { useBookingPill } from '@/components/schedule/useBookingPill';
 import { Section } from '@/components/Section';
-import { useBusiness } from '@/hooks/useAccount';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Booking } from '@/types/models';
 import { formatGuestCount, joinDetails } from '@/utils/formatText';
 import { formatDateTime } from '@/utils/formatTime';
+
+function DecisionCard({ booking }: { booking: Booking }): ReactElement {
+  const navigation = useNavigation();
+  const pill = useBookingPill(booking);
+  const isNarrow = useIsNarrow();
+  return (
+    <Card className="px-4 pb-3.5 pt-1">
+      <ListRow
+        title={booking.guestName}
+        subtitle={`${formatDateTime(booking.localStart)}\n${joinDetails(booking.tripTitle, formatGuestCount(booking.partySize))}`}
+        leading={!isNarrow && <Avatar name={booking.guestName} />}
+        trailing={<Pill {...pill} />}
+        hasChevron={false}
+        onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+      />
+      <StatusButtons isCompact booking={booking} />
+    </Card>
+  );
+}
 
 interface DecisionSectionProps {
   title: string;
@@ -19,27 +38,12 @@ interface DecisionSectionProps {
 
 /** The bookings that wait for this member to change their status. */
 export function DecisionSection({ title, bookings }: DecisionSectionProps): ReactElement | null {
-  const navigation = useNavigation();
-  const business = useBusiness();
   const waitingBookings = bookings.filter(needsStatusDecision);
   if (waitingBookings.length === 0) return null;
   return (
     <Section title={title}>
       {waitingBookings.map((booking) => (
-        <Card key={booking.id} className="px-4 pb-3.5 pt-1">
-          <ListRow
-            title={booking.guestName}
-            subtitle={joinDetails(
-              formatDateTime(booking.localStart),
-              formatGuestCount(booking.partySize),
-            )}
-            leading={<Avatar name={booking.guestName} />}
-            trailing={<Pill {...getBookingPill(booking, business)} />}
-            hasChevron={false}
-            onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
-          />
-          <StatusButtons isCompact booking={booking} />
-        </Card>
+        <DecisionCard key={booking.id} booking={booking} />
       ))}
     </Section>
   );

@@ -9,7 +9,7 @@ import type { Home } from '@/services/homeService';
 import { getDatePart } from '@/utils/localTime';
 import { groupBookings } from '../groupBookings';
 import { BookingsSection } from './BookingsSection';
-import { ConflictAlert } from './ConflictAlert';
+import { ConflictAlerts } from './ConflictAlerts';
 import { DecisionSection } from './DecisionSection';
 import { HomeFigures } from './HomeFigures';
 import { QueueSection } from './QueueSection';
@@ -38,13 +38,12 @@ export function HomeSections({ home }: { home: Home }): ReactElement {
       <ReceivedInvites />
       <SyncWarning isAlert />
       <FailedUploadsBanner />
-      {home.conflictAlerts.map((alert) => (
-        <ConflictAlert key={alert.id} alert={alert} />
-      ))}
+      <ConflictAlerts alerts={home.conflictAlerts} />
       <QueueSection title="Couldn’t be sent" status="failed" />
       <TodaySection home={home} today={today} />
       <QueueSection title="Waiting to send" status="pending" />
       <DecisionSection title="Needs your answer" bookings={requests} />
+      <BookingsSection title="Check for a refund" bookings={home.refundDueBookings} />
       <BookingsSection title="Needs a new guide or mate" bookings={home.unstaffedBookings} />
       <BookingsSection title="Deposit overdue" bookings={home.overdueDepositBookings} />
       <DecisionSection title="Ready to wrap up" bookings={home.finishedBookings} />

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { Pill } from '@/components/Pill';
 import { Section } from '@/components/Section';
 import { usePermission } from '@/hooks/useAccount';
+import { useCalendarSources } from '@/services/calendarSourceService';
 
 interface SetupSectionProps {
   title: string;
@@ -16,6 +17,7 @@ interface SetupSectionProps {
 export function SetupSection({ title, hasHours }: SetupSectionProps): ReactElement | null {
   const navigation = useNavigation();
   const canManageBusiness = usePermission('manageBusiness');
+  const hasCalendars = Boolean(useCalendarSources().data?.length);
   if (!canManageBusiness) return null;
   return (
     <Section title={title}>
@@ -31,6 +33,8 @@ export function SetupSection({ title, hasHours }: SetupSectionProps): ReactEleme
         <ListRow
           title="Connect your calendars"
           subtitle="Never get booked twice"
+          trailing={hasCalendars && <Pill label="Done" tone="success" />}
+          hasChevron={!hasCalendars}
           leading={<IconWell icon="sync-outline" tone="success" />}
           onPress={() => navigation.navigate('CalendarConnections')}
         />

@@ -54,7 +54,7 @@ export function TripEditor({ title, trips, trip }: TripEditorProps): ReactElemen
         placeholder="Half-Day Inshore"
         autoCapitalize="words"
       />
-      <TagsField control={control} name="species" label="Species" placeholder="Redfish, trout" />
+      <TagsField control={control} name="species" label="Species" placeholder="Redfish, Snook" />
       <FieldRow>
         <TextField
           control={control}
@@ -121,8 +121,8 @@ export function TripEditor({ title, trips, trip }: TripEditorProps): ReactElemen
           <SwitchField
             control={control}
             name="active"
-            title="Active"
-            subtitle="Guests can book it on your website"
+            title="On your website"
+            subtitle="Guests can see and book it"
             leading={<IconWell icon="globe-outline" tone="success" />}
           />
         </ListCard>

@@ -2,49 +2,30 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { formatLocal, formatLongDate } from '@/utils/formatTime';
+import { formatLocal } from '@/utils/formatTime';
 import { convertHourToTime } from '@/utils/localTime';
 import { isDateClosed, type OpenWindows } from '@/utils/openHours';
 import { listConflictingIds, type ScheduleItem } from '@/utils/scheduleItems';
-import type { DateSelection } from '../DateSelection';
-import { calculateVisibleHours, HOUR_HEIGHT, listHours } from '../weekLayout';
+import type { CalendarViewProps } from '../DateSelection';
+import { useCalendarActions } from '../useCalendarActions';
 import { DayColumn } from './DayColumn';
+import { DayHeading } from './DayHeading';
+import { calculateVisibleHours, HOUR_HEIGHT, listHours } from './weekLayout';
 
-function DayHeading({
-  day,
-  isClosed,
-  date,
-  today,
-  onSelectDate,
-}: DateSelection & { day: string; isClosed: boolean }): ReactElement {
-  const isSelected = day === date;
-  const unselectedClassName = day === today ? 'bg-infoTint' : '';
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={`${formatLongDate(day)}${isClosed ? ', closed' : ''}`}
-      onPress={() => onSelectDate(day)}
-      className={`min-h-11 flex-1 items-center justify-center rounded-control ${isSelected ? 'bg-primary' : unselectedClassName}`}
-    >
-      <Text variant="caption" color={isSelected ? 'onPrimary' : 'neutral'}>
-        {formatLocal(day, 'EEEEE')}
-      </Text>
-      <Text variant="row" color={isSelected ? 'onPrimary' : 'text'}>
-        {formatLocal(day, 'd')}
-      </Text>
-    </Touchable>
-  );
-}
-
-interface WeekGridProps extends DateSelection {
+interface WeekGridProps extends CalendarViewProps {
   dates: string[];
   items: ScheduleItem[];
   openWindows: OpenWindows;
 }
 
-export function WeekGrid({ dates, items, openWindows, ...selection }: WeekGridProps): ReactElement {
+export function WeekGrid({
+  dates,
+  items,
+  openWindows,
+  userId,
+  ...selection
+}: WeekGridProps): ReactElement {
+  const actions = useCalendarActions(userId);
   const hours = calculateVisibleHours(items, dates);
   const conflictingIds = listConflictingIds(items);
   return (
@@ -82,6 +63,7 @@ export function WeekGrid({ dates, items, openWindows, ...selection }: WeekGridPr
             items={items}
             openWindows={openWindows}
             conflictingIds={conflictingIds}
+            actions={actions}
           />
         ))}
       </View>

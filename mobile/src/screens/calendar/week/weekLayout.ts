@@ -5,6 +5,8 @@ export const HOUR_HEIGHT = 34;
 
 const DEFAULT_HOURS = { startHour: 6, endHour: 19 };
 const MIN_ITEM_HEIGHT = 22;
+const OVERLAP_INDENT = 7;
+const MAX_INDENT = 21;
 
 export interface HourRange {
   startHour: number;
@@ -15,8 +17,8 @@ export interface PositionedItem {
   item: ScheduleItem;
   top: number;
   height: number;
-  /** How many earlier items this one is drawn over. */
-  overlapCount: number;
+  /** Zero unless the item is drawn over an earlier one. */
+  left: number | `${number}%`;
 }
 
 /** Returns the hours from the start of `date`: negative before that date, above 24 after it. */
@@ -57,6 +59,13 @@ export function measureRange(
   };
 }
 
+/** Indents an item over earlier ones, or shares the width if it would hide their labels. */
+function calculateLeft(top: number, overlappedTops: number[]): PositionedItem['left'] {
+  const labelCount = overlappedTops.filter((otherTop) => top - otherTop < MIN_ITEM_HEIGHT).length;
+  if (labelCount > 0) return `${Math.round((100 * labelCount) / (labelCount + 1))}%`;
+  return Math.min(overlappedTops.length * OVERLAP_INDENT, MAX_INDENT);
+}
+
 /** `items` are sorted earliest first. */
 export function positionItems(
   items: ScheduleItem[],
@@ -65,10 +74,12 @@ export function positionItems(
 ): PositionedItem[] {
   return listItemsOnDate(items, date).map((item, index, dayItems) => {
     const { top, height } = measureRange(item, date, hours);
-    const overlapCount = dayItems
+    const overlappedTops = dayItems
       .slice(0, index)
-      .filter((earlier) => areOverlapping(earlier, item)).length;
-    return { item, top, height: Math.max(height, MIN_ITEM_HEIGHT), overlapCount };
+      .filter((earlier) => areOverlapping(earlier, item))
+      .map((earlier) => measureRange(earlier, date, hours).top);
+    const left = calculateLeft(top, overlappedTops);
+    return { item, top, left, height: Math.max(height, MIN_ITEM_HEIGHT) };
   });
 }
 

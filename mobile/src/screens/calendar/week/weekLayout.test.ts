@@ -1,6 +1,6 @@
-import { buildBooking } from '@test/fixtures';
 import { listScheduleItems } from '@/utils/scheduleItems';
-import { calculateVisibleHours, measureRange } from './weekLayout';
+import { buildBooking } from '@test/fixtures';
+import { calculateVisibleHours, measureRange, positionItems } from './weekLayout';
 
 it.each([
   ['2099-06-10T08:00', '2099-06-10T12:00', { startHour: 6, endHour: 19 }],
@@ -22,4 +22,18 @@ it('clips a range of several days to the visible hours', () => {
     top: 0,
     height: 340,
   });
+});
+
+it.each([
+  ['08:00', '50%'],
+  ['10:00', 7],
+  ['12:00', 0],
+])('offsets a booking at %s by %s beside one from 08:00 to 12:00', (time, expectedLeft) => {
+  const range = { localStart: `2099-06-10T${time}`, localEnd: '2099-06-10T14:00' };
+  const bookings = [buildBooking(), buildBooking({ id: 'second', ...range })];
+  const items = listScheduleItems([{ bookings, blocks: [], busyTimes: [] }]);
+
+  const [, position] = positionItems(items, '2099-06-10', { startHour: 6, endHour: 19 });
+
+  expect(position?.left).toBe(expectedLeft);
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Hatching } from '@/components/schedule/Hatching';
 import { Text } from '@/components/Text';
 import { isDateClosed, listClosedRanges, type OpenWindows } from '@/utils/openHours';
-import { type HourRange, measureRange } from '../weekLayout';
+import { type HourRange, measureRange } from './weekLayout';
 
 interface ClosedShadingProps {
   date: string;

@@ -1,18 +1,7 @@
 import type { BookingFilter } from '@/services/bookingService';
 import type { Booking } from '@/types/models';
 import { normalizeSearchText } from '@/utils/formatText';
-import { listAssigneeIds, listOccupyingItems, type ScheduleItem } from '@/utils/scheduleItems';
-
-/** Keeps what belongs on the schedule of `userId`, or everything without one. */
-export function filterItemsByMember(items: ScheduleItem[], userId?: string): ScheduleItem[] {
-  if (!userId) return items;
-  // A finished booking occupies no one, but it is still on its assignees' schedules.
-  return items.filter((item) =>
-    item.kind === 'booking'
-      ? listAssigneeIds(item.booking).includes(userId)
-      : listOccupyingItems([item], [userId]).length > 0,
-  );
-}
+import { listAssigneeIds } from '@/utils/scheduleItems';
 
 function matchesStatus(booking: Booking, { status }: BookingFilter, localNow: string): boolean {
   if (status !== 'upcoming') return !status || booking.status === status;

@@ -1,6 +1,13 @@
-import { createBookingFixture, createBusinessFixture, getRelativeDate } from '../support/api';
+import {
+  createBookingFixture,
+  createBusinessFixture,
+  createPublicBookingFixture,
+  getRelativeDate,
+} from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
+import { createOpenBusinessFixture } from '../support/availability';
 import { expect, test } from '../support/fixtures';
+import { createMemberFixture } from '../support/team';
 
 async function openBooking(app: AppDriver, overrides: object = {}) {
   const { owner, trip } = await createBusinessFixture();
@@ -85,4 +92,37 @@ test('a note is saved on the guest of a booking', async ({ app }) => {
   await app.findButton('Book again').waitFor();
 
   await expect(app.findText('Left-handed reel')).toBeVisible();
+});
+
+test('a mate records the balance of their trip', async ({ app }) => {
+  const { owner, trip } = await createBusinessFixture();
+  const mate = await createMemberFixture(owner, 'mate');
+  await createBookingFixture(owner, trip, { mateUserId: mate.userId });
+  await app.openAs(mate);
+
+  await app.pressButton(/Dana Whitfield/);
+  await app.pressButton('Record payment');
+  await app.pressButton('Save payment');
+
+  await expect(app.findText('$400 of $400 paid')).toBeVisible();
+});
+
+test('a guide has no actions on the booking of another guide', async ({ app }) => {
+  const { owner, trip } = await createBusinessFixture();
+  const booking = await createBookingFixture(owner, trip);
+
+  await app.openAs(await createMemberFixture(owner, 'guide'), `/bookings/${booking.id}`);
+  await app.findText('$0 of $400 paid').waitFor();
+
+  await expect(app.findButton(/^(Booking options|Reschedule|Record payment|Assign)$/)).toBeHidden();
+});
+
+test('a website request appears on an open Home', async ({ app }) => {
+  const { owner, trip } = await createOpenBusinessFixture();
+  await app.openAs(owner);
+  await app.findText('No trips today').waitFor();
+
+  await createPublicBookingFixture(trip, `${getRelativeDate(3)}T08:00`);
+
+  await expect(app.findButton('Decline')).toBeVisible();
 });

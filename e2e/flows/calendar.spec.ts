@@ -3,10 +3,12 @@ import {
   createBookingFixture,
   createBusinessFixture,
   getRelativeDate,
+  listBookings,
 } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
 import { saveHours } from '../support/availability';
 import { expect, test } from '../support/fixtures';
+import { createTeamFixture } from '../support/largeTeam';
 import { createMemberFixture } from '../support/team';
 
 const LONG_PRESS = { delay: 800 };
@@ -130,4 +132,41 @@ test('offline, the list shows the bookings of the cached calendar', async ({ app
   await app.selectOption('List');
 
   await expect(app.findButton(/Jun 10.*Dana Whitfield/)).toBeVisible();
+});
+
+test('a block keeps its length when its start moves past its end', async ({ app }) => {
+  await openCalendar(app, 'week');
+  await app.findButton('Book Thursday, June 11 at 8:00 AM').click(LONG_PRESS);
+
+  await app.pressButton('From, 8:00 AM');
+  await app.pickDateTime('15:00');
+
+  await expect(app.findButton('Until, 5:00 PM')).toBeVisible();
+});
+
+test.describe('in the week of a guide, opened from the rows of a team of three', () => {
+  let team: Awaited<ReturnType<typeof createTeamFixture>>;
+
+  test.beforeEach(async ({ app }) => {
+    team = await createTeamFixture(2);
+    await app.openAs(team.owner, '/calendar?view=week&date=2099-06-10');
+    await app.pressButton('Alex Moreno, 0 bookings');
+  });
+
+  test('a tap on an hour books that guide', async ({ app }) => {
+    await app.pressButton('Book Wednesday, June 10 at 8:00 AM');
+    await app.fillFields({ Guest: 'Lee Park' });
+    await app.pressButton('Book trip');
+
+    await expect
+      .poll(() => listBookings(team.owner))
+      .toMatchObject([{ assignedUserId: team.guides[0].userId }]);
+  });
+
+  test('a long press on an hour blocks that guide', async ({ app }) => {
+    await app.findButton('Book Wednesday, June 10 at 8:00 AM').click(LONG_PRESS);
+    await app.pressButton('Save block');
+
+    await expect(app.findButton(/Blocked time Alex Moreno$/)).toBeVisible();
+  });
 });

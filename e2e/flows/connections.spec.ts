@@ -3,6 +3,7 @@ import {
   createBookingFixture,
   createBusinessFixture,
   createOwnerFixture,
+  createPublicBookingFixture,
   createTripFixture,
   getRelativeDate,
 } from '../support/api';
@@ -29,6 +30,18 @@ async function openConnectionsFromCalendar(app: AppDriver) {
   await app.pressButton(/^Calendar connections/i);
 }
 
+/** Creates the export link of a new owner with one booking, and returns it from the clipboard. */
+async function copyExportLink(app: AppDriver) {
+  await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  const { owner, trip } = await createBusinessFixture();
+  await createBookingFixture(owner, trip);
+  await app.openAs(owner, '/calendar-connections');
+  await app.pressButton('Create my link');
+  await app.pressButton('Copy link');
+  await app.findText('Link copied').waitFor();
+  return app.page.evaluate(() => navigator.clipboard.readText());
+}
+
 test('acceptance 5: an external busy time refuses a public request', async ({ app }) => {
   const owner = await createOwnerFixture();
   const trip = await createTripFixture(owner, { durationHours: 2 });
@@ -47,14 +60,7 @@ test('acceptance 5: an external busy time refuses a public request', async ({ ap
   await app.pressButton('Back');
 
   await expect(app.findText('2:00 – 4:00 PM')).toBeVisible();
-  const publicRequest = callApi({}, 'POST', '/public/bookings', {
-    idempotencyKey: crypto.randomUUID(),
-    tripId: trip.id,
-    localStart,
-    partySize: 2,
-    guest: { name: 'Lee Park', email: 'lee@example.com' },
-  });
-  await expect(publicRequest).rejects.toThrow('"statusCode":409');
+  await expect(createPublicBookingFixture(trip, localStart)).rejects.toThrow('"statusCode":409');
 });
 
 test('acceptance 6: switching a Google calendar off removes its busy times', async ({ app }) => {
@@ -116,16 +122,14 @@ test('removing the feed and disconnecting Google leaves no calendars', async ({ 
   await expect(app.findText('Keep one schedule')).toBeVisible();
 });
 
-test('the copied export link works until it is revoked', async ({ app, context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  const { owner, trip } = await createBusinessFixture();
-  await createBookingFixture(owner, trip);
-  await app.openAs(owner, '/calendar-connections');
-  await app.pressButton('Create my link');
-  await app.pressButton('Copy link');
-  await app.findText('Link copied').waitFor();
-  const url = await app.page.evaluate(() => navigator.clipboard.readText());
+test('the copied export link lists a booking', async ({ app }) => {
+  const url = await copyExportLink(app);
+
   expect(await (await fetch(url)).text()).toContain('SUMMARY:Booked');
+});
+
+test('a revoked export link answers 404', async ({ app }) => {
+  const url = await copyExportLink(app);
 
   await app.pressButton('Revoke');
   await app.answerDialog('Revoke link');

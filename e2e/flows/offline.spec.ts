@@ -1,13 +1,14 @@
 import {
   type Account,
-  callApi,
   createBookingFixture,
   createBusinessFixture,
+  createPublicBookingFixture,
   generateEmail,
   getRelativeDate,
   listBookings,
 } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
+import { createOpenBusinessFixture } from '../support/availability';
 import { expect, test } from '../support/fixtures';
 import { listEmails, waitForEmail } from '../support/mail';
 
@@ -70,18 +71,10 @@ test('a month that was never opened shows a booking with its phone number', asyn
 test('a time that a guest took meanwhile is rescheduled with the form filled in', async ({
   app,
 }) => {
-  const { owner, trip } = await createBusinessFixture();
-  const rules = [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({ weekday, start: '06:00', end: '18:00' }));
-  await callApi(owner, 'PUT', '/availability', { instantBook: true, rules });
+  const { owner, trip } = await createOpenBusinessFixture({ instantBook: true });
   await openOffline(app, owner);
   await bookLeePark(app);
-  await callApi({}, 'POST', '/public/bookings', {
-    idempotencyKey: crypto.randomUUID(),
-    tripId: trip.id,
-    localStart: `${getRelativeDate(2)}T08:00`,
-    partySize: 2,
-    guest: { name: 'Priya Nair', email: generateEmail() },
-  });
+  await createPublicBookingFixture(trip, `${getRelativeDate(2)}T08:00`);
   await app.goOnline();
 
   await app.pressButton('Reschedule');
@@ -125,4 +118,26 @@ test('a discarded booking leaves Home', async ({ app }) => {
   await app.findText('No trips today').waitFor();
 
   await expect(app.findText('Lee Park')).toBeHidden();
+});
+
+test.describe('after the balance is recorded offline', () => {
+  test.beforeEach(async ({ app }) => {
+    const { owner, trip } = await createBusinessFixture();
+    await createBookingFixture(owner, trip);
+    await openOffline(app, owner);
+    await app.pressButton(/Dana Whitfield/);
+    await app.pressButton('Record payment');
+    await app.pressButton('Save payment');
+    await app.findText('$400 payment').waitFor();
+  });
+
+  test('Booking Detail offers no second payment', async ({ app }) => {
+    await expect(app.findButton('Record payment')).toBeHidden();
+  });
+
+  test('Home shows the booking as paid', async ({ app }) => {
+    await app.pressButton('Back');
+
+    await expect(app.findButton(/Paid Dana Whitfield/)).toBeVisible();
+  });
 });

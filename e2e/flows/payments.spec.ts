@@ -3,6 +3,7 @@ import { AppDriver } from '../support/AppDriver';
 import { expect, test } from '../support/fixtures';
 import { createLinkBooking } from '../support/guestBooking';
 import { waitForEmail } from '../support/mail';
+import { stubMissingPaymentProvider } from '../support/paymentSetup';
 
 async function openEmailedLink(app: AppDriver, guestEmail: string) {
   const guest = new AppDriver(await app.page.context().newPage());
@@ -11,7 +12,7 @@ async function openEmailedLink(app: AppDriver, guestEmail: string) {
   return guest;
 }
 
-test('acceptance check 7: a paid deposit link confirms the open booking', async ({ app }) => {
+test('acceptance 7: a paid deposit link confirms the open booking', async ({ app }) => {
   const { owner, path, booking } = await createLinkBooking();
   await app.openAs(owner, path);
   await app.pressButton('Resend link');
@@ -83,4 +84,27 @@ test('a saved cancellation policy appears on the booking page', async ({ app, pa
 
   await page.goto(booking.guestPageUrl);
   await expect(app.findText('Weather days are refunded in full.')).toBeVisible();
+});
+
+test('a resent link replaces the row of the expired one', async ({ app }) => {
+  const { owner, path } = await createLinkBooking();
+  await app.openAs(owner, path);
+
+  await app.pressButton('Resend link');
+  await app.findText(/^Link emailed/).waitFor();
+
+  await expect(app.page.getByText(/^(Expired|Unpaid)$/)).toHaveText(['Unpaid']);
+});
+
+test('saving payment instructions clears the warning on a link', async ({ app }) => {
+  const { owner, path } = await createLinkBooking();
+  await stubMissingPaymentProvider(app);
+  await app.openAs(owner, path);
+
+  await app.pressButton('Set up payments');
+  await app.fillFields({ 'Payment instructions': 'Cash at the dock' });
+  await app.pressButton('Save payment details');
+  await app.findButton('Resend link').waitFor();
+
+  await expect(app.findText('Tell guests how to pay')).toBeHidden();
 });

@@ -1,5 +1,12 @@
-import { createBookingFixture, createBusinessFixture } from '../support/api';
+import {
+  createBookingFixture,
+  createBusinessFixture,
+  getRelativeDate,
+  getSeedAccount,
+} from '../support/api';
+import { defineQueryStates } from '../support/defineQueryStates';
 import { defineScreen } from '../support/defineScreen';
+import { openWithLongNames } from '../support/longBooking';
 
 defineScreen('availability', async (app) => {
   await app.openAsSeedOwner('/availability');
@@ -42,4 +49,58 @@ defineScreen('availability-special-dates', async (app) => {
 defineScreen('availability-preview', async (app) => {
   await app.openAsSeedOwner('/availability/preview');
   await app.findControl('list', 'Open times').waitFor();
+});
+
+defineQueryStates('availability', 'availability?*', (app) => app.openAsSeedOwner('/availability'));
+
+defineQueryStates('availability-preview', 'availability/preview', (app) =>
+  app.openAsSeedOwner('/availability/preview'),
+);
+
+defineScreen('availability-end', async (app) => {
+  await app.openAsSeedOwner('/availability');
+  await app.findText(/^Hours and limits apply/).scrollIntoViewIfNeeded();
+});
+
+defineScreen('availability-hours', async (app) => {
+  await app.openAsSeedOwner('/availability');
+  await app.pressButton(/hours, 5 AM/);
+});
+
+defineScreen('availability-closed-day', async (app) => {
+  await app.openAsSeedOwner('/availability');
+  await app.pressButton(/hours, Closed/);
+});
+
+defineScreen('availability-guide', async (app) => {
+  await app.openAs(await getSeedAccount('alex'), '/availability');
+  await app.findText('No hours yet').waitFor();
+});
+
+defineScreen('availability-not-saved', async (app) => {
+  await app.openAsSeedOwner('/availability');
+  await app.failRequests('availability');
+  await app.toggleSwitch('Instant Book');
+  await app.findText('Not saved').waitFor();
+});
+
+defineScreen('availability-special-dates-invalid', async (app) => {
+  await app.openAsSeedOwner('/availability');
+  await app.pressButton('Add special dates');
+  await app.pressButton(/^Last day/);
+  await app.pickDateTime(getRelativeDate(0));
+  await app.pressButton('Save dates');
+  await app.findText('The last day can’t be before the first.').waitFor();
+});
+
+defineScreen('availability-special-dates-remove', async (app) => {
+  await app.openAsSeedOwner('/availability');
+  await app.pressButton(/Open 6 AM/);
+  await app.pressButton('Remove special dates');
+  await app.findText('Remove these special dates?').waitFor();
+});
+
+defineScreen('availability-preview-long-names', async (app) => {
+  await openWithLongNames(app, '/availability/preview');
+  await app.findText('Guests can’t book this trip').waitFor();
 });

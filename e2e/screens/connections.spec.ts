@@ -1,5 +1,6 @@
 import { createOwnerFixture } from '../support/api';
 import { createFailingFeedFixture, createRevokedGoogleFixture } from '../support/calendars';
+import { defineQueryStates } from '../support/defineQueryStates';
 import { defineScreen } from '../support/defineScreen';
 
 const PATH = '/calendar-connections';
@@ -49,4 +50,19 @@ defineScreen('connections-calendar-warning', async (app) => {
   await app.openAs(owner, '/calendar');
   await app.findButton('Block time').waitFor();
   await app.findButton('Fix calendar sync').waitFor();
+});
+
+defineQueryStates('connections', 'calendar-sources', (app) => app.openAsSeedOwner(PATH));
+
+defineScreen('connections-long-names', async (app) => {
+  const owner = await createOwnerFixture();
+  await createFailingFeedFixture(owner, 'Ten Thousand Islands Lodge Reservations Desk');
+  await app.openAs(owner, PATH);
+  await app.findButton('Connect Google').waitFor();
+});
+
+defineScreen('connections-disconnect', async (app) => {
+  await app.openAsSeedOwner(PATH);
+  await app.pressButton('Disconnect');
+  await app.findText('Disconnect Google?').waitFor();
 });

@@ -1,4 +1,4 @@
-import { getRelativeDate } from '../support/api';
+import { createBookingFixture, createBusinessFixture, getRelativeDate } from '../support/api';
 import type { AppDriver } from '../support/AppDriver';
 import { defineScreen } from '../support/defineScreen';
 
@@ -33,4 +33,15 @@ defineScreen('offline-uncached', async (app) => {
   await app.goOffline();
   await app.pressButton('Guests');
   await app.findButton('Retry').waitFor();
+});
+
+defineScreen('offline-payment', async (app) => {
+  const { owner, trip } = await createBusinessFixture();
+  const booking = await createBookingFixture(owner, trip);
+  await app.openAs(owner, `/bookings/${booking.id}`);
+  await app.waitForOfflineData();
+  await app.goOffline();
+  await app.pressButton('Record payment');
+  await app.pressButton('Save payment');
+  await app.findText('Discard').scrollIntoViewIfNeeded();
 });

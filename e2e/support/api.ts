@@ -111,3 +111,14 @@ export function createBookingFixture(
 export async function listBookings(account: Account, search = '') {
   return (await callApi(account, 'GET', `/bookings?search=${encodeURIComponent(search)}`)).items;
 }
+
+/** Books a party of two as a guest does on the website. */
+export function createPublicBookingFixture(trip: { id: string }, localStart: string) {
+  return callApi({}, 'POST', '/public/bookings', {
+    idempotencyKey: randomUUID(),
+    tripId: trip.id,
+    localStart,
+    partySize: 2,
+    guest: { name: 'Priya Nair', email: generateEmail() },
+  });
+}

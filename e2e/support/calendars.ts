@@ -16,9 +16,9 @@ export async function publishFeed(date: string, url = generateFeedUrl()) {
   return url;
 }
 
-/** Adds a feed named FishingBooker whose link does not work, and returns that link. */
-export async function createFailingFeedFixture(account: Account) {
-  const request = { kind: 'ical', name: 'FishingBooker', url: generateFeedUrl() };
+/** Adds a feed whose link does not work, and returns that link. */
+export async function createFailingFeedFixture(account: Account, name = 'FishingBooker') {
+  const request = { kind: 'ical', name, url: generateFeedUrl() };
   const source = await callApi(account, 'POST', '/calendar-sources', request);
   await callApi(account, 'POST', `/calendar-sources/${source.id}/sync`);
   return request.url;

@@ -66,8 +66,8 @@ export function buildCsv<Row>(columns: CsvColumns<Row>, rows: Row[]): string {
     bom: true,
     record_delimiter: 'windows',
     escape_formulas: true,
-    // By default only CRLF is quoted, but a spreadsheet also ends a row at a bare line feed.
-    quoted_match: /[\n\r]/,
+    // Gnumeric guesses the separator from the first quoted cell, which must be a heading.
+    quoted: true,
     // Where the list separator is a semicolon, a spreadsheet starts new cells inside the text.
     cast: { string: (text) => text.replace(/(?<=[;\t\n\r][ "]*)[=+\-@]/g, "'$&") },
   });

@@ -34,9 +34,9 @@ it('exports payments with a byte order mark, CRLF line ends and amounts in major
     fileName: 'skiffbook-payments-2024.csv',
     rowCount: 2,
     content:
-      '\uFEFFPaid on,Guest,Trip,Trip date,Method,Status,Amount,Revenue,Currency,Booking ID\r\n' +
-      `2024-05-01,Dana Whitfield,Half-Day Inshore,2024-06-10,Cash,Paid,125.50,125.50,USD,${booking.id}\r\n` +
-      `2024-06-10,Dana Whitfield,Half-Day Inshore,2024-06-10,Cash,Refunded,50.00,0.00,USD,${booking.id}\r\n`,
+      '\uFEFF"Paid on","Guest","Trip","Trip date","Method","Status","Amount","Revenue","Currency","Booking ID"\r\n' +
+      `"2024-05-01","Dana Whitfield","Half-Day Inshore","2024-06-10","Cash","Paid","125.50","125.50","USD","${booking.id}"\r\n` +
+      `"2024-06-10","Dana Whitfield","Half-Day Inshore","2024-06-10","Cash","Refunded","50.00","0.00","USD","${booking.id}"\r\n`,
   });
 });
 
@@ -45,7 +45,7 @@ it('exports a booking with its guest, status and price', async () => {
   const { owner } = await createExportFixture({ guest });
 
   expect((await exportYear(owner, 'bookings')).content).toContain(
-    '\r\n2024-06-10,08:00,Half-Day Inshore,José O’Brien,jose@example.com,0770090 0142,2,Sam Rivera,Confirmed,Quick Book,400.00,0.00,USD,',
+    '\r\n"2024-06-10","08:00","Half-Day Inshore","José O’Brien","jose@example.com","0770090 0142","2","Sam Rivera","Confirmed","Quick Book","400.00","0.00","USD",',
   );
 });
 
@@ -67,19 +67,21 @@ it.each([
   ['-1+1', "'-1+1"],
   ['@SUM(A1)', "'@SUM(A1)"],
   ['  =1+1', "'=1+1"],
-  ['Lee "Red" Park, Jr.', '"Lee ""Red"" Park, Jr."'],
-  ['Two rods\n=1+1', `"Two rods\n'=1+1"`],
+  ['Lee "Red" Park, Jr.', 'Lee ""Red"" Park, Jr.'],
+  ['Two rods\n=1+1', "Two rods\n'=1+1"],
   ['Two rods;=1+1', "Two rods;'=1+1"],
 ])('writes the text %j as the cell %j', async (notes, expectedCell) => {
   const { owner, booking } = await createExportFixture({ notes });
 
-  expect((await exportYear(owner, 'bookings')).content).toContain(`,${expectedCell},${booking.id}`);
+  expect((await exportYear(owner, 'bookings')).content).toContain(
+    `,"${expectedCell}","${booking.id}"`,
+  );
 });
 
 it('writes amounts with the exponent of the currency', async () => {
   const { owner } = await createExportFixture({}, { currency: 'JPY' });
 
-  expect((await exportYear(owner, 'bookings')).content).toContain(',40000,0,JPY,');
+  expect((await exportYear(owner, 'bookings')).content).toContain(',"40000","0","JPY",');
 });
 
 it('offers every year from the first record to the last', async () => {

@@ -4,7 +4,7 @@ import { PublicUrls } from '../common/config/public-urls.js';
 import { Database } from '../common/database/database.js';
 import { ConflictError, NotFoundError } from '../common/errors/api-error.js';
 import { BusinessesRepository, type BusinessRow } from './businesses.repository.js';
-import { getCurrencyExponent, listCurrencies } from './currencies.js';
+import { getCurrencyExponent, CURRENCIES } from './currencies.js';
 import type { BusinessOptionsDto } from './dto/business-options.dto.js';
 import type { BusinessDto, CreateBusinessDto, UpdateBusinessDto } from './dto/business.dto.js';
 import type { MembershipDto } from './dto/membership.dto.js';
@@ -81,7 +81,7 @@ export class BusinessesService {
   }
 
   async getBusinessOptions(): Promise<BusinessOptionsDto> {
-    return { timeZones: await this.timeZonesService.listTimeZones(), currencies: listCurrencies() };
+    return { timeZones: await this.timeZonesService.listTimeZones(), currencies: CURRENCIES };
   }
 
   private toBusinessDto(row: BusinessRow): BusinessDto {

@@ -8,31 +8,28 @@ import type { NamedOptionDto } from './dto/business-options.dto.js';
 /** The time zones that both PostgreSQL and the JavaScript runtime know. */
 @Injectable()
 export class TimeZonesService {
-  private cachedIds?: string[];
+  /** Cached, because validating a zone constructs a formatter. */
+  private cachedTimeZones?: NamedOptionDto[];
 
   constructor(private readonly businessesRepository: BusinessesRepository) {}
 
   async listTimeZones(): Promise<NamedOptionDto[]> {
-    return (await this.listIds())
+    this.cachedTimeZones ??= (await this.businessesRepository.listTimeZoneIds())
       .filter(isTimeZone)
       .map((id) => ({ id, name: getTimeZoneName(id) }));
+    return this.cachedTimeZones;
   }
 
   /** Returns the id in its canonical case, or throws a 400. */
   async resolveTimeZone(timeZone: string): Promise<string> {
-    const ids = await this.listIds();
-    const match = ids.find((id) => id.toLowerCase() === timeZone.toLowerCase());
-    if (!match || !isTimeZone(match)) {
+    const timeZones = await this.listTimeZones();
+    const match = timeZones.find(({ id }) => id.toLowerCase() === timeZone.toLowerCase());
+    if (!match) {
       throw new BadRequestError(
         'UNKNOWN_TIME_ZONE',
         `timeZone ${timeZone} is not an IANA id such as America/New_York`,
       );
     }
-    return match;
-  }
-
-  private async listIds(): Promise<string[]> {
-    this.cachedIds ??= await this.businessesRepository.listTimeZoneIds();
-    return this.cachedIds;
+    return match.id;
   }
 }

@@ -2,9 +2,43 @@ import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
-import type { InsightsDto } from './dto/insights.dto.js';
+import type { InsightsDto, SourceCountsDto, TripTotalsDto } from './dto/insights.dto.js';
 
-function selectExportYears(businessId: Sql, timeZone: string): Sql {
+export type TripBookingCounts = SourceCountsDto & Pick<TripTotalsDto, 'tripId' | 'bookingCount'>;
+export type TripRevenue = Omit<TripTotalsDto, 'bookingCount'>;
+type PeriodSummary = Omit<InsightsDto, 'bookingCount' | 'revenue' | 'trips' | 'sourceCounts'>;
+
+/** Days from today to a period's first day, and to the day after its last. */
+interface Period {
+  startOffset: number;
+  endOffset: number;
+}
+
+function getCurrentPeriod(periodDays: number): Period {
+  return { startOffset: 1 - periodDays, endOffset: 1 };
+}
+
+function selectDate({ timeZone }: Member, dayOffset: number): Sql {
+  return sql`((now() AT TIME ZONE ${timeZone})::date + ${dayOffset}::integer)`;
+}
+
+function matchPeriod(column: Sql, member: Member, period: Period): Sql {
+  const selectMidnight = (dayOffset: number): Sql =>
+    sql`${selectDate(member, dayOffset)}::timestamp AT TIME ZONE ${member.timeZone}`;
+  return sql`business_id = ${member.businessId}
+    AND ${column} >= ${selectMidnight(period.startOffset)}
+    AND ${column} < ${selectMidnight(period.endOffset)}`;
+}
+
+function matchCountedBookings(member: Member, period: Period): Sql {
+  return sql`status IN ('completed', 'confirmed') AND ${matchPeriod(sql`created_at`, member, period)}`;
+}
+
+function matchCountedPayments(member: Member, period: Period): Sql {
+  return sql`status = 'paid' AND ${matchPeriod(sql`paid_at`, member, period)}`;
+}
+
+function selectExportYears({ businessId, timeZone }: Member): Sql {
   const selectYear = (instant: Sql): Sql =>
     sql`date_part('year', ${instant} AT TIME ZONE ${timeZone})::integer`;
   return sql`
@@ -17,73 +51,60 @@ function selectExportYears(businessId: Sql, timeZone: string): Sql {
     ) AS activity (earliest, latest)`;
 }
 
+/** Each method covers the `periodDays` days that end with today. */
 @Injectable()
 export class InsightsRepository {
   constructor(private readonly database: Database) {}
 
-  /** One statement, so that all figures come from the same snapshot. */
-  getInsights(member: Member, periodDays: number): Promise<InsightsDto> {
-    const { timeZone } = member;
-    // Subqueries hide the parameters from the planner, so that it plans this statement only once.
-    const businessId = sql`(SELECT ${member.businessId}::uuid)`;
-    const getDate = (dayOffset: number): Sql =>
-      sql`(SELECT (now() AT TIME ZONE ${timeZone})::date + ${dayOffset}::integer)`;
-    const matchPeriod = (column: Sql, endOffset: number): Sql => sql`
-      business_id = ${businessId}
-      AND ${column} >= (SELECT ${getDate(endOffset - periodDays)}::timestamp AT TIME ZONE ${timeZone})
-      AND ${column} < (SELECT ${getDate(endOffset)}::timestamp AT TIME ZONE ${timeZone})`;
-    const fromBookings = (endOffset: number): Sql => sql`
-      FROM bookings
-      WHERE status IN ('confirmed', 'completed') AND ${matchPeriod(sql`created_at`, endOffset)}`;
-    const fromPayments = (endOffset: number): Sql => sql`
-      FROM payments WHERE status = 'paid' AND ${matchPeriod(sql`paid_at`, endOffset)}`;
-    // Days from today to the midnight that ends each period.
-    const currentEnd = 1;
-    const previousEnd = currentEnd - periodDays;
+  /** Lists the trips that were booked. */
+  listBookingCounts(member: Member, periodDays: number): Promise<TripBookingCounts[]> {
+    return this.database.queryRows(sql`
+      SELECT trip_id AS "tripId", count(*) AS "bookingCount",
+        count(*) FILTER (WHERE source = 'public_site') AS "publicSite",
+        count(*) FILTER (WHERE source = 'app_quick') AS "appQuick",
+        count(*) FILTER (WHERE source = 'external') AS external
+      FROM bookings WHERE ${matchCountedBookings(member, getCurrentPeriod(periodDays))}
+      GROUP BY trip_id`);
+  }
 
-    return this.database.queryRow(sql`
-      WITH booking_counts AS (
-        SELECT trip_id, source, count(*) AS booking_count ${fromBookings(currentEnd)}
-        GROUP BY trip_id, source
-      ), trip_totals AS (
-        SELECT trip_id AS "tripId", (SELECT title FROM trips WHERE id = trip_id),
-          sum(booking_count) AS "bookingCount", sum(revenue) AS revenue
+  /** Lists every trip, in order of title. */
+  listRevenues(member: Member, periodDays: number): Promise<TripRevenue[]> {
+    // A full join cannot be a nested loop, which would look up one booking per payment.
+    return this.database.queryRows(sql`
+      WITH totals AS MATERIALIZED (
+        SELECT booking.trip_id, sum(payment.amount) AS revenue
         FROM (
-          SELECT trip_id, booking_count, 0 AS revenue FROM booking_counts
-          UNION ALL
-          SELECT booking.trip_id, 0, sum(payment.amount)
-          FROM (SELECT booking_id, amount ${fromPayments(currentEnd)}) payment
-          -- A full join cannot be a nested loop, which would look up one booking per payment.
-          FULL JOIN (SELECT id, trip_id FROM bookings WHERE business_id = ${businessId}) booking
-            ON booking.id = payment.booking_id
-          GROUP BY booking.trip_id HAVING sum(payment.amount) > 0
-        ) activity
-        GROUP BY trip_id
+          SELECT booking_id, amount FROM payments
+          WHERE ${matchCountedPayments(member, getCurrentPeriod(periodDays))}
+        ) payment
+        FULL JOIN (SELECT id, trip_id FROM bookings WHERE business_id = ${member.businessId}) booking
+          ON booking.id = payment.booking_id
+        GROUP BY booking.trip_id
       )
-      SELECT ${periodDays}::integer AS "periodDays",
-        ${getDate(previousEnd)} AS "startDate", ${getDate(0)} AS "endDate", totals.*, reports.*,
+      SELECT trip.id AS "tripId", trip.title, coalesce(totals.revenue, 0) AS revenue
+      FROM trips trip LEFT JOIN totals ON totals.trip_id = trip.id
+      WHERE trip.business_id = ${member.businessId}
+      ORDER BY trip.title`);
+  }
+
+  getPeriodSummary(member: Member, periodDays: number): Promise<PeriodSummary> {
+    const { startOffset } = getCurrentPeriod(periodDays);
+    const previousPeriod = { startOffset: startOffset - periodDays, endOffset: startOffset };
+    const startDate = selectDate(member, startOffset);
+    const endDate = selectDate(member, 0);
+    return this.database.queryRow(sql`
+      SELECT ${periodDays}::integer AS "periodDays", ${startDate} AS "startDate",
+        ${endDate} AS "endDate", ARRAY(${selectExportYears(member)}) AS "exportYears",
         json_build_object(
-          'bookingCount', (SELECT count(*) ${fromBookings(previousEnd)}),
-          'revenue', (SELECT coalesce(sum(amount), 0) ${fromPayments(previousEnd)})
+          'bookingCount',
+          (SELECT count(*) FROM bookings WHERE ${matchCountedBookings(member, previousPeriod)}),
+          'revenue', (
+            SELECT coalesce(sum(amount), 0) FROM payments
+            WHERE ${matchCountedPayments(member, previousPeriod)}
+          )
         ) AS previous,
-        to_json(sources) AS "sourceCounts",
-        ARRAY(${selectExportYears(businessId, timeZone)}) AS "exportYears"
-      FROM (
-        SELECT coalesce(sum("bookingCount"), 0) AS "bookingCount",
-          coalesce(sum(revenue), 0) AS revenue,
-          coalesce(
-            json_agg(trip_totals ORDER BY revenue DESC, "bookingCount" DESC, title), '[]'
-          ) AS trips
-        FROM trip_totals
-      ) totals, (
-        SELECT coalesce(sum(booking_count) FILTER (WHERE source = 'public_site'), 0) AS "publicSite",
-          coalesce(sum(booking_count) FILTER (WHERE source = 'app_quick'), 0) AS "appQuick",
-          coalesce(sum(booking_count) FILTER (WHERE source = 'external'), 0) AS external
-        FROM booking_counts
-      ) sources, (
-        SELECT coalesce(sum(views), 0) AS "reportViews", coalesce(sum(shares), 0) AS "reportShares"
-        FROM report_daily_counts
-        WHERE business_id = ${businessId} AND date BETWEEN ${getDate(previousEnd)} AND ${getDate(0)}
-      ) reports`);
+        coalesce(sum(views), 0) AS "reportViews", coalesce(sum(shares), 0) AS "reportShares"
+      FROM report_daily_counts
+      WHERE business_id = ${member.businessId} AND date BETWEEN ${startDate} AND ${endDate}`);
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Member } from '../common/access/member.js';
 import { BOOKING_CSV_COLUMNS, buildCsv, PAYMENT_CSV_COLUMNS } from './build-csv.js';
+import { calculateTotals } from './calculate-totals.js';
 import type { ExportDto, ExportQueryDto, InsightsDto } from './dto/insights.dto.js';
 import { ExportsRepository } from './exports.repository.js';
 import { InsightsRepository } from './insights.repository.js';
@@ -12,8 +13,13 @@ export class InsightsService {
     private readonly insightsRepository: InsightsRepository,
   ) {}
 
-  getInsights(member: Member, periodDays: number): Promise<InsightsDto> {
-    return this.insightsRepository.getInsights(member, periodDays);
+  async getInsights(member: Member, periodDays: number): Promise<InsightsDto> {
+    const [revenues, counts, summary] = await Promise.all([
+      this.insightsRepository.listRevenues(member, periodDays),
+      this.insightsRepository.listBookingCounts(member, periodDays),
+      this.insightsRepository.getPeriodSummary(member, periodDays),
+    ]);
+    return { ...summary, ...calculateTotals(counts, revenues) };
   }
 
   async exportYear(member: Member, { kind, year }: ExportQueryDto): Promise<ExportDto> {

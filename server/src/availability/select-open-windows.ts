@@ -42,36 +42,36 @@ export function selectCandidates(businessId: Sql): Sql {
  * Columns: date, start_time, end_time.
  */
 export function selectOpenWindows({ startDate, endDate }: SqlDateRange): Sql {
-  const selectOverrideWindows = (hoursUserId: Sql): Sql => sql`(
-    SELECT override.windows FROM overrides override
-    WHERE override.user_id IS NOT DISTINCT FROM ${hoursUserId}
-      AND day.date BETWEEN override.start_date AND override.end_date
-    ORDER BY override.end_date - override.start_date, override.start_date DESC
-    LIMIT 1
-  )`;
+  const fromOverrides = sql`FROM date_overrides override
+    WHERE override.business_id = candidate.business_id
+      AND override.end_date >= ${startDate} AND override.start_date <= ${endDate}
+      AND (override.user_id IS NULL OR override.user_id = candidate.hours_user_id)`;
+  const firstDayOffset = sql`(rule.weekday + 7 - date_part('dow', ${startDate})::integer) % 7`;
 
-  // MATERIALIZED reads each table once, instead of once per date.
   return sql`
-    WITH overrides AS MATERIALIZED (
-      SELECT * FROM date_overrides override
-      WHERE override.business_id = candidate.business_id
-        AND override.end_date >= ${startDate} AND override.start_date <= ${endDate}
-    ), rules AS MATERIALIZED (
-      SELECT rule.weekday, rule.start_time, rule.end_time FROM availability_rules rule
+    WITH special_days AS MATERIALIZED (
+      SELECT DISTINCT ON (date) date, windows
+      FROM (
+        -- The shortest override of the business, and of the member, on each date.
+        SELECT DISTINCT ON (date, user_id) user_id, windows, ${startDate} + generate_series(
+          greatest(override.start_date, ${startDate}) - ${startDate},
+          least(override.end_date, ${endDate}) - ${startDate}
+        ) AS date
+        ${fromOverrides}
+        ORDER BY date, user_id, override.end_date - override.start_date, override.start_date DESC
+      ) shortest
+      WHERE user_id IS NOT DISTINCT FROM candidate.hours_user_id OR windows = '[]'
+      ORDER BY date, user_id NULLS FIRST
+    )
+    SELECT * FROM (
+      SELECT ${startDate} + generate_series(${firstDayOffset}, ${endDate} - ${startDate}, 7) AS date,
+        rule.start_time, rule.end_time
+      FROM availability_rules rule
       WHERE rule.business_id = candidate.business_id
         AND rule.user_id IS NOT DISTINCT FROM candidate.hours_user_id
-    ), days AS MATERIALIZED (
-      SELECT day.date, date_part('dow', day.date)::integer AS weekday,
-        ${selectOverrideWindows(sql`candidate.hours_user_id`)} AS override_windows
-      FROM (SELECT ${startDate} + generate_series(0, ${endDate} - ${startDate})) AS day (date)
-      WHERE candidate.hours_user_id IS NULL
-        OR ${selectOverrideWindows(sql`NULL`)} IS DISTINCT FROM '[]'
-    )
-    SELECT day.date, rule.start_time, rule.end_time
-    FROM days day JOIN rules rule USING (weekday)
-    WHERE day.override_windows IS NULL
+    ) weekly_window
+    WHERE date <> ALL (ARRAY(SELECT date FROM special_days))
     UNION ALL
     SELECT day.date, special.start, special.end
-    FROM days day, jsonb_to_recordset(day.override_windows) AS special (start time, "end" time)
-    WHERE day.override_windows IS NOT NULL`;
+    FROM special_days day, jsonb_to_recordset(day.windows) AS special (start time, "end" time)`;
 }

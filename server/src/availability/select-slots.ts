@@ -2,7 +2,6 @@ import sql, { type Sql } from 'sql-template-tag';
 import { selectOccupiedTimes } from '../conflicts/select-occupied-times.js';
 import { selectCandidates, selectOpenWindows, type SqlDateRange } from './select-open-windows.js';
 
-const BUFFER = sql`make_interval(mins => business.buffer_minutes)`;
 const EARLIEST_START = sql`(now() + make_interval(hours => business.min_notice_hours))`;
 
 /** The first date outside the notice period, for the table alias `business`. */
@@ -13,16 +12,14 @@ const LAST_BOOKABLE_DATE = sql`
 /** The start instants that the candidate's occupied time rules out, as one multirange. */
 const BLOCKED_STARTS = sql`
   SELECT coalesce(range_agg(CASE kind
-    WHEN 'booking' THEN tstzrange(start_at - terms.duration - ${BUFFER}, end_at + ${BUFFER}, '()')
+    WHEN 'booking' THEN tstzrange(start_at - terms.duration - terms.buffer, end_at + terms.buffer, '()')
     ELSE tstzrange(start_at - terms.duration, end_at, '()')
   END), '{}')
   FROM (${selectOccupiedTimes({
     userId: sql`candidate.user_id`,
     businessId: sql`business.id`,
-    start: sql`(terms.start_date::timestamp AT TIME ZONE business.time_zone - ${BUFFER})`,
-    // `greatest` keeps the bounds in order when no requested date is bookable.
-    end: sql`((greatest(terms.start_date, terms.end_date) + 1)::timestamp
-      AT TIME ZONE business.time_zone + ${BUFFER})`,
+    start: sql`bounds.start_at`,
+    end: sql`bounds.end_at`,
   })}) occupied_time`;
 
 /** The trip's departure times inside `open_window`, or every hour from its start. */
@@ -56,9 +53,16 @@ export function selectSlots(
         least(${endDate}, ${LAST_BOOKABLE_DATE}) AS end_date,
         ${EARLIEST_START} AS earliest_start,
         make_interval(mins => round(trip.duration_hours * 60)::integer) AS duration,
+        make_interval(mins => business.buffer_minutes) AS buffer,
         trip.departure_times::time[] AS departure_times
       OFFSET 0
     ) terms
+    CROSS JOIN LATERAL (
+      SELECT terms.start_date::timestamp AT TIME ZONE business.time_zone - terms.buffer AS start_at,
+        (terms.end_date + 1)::timestamp AT TIME ZONE business.time_zone + terms.buffer AS end_at
+      WHERE terms.start_date <= terms.end_date
+      OFFSET 0
+    ) bounds
     CROSS JOIN LATERAL (
       -- Members who share a window share its departures, so each is converted only once.
       SELECT date, start_time, end_time,

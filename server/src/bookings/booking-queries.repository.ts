@@ -1,13 +1,17 @@
 import { Injectable } from '@nestjs/common';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { matchVisibleBookings } from '../common/access/booking-visibility.js';
+import { matchAssignee, matchVisibleBookings } from '../common/access/booking-visibility.js';
 import type { Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
-import { buildPageClauses } from '../common/database/pagination.js';
+import {
+  buildOrderClause,
+  buildPageClauses,
+  type PageOrder,
+} from '../common/database/pagination.js';
 import type { DateRangeQueryDto } from '../common/dto/date-range-query.dto.js';
 import { convertDatesToSqlRange } from '../common/time/date-range.js';
 import { matchBookingsInRange } from '../conflicts/select-occupied-times.js';
-import { selectMatchingGuestIds } from '../guests/select-matching-guest-ids.js';
+import { selectMatchingGuestIds } from '../guests/guest-search.js';
 import type { Rates } from '../trips/calculate-price.js';
 import { listAllowedActions } from './booking-actions.js';
 import { BOOKING_COLUMNS, RATE_COLUMNS } from './booking-columns.js';
@@ -29,19 +33,16 @@ const ASCENDING_FILTERS: StatusFilter[] = ['upcoming', 'pending', 'confirmed'];
 
 function matchStatusFilter(status: NonNullable<StatusFilter>): Sql {
   if (status !== 'upcoming') return sql`booking.status = ${status}`;
-  return sql`booking.status IN ('pending', 'confirmed')
+  // With IN, the planner would read both statuses from the status index and sort every row.
+  return sql`booking.status NOT IN ('completed', 'cancelled', 'no_show')
     AND ${matchBookingsInRange({ start: sql`now()`, end: sql`'infinity'` })}`;
-}
-
-function matchAssignee(userId: string): Sql {
-  return sql`${userId}::uuid IN (booking.assigned_user_id, booking.mate_user_id)`;
 }
 
 function matchBookingSearch(businessId: string, search: string): Sql {
   const searchText = sql`(SELECT normalize_search_text(${search}))`;
   return sql`(
     booking.guest_id IN (${selectMatchingGuestIds(businessId, search)})
-    OR strpos(normalize_search_text(booking.contact_name), ${searchText}) > 0
+    OR strpos(booking.contact_search_name, ${searchText}) > 0
     OR booking.trip_id = ANY (ARRAY(
       SELECT id FROM trips
       WHERE business_id = ${businessId} AND strpos(normalize_search_text(title), ${searchText}) > 0
@@ -62,17 +63,24 @@ export class BookingQueriesRepository {
   /** Returns the rows for `buildPage`. */
   listBookings(member: Member, query: ListBookingsQueryDto): Promise<BookingDto[]> {
     const { status, guestId, assigneeUserId, search } = query;
-    const clauses = sql`
-      ${status ? sql`AND ${matchStatusFilter(status)}` : empty}
-      ${guestId ? sql`AND booking.guest_id = ${guestId}` : empty}
-      ${assigneeUserId ? sql`AND ${matchAssignee(assigneeUserId)}` : empty}
-      ${search ? sql`AND ${matchBookingSearch(member.businessId, search)}` : empty}
-      ${buildPageClauses(query, {
-        sortColumn: sql`booking.start_at`,
-        idColumn: sql`booking.id`,
-        direction: ASCENDING_FILTERS.includes(status) ? 'ASC' : 'DESC',
-      })}`;
-    return this.selectBookings(member, clauses);
+    const order: PageOrder = {
+      sortColumn: sql`booking.start_at`,
+      idColumn: sql`booking.id`,
+      direction: ASCENDING_FILTERS.includes(status) ? 'ASC' : 'DESC',
+    };
+    // Selecting the ids first lets a covering index answer the filters.
+    const selectPageIds = sql`
+      SELECT booking.id FROM bookings booking
+      WHERE ${matchVisibleBookings(member)}
+        ${status ? sql`AND ${matchStatusFilter(status)}` : empty}
+        ${guestId ? sql`AND booking.guest_id = ${guestId}` : empty}
+        ${assigneeUserId ? sql`AND ${matchAssignee(assigneeUserId)}` : empty}
+        ${search ? sql`AND ${matchBookingSearch(member.businessId, search)}` : empty}
+      ${buildPageClauses(query, order)}`;
+    return this.selectBookings(
+      member,
+      sql`AND booking.id = ANY (ARRAY(${selectPageIds})) ${buildOrderClause(order)}`,
+    );
   }
 
   listBookingsInRange(member: Member, dates: DateRangeQueryDto): Promise<BookingDto[]> {

@@ -22,13 +22,16 @@ export class CalendarRepository {
     return this.database.queryRows(sql`
       SELECT md5(occupied.id::text || membership.user_id)::uuid AS id,
         membership.user_id AS "userId",
+        CASE WHEN ${isOwn} THEN busy.source_id END AS "sourceId",
+        CASE WHEN ${isOwn} THEN busy.external_id END AS "externalId",
         CASE WHEN occupied.kind = 'busy' AND ${isOwn} THEN occupied.label END AS "sourceName",
         occupied.start_at AS start, occupied.end_at AS end,
         occupied.start_at AT TIME ZONE ${member.timeZone} AS "localStart",
         occupied.end_at AT TIME ZONE ${member.timeZone} AS "localEnd",
-        EXISTS (SELECT FROM busy_times WHERE id = occupied.id AND all_day) AS "allDay"
+        coalesce(busy.all_day, false) AS "allDay"
       FROM memberships membership
       CROSS JOIN LATERAL (${occupiedTimes}) occupied
+      LEFT JOIN busy_times busy ON busy.id = occupied.id
       WHERE membership.business_id = ${member.businessId} AND membership.status = 'active'
         AND (${hasPermission(member, 'viewAllBookings')} OR ${isOwn})
         AND occupied.business_id IS DISTINCT FROM membership.business_id

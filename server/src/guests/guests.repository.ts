@@ -1,18 +1,33 @@
 import { Injectable } from '@nestjs/common';
 import sql, { empty, type Sql } from 'sql-template-tag';
-import { matchVisibleBookings } from '../common/access/booking-visibility.js';
+import {
+  matchVisibleBookings,
+  selectAssignedBookings,
+} from '../common/access/booking-visibility.js';
 import { hasPermission, type Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
-import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
+import {
+  buildOrderClause,
+  buildPage,
+  buildPageClauses,
+  type Page,
+  type PageOrder,
+} from '../common/database/pagination.js';
 import type { SearchPageQueryDto } from '../common/dto/page-query.dto.js';
 import type { GuestContactDto, GuestDto, UpdateGuestDto } from './dto/guest.dto.js';
-import { selectMatchingGuestIds } from './select-matching-guest-ids.js';
+import { matchGuestSearch } from './guest-search.js';
 
 export interface StoredGuest {
   id: string;
   name: string;
   phone: string | null;
 }
+
+const GUEST_ORDER: PageOrder = {
+  sortColumn: sql`guest.search_name`,
+  idColumn: sql`guest.id`,
+  direction: 'ASC',
+};
 
 function listGuestColumns(member: Member): Sql {
   return sql`
@@ -28,7 +43,7 @@ function matchVisibleGuests(member: Member): Sql {
   const isInBusiness = sql`guest.business_id = ${member.businessId}`;
   if (hasPermission(member, 'viewAllBookings')) return isInBusiness;
   return sql`${isInBusiness} AND guest.id IN (
-    SELECT booking.guest_id FROM bookings booking WHERE ${matchVisibleBookings(member)}
+    SELECT guest_id FROM (${selectAssignedBookings(member)}) booking
   )`;
 }
 
@@ -37,19 +52,17 @@ export class GuestsRepository {
   constructor(private readonly database: Database) {}
 
   async listGuests(member: Member, query: SearchPageQueryDto): Promise<Page<GuestDto>> {
-    const searchCondition = query.search
-      ? sql`AND guest.id = ANY (ARRAY(${selectMatchingGuestIds(member.businessId, query.search)}))`
-      : empty;
+    // Selecting the ids first lets a covering index answer the search.
     const rows = await this.database.queryRows<GuestDto & { searchName: string }>(sql`
       SELECT ${listGuestColumns(member)}, guest.search_name AS "searchName"
       FROM guests guest
-      WHERE ${matchVisibleGuests(member)}
-        ${searchCondition}
-      ${buildPageClauses(query, {
-        sortColumn: sql`guest.search_name`,
-        idColumn: sql`guest.id`,
-        direction: 'ASC',
-      })}`);
+      WHERE guest.id = ANY (ARRAY(
+        SELECT guest.id FROM guests guest
+        WHERE ${matchVisibleGuests(member)}
+          ${query.search ? sql`AND ${matchGuestSearch(query.search)}` : empty}
+        ${buildPageClauses(query, GUEST_ORDER)}
+      ))
+      ${buildOrderClause(GUEST_ORDER)}`);
     const { items, nextCursor } = buildPage(rows, query, (row) => row.searchName);
     return { items: items.map(({ searchName, ...guest }) => guest), nextCursor };
   }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import sql, { type Sql } from 'sql-template-tag';
-import { matchVisibleBookings } from '../common/access/booking-visibility.js';
+import { matchAssignee, matchVisibleBookings } from '../common/access/booking-visibility.js';
 import { hasPermission, type Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { matchBookingsInRange } from '../conflicts/select-occupied-times.js';
@@ -20,6 +20,7 @@ interface HomeSummary {
   refundDueIds: string[];
 }
 
+const IS_UPCOMING = sql`status IN ('pending', 'confirmed') AND start_at > now()`;
 const OVERDUE_BEFORE = sql`now() - interval '72 hours'`;
 
 @Injectable()
@@ -29,10 +30,12 @@ export class HomeRepository {
   getSummary(member: Member): Promise<HomeSummary> {
     const today = sql`(now() AT TIME ZONE ${member.timeZone})::date`;
     const getMidnight = (dayOffset: number): Sql =>
-      sql`((${today} + ${dayOffset}::integer)::timestamp AT TIME ZONE ${member.timeZone})`;
+      sql`(SELECT (${today} + ${dayOffset}::integer)::timestamp AT TIME ZONE ${member.timeZone})`;
     const fromBookings = sql`FROM bookings booking WHERE ${matchVisibleBookings(member)}`;
-    const fromUpcomingBookings = sql`${fromBookings}
-      AND status IN ('pending', 'confirmed') AND start_at > now()`;
+    // In a list with a limit, colleagues' bookings must not displace the member's own.
+    const fromOwnBookings = hasPermission(member, 'manageAllBookings')
+      ? fromBookings
+      : sql`${fromBookings} AND ${matchAssignee(member.userId)}`;
     const fromRecentPayments = sql`FROM payments
       WHERE business_id = ${member.businessId} AND status = 'paid' AND paid_at >= ${getMidnight(-6)}`;
     const selectMemberIds = sql`
@@ -51,26 +54,27 @@ export class HomeRepository {
             AND ${matchBookingsInRange({ start: getMidnight(0), end: getMidnight(1) })}
         ) AS "todayIds",
         ARRAY(
-          SELECT id ${fromBookings} AND status = 'confirmed' AND start_at >= ${getMidnight(1)}
+          SELECT id ${fromOwnBookings} AND status = 'confirmed' AND start_at >= ${getMidnight(1)}
           ORDER BY start_at LIMIT 3
         ) AS "nextIds",
         ARRAY(
-          SELECT id ${fromBookings} AND status = 'pending' ORDER BY start_at LIMIT 10
+          SELECT id ${fromOwnBookings} AND status = 'pending' ORDER BY start_at LIMIT 10
         ) AS "pendingIds",
         ARRAY(
-          SELECT id ${fromBookings} AND status = 'confirmed' AND start_at < now() AND end_at <= now()
+          SELECT id ${fromOwnBookings} AND status = 'confirmed' AND start_at < now() AND end_at <= now()
           ORDER BY start_at DESC LIMIT 5
         ) AS "finishedIds",
         ARRAY(
-          SELECT id ${fromUpcomingBookings} AND ${hasPermission(member, 'manageAllBookings')}
+          SELECT id ${fromBookings} AND ${hasPermission(member, 'manageAllBookings')}
+            AND ${IS_UPCOMING}
             AND (
-              assigned_user_id <> ALL (ARRAY(${selectMemberIds} AND role <> 'mate'))
-              OR mate_user_id <> ALL (ARRAY(${selectMemberIds}))
+              assigned_user_id NOT IN (${selectMemberIds} AND role <> 'mate')
+              OR mate_user_id NOT IN (${selectMemberIds})
             )
           ORDER BY start_at LIMIT 10
         ) AS "unstaffedIds",
         ARRAY(
-          SELECT id ${fromUpcomingBookings} AND amount_paid < deposit_due
+          SELECT id ${fromOwnBookings} AND ${IS_UPCOMING} AND amount_paid < deposit_due
             AND created_at < ${OVERDUE_BEFORE} AND (
               SELECT min(created_at) FROM payments
               WHERE booking_id = booking.id AND method = 'card_link'

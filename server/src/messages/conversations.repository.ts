@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import sql, { empty, type Sql } from 'sql-template-tag';
+import { selectAssignedBookings } from '../common/access/booking-visibility.js';
 import { hasPermission, type Member } from '../common/access/member.js';
 import { Database } from '../common/database/database.js';
 import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
 import type { SearchPageQueryDto } from '../common/dto/page-query.dto.js';
-import { selectMatchingGuestIds } from '../guests/select-matching-guest-ids.js';
+import { selectMatchingGuestIds } from '../guests/guest-search.js';
 import type { ConversationDto } from './dto/conversation.dto.js';
 import { matchMessageSearch, matchVisibleMessages } from './match-messages.js';
 import { matchUnreadMessages } from './unread-messages.repository.js';
@@ -15,15 +16,17 @@ function selectVisibleConversations(member: Member): Sql {
     ? sql`SELECT guest_id, last_message_at FROM conversations
         WHERE business_id = ${member.businessId}`
     : sql`SELECT guest_id, max(sent_at) AS last_message_at FROM messages message
-        WHERE ${matchVisibleMessages(member)} GROUP BY guest_id`;
+        WHERE booking_id IN (SELECT id FROM (${selectAssignedBookings(member)}) booking)
+        GROUP BY guest_id`;
 }
 
 function matchConversationSearch(member: Member, search: string): Sql {
-  return sql`conversation.guest_id IN (
-    ${selectMatchingGuestIds(member.businessId, search)}
-    UNION ALL
-    SELECT message.guest_id FROM messages message
-    WHERE ${matchVisibleMessages(member)} AND ${matchMessageSearch(search)}
+  return sql`(
+    conversation.guest_id IN (${selectMatchingGuestIds(member.businessId, search)})
+    OR conversation.guest_id IN (
+      SELECT message.guest_id FROM messages message
+      WHERE ${matchVisibleMessages(member)} AND ${matchMessageSearch(member.businessId, search)}
+    )
   )`;
 }
 
@@ -60,7 +63,7 @@ export class ConversationsRepository {
         FROM messages message
         JOIN guests guest ON guest.id = message.guest_id
         WHERE message.guest_id = page.guest_id AND ${matchVisibleMessages(member)}
-        ORDER BY ${search ? sql`${matchMessageSearch(search)} DESC,` : empty}
+        ORDER BY ${search ? sql`${matchMessageSearch(member.businessId, search)} DESC,` : empty}
           message.sent_at DESC, message.id DESC
         LIMIT 1
       ) latest

@@ -11,9 +11,7 @@ export function matchVisibleMessages(member: Member): Sql {
   )`;
 }
 
-/** A condition on the alias `message`: its body has every word of `search`, the last as a prefix. */
-export function matchMessageSearch(search: string): Sql {
-  const words = sql`plainto_tsquery('simple', normalize_search_text(${search}))::text`;
-  return sql`to_tsvector('simple', normalize_search_text(message.body))
-    @@ (SELECT (nullif(${words}, '') || ':*')::tsquery)`;
+/** A condition on the alias `message`: each word of `search` starts a word of its body. */
+export function matchMessageSearch(businessId: string, search: string): Sql {
+  return sql`message.search_words @@ (SELECT to_search_query(${search}, ${businessId}))`;
 }

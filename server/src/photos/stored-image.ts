@@ -22,11 +22,12 @@ export function selectImage(photoId: Sql): Sql {
 
 /** A subquery that yields StoredImage[] in the order of `photoIds`, skipping unknown ids. */
 export function selectImages(businessId: Sql, photoIds: Sql): Sql {
-  return sql`(
-    SELECT coalesce(
-      json_agg(${STORED_IMAGE_JSON} ORDER BY array_position(${photoIds}, photo.id)), '[]')
-    FROM photos photo
-    WHERE photo.id = ANY (${photoIds}) AND photo.business_id = ${businessId})`;
+  // OFFSET 0 keeps this one lookup per id, instead of a scan of the business's photos.
+  return sql`to_json(ARRAY(
+    SELECT ${STORED_IMAGE_JSON}
+    FROM (SELECT * FROM photos WHERE id = ANY (${photoIds}) OFFSET 0) photo
+    WHERE photo.business_id = ${businessId}
+    ORDER BY array_position(${photoIds}, photo.id)))`;
 }
 
 /** A subquery that yields the first `limit` images of the gallery, as StoredImage[]. */

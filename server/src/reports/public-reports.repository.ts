@@ -1,18 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { Database } from '../common/database/database.js';
 import { buildPage, buildPageClauses, type Page } from '../common/database/pagination.js';
 import type { PageQueryDto, SearchPageQueryDto } from '../common/dto/page-query.dto.js';
 import type { StoredImage } from '../photos/stored-image.js';
 import type { PublicReportSummaryDto } from './dto/public-report.dto.js';
 import {
-  buildSearchClause,
   COVER_IMAGES,
   EXCERPT_COLUMN,
   matchListedReports,
   REPORT_IMAGES,
   REPORT_PATH,
 } from './report-sql.js';
+import { selectFeedSearchIds } from './select-feed-search-ids.js';
 
 export interface PublicReportSummary extends Omit<
   PublicReportSummaryDto,
@@ -34,18 +34,15 @@ const PUBLIC_COLUMNS = sql`
   business.home_waters AS "homeWaters", report.title, report.date, report.species,
   ${EXCERPT_COLUMN}, ${REPORT_PATH} AS path, report.published_at AS "publishedAt"`;
 
-const FEED_SEARCH_TEXT = sql`
-  (normalize_search_text(business.name || ' ' || business.home_waters) || ' ' || report.search_text)`;
-
 @Injectable()
 export class PublicReportsRepository {
   constructor(private readonly database: Database) {}
 
   listFeedReports(query: SearchPageQueryDto): Promise<Page<PublicReportSummary>> {
-    return this.listReports(
-      sql`${matchListedReports('feed')} ${buildSearchClause(FEED_SEARCH_TEXT, query.search)}`,
-      query,
-    );
+    const searchClause = query.search
+      ? sql`AND report.id = ANY (${selectFeedSearchIds(query.search, query)})`
+      : empty;
+    return this.listReports(sql`${matchListedReports('feed')} ${searchClause}`, query);
   }
 
   listWebsiteReports(businessId: string, query: PageQueryDto): Promise<Page<PublicReportSummary>> {

@@ -36,6 +36,12 @@ const SUMMARY_COLUMNS = sql`
   report.views, report.shares, ${REPORT_PATH} AS path, report.published_at AS "publishedAt",
   report.updated_at AS "updatedAt"`;
 
+// A parameter in place of the literal would keep the planner from the partial index.
+const STATUS_CLAUSES = {
+  draft: sql`AND report.status = 'draft'`,
+  published: sql`AND report.status = 'published'`,
+};
+
 @Injectable()
 export class ReportsRepository {
   constructor(private readonly database: Database) {}
@@ -46,7 +52,7 @@ export class ReportsRepository {
       SELECT ${SUMMARY_COLUMNS}, ${COVER_IMAGES} AS photos
       FROM reports report JOIN businesses business ON business.id = report.business_id
       WHERE ${matchManageableReports(member)}
-        ${query.status ? sql`AND report.status = ${query.status}` : empty}
+        ${query.status ? STATUS_CLAUSES[query.status] : empty}
         ${buildSearchClause(sql`report.search_text`, query.search)}
       ${buildPageClauses(query, {
         sortColumn: raw(isPublishedList ? 'report.published_at' : 'report.updated_at'),

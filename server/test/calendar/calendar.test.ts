@@ -57,7 +57,9 @@ describe('busy times', () => {
     const owner = await createOwnerFixture(app);
     await createBusyTimeFixture(app, await createMemberFixture(app, owner, 'guide'));
 
-    expect((await getCalendarDay(owner)).busyTimes).toMatchObject([{ sourceName: null }]);
+    expect((await getCalendarDay(owner)).busyTimes).toMatchObject([
+      { sourceId: null, externalId: null, sourceName: null },
+    ]);
   });
 
   it('include the bookings of a member in another business', async () => {

@@ -98,6 +98,17 @@ it.each([
   expect((await getHome(owner)).overdueDepositBookings).toHaveLength(expectedCount);
 });
 
+it('lists a guide’s own next booking ahead of three earlier ones of a colleague', async () => {
+  const { owner, trip } = await createBusinessFixture(app);
+  const guide = await createMemberFixture(app, owner, 'guide');
+  for (const dayOffset of [3, 4, 5]) {
+    await createBookingFixture(owner, trip, { localStart: `${getRelativeDate(dayOffset)}T08:00` });
+  }
+  const { id } = await createBookingFixture(guide, trip);
+
+  expect((await getHome(guide)).nextBookings).toMatchObject([{ id }]);
+});
+
 it('hides revenue from a guide', async () => {
   const guide = await createMemberFixture(app, await createOwnerFixture(app), 'guide');
 

@@ -6,7 +6,9 @@ import { BookingDto } from '../../bookings/dto/booking.dto.js';
 export class BusyTimeDto {
   id: string;
   userId: string;
-  /** The calendar's name, shown only to the calendar's owner. */
+  /** Like `externalId` and `sourceName`, it is shown only to the calendar's owner. */
+  sourceId: string | null;
+  externalId: string | null;
   sourceName: string | null;
   start: string;
   end: string;

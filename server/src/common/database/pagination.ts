@@ -8,10 +8,14 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-interface PageOrder {
+export interface PageOrder {
   sortColumn: Sql;
   idColumn: Sql;
   direction: 'ASC' | 'DESC';
+}
+
+export function buildOrderClause({ sortColumn, idColumn, direction }: PageOrder): Sql {
+  return sql`ORDER BY ${sortColumn} ${raw(direction)}, ${idColumn} ${raw(direction)}`;
 }
 
 /**
@@ -20,16 +24,15 @@ interface PageOrder {
  */
 export function buildPageClauses(
   { cursor, limit = DEFAULT_PAGE_SIZE }: PageQueryDto,
-  { sortColumn, idColumn, direction }: PageOrder,
+  order: PageOrder,
 ): Sql {
+  const { sortColumn, idColumn, direction } = order;
   const decodedCursor = Buffer.from(cursor ?? '', 'base64url').toString();
   const cursorCondition = cursor
     ? sql`AND (${sortColumn}, ${idColumn}) ${raw(direction === 'ASC' ? '>' : '<')}
         (${decodedCursor.slice(UUID_LENGTH)}, ${decodedCursor.slice(0, UUID_LENGTH)})`
     : empty;
-  return sql`${cursorCondition}
-    ORDER BY ${sortColumn} ${raw(direction)}, ${idColumn} ${raw(direction)}
-    LIMIT ${limit + 1}`;
+  return sql`${cursorCondition} ${buildOrderClause(order)} LIMIT ${limit + 1}`;
 }
 
 export function buildPage<Item extends { id: string }>(

@@ -27,8 +27,9 @@ export function convertDatesToSqlRange(
   { startDate, endDate }: DateRangeQueryDto,
   timeZone: string,
 ): SqlRange {
+  // As a subquery, each bound is converted once instead of once per row.
   return {
-    start: sql`(${startDate}::date::timestamp AT TIME ZONE ${timeZone})`,
-    end: sql`((${endDate}::date + 1)::timestamp AT TIME ZONE ${timeZone})`,
+    start: sql`(SELECT ${startDate}::date::timestamp AT TIME ZONE ${timeZone})`,
+    end: sql`(SELECT (${endDate}::date + 1)::timestamp AT TIME ZONE ${timeZone})`,
   };
 }

@@ -1,6 +1,7 @@
 import { BookingDto } from '../../bookings/dto/booking.dto.js';
 import { ConflictAlertDto } from '../../conflicts/dto/conflict.dto.js';
 
+/** For a guide or mate, each list with a limit holds only the bookings assigned to them. */
 export class HomeDto {
   /** The current date in the business time zone. */
   today: string;

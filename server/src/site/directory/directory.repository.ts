@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import sql from 'sql-template-tag';
+import sql, { empty, type Sql } from 'sql-template-tag';
 import { Database } from '../../common/database/database.js';
 import type { Page } from '../../common/database/pagination.js';
 import { selectImage, type StoredImage } from '../../photos/stored-image.js';
-import { buildSearchClause } from '../../reports/report-sql.js';
 import type { RatingDto } from '../../reviews/dto/review-summary.dto.js';
 import { RATING_COLUMNS } from '../../reviews/rating-columns.js';
 import type { CoverScene } from '../../trips/dto/trip.dto.js';
@@ -22,10 +21,19 @@ export interface GuideListing
 
 const ACTIVE_TRIPS = sql`FROM trips trip WHERE trip.business_id = business.id AND trip.active`;
 
-const SEARCH_TEXT = sql`(
-  SELECT normalize_search_text(concat_ws(' ', business.name, business.home_waters,
-    string_agg(array_to_string(trip.title || trip.species, ' '), ' ')))
-  ${ACTIVE_TRIPS})`;
+/** Selects the businesses that have each word of `search` in their own text or an active trip's. */
+function selectMatchingBusinessIds(search: string): Sql {
+  const words = sql`tsvector_to_array(to_search_words(${search}))`;
+  return sql`
+    SELECT business_id
+    FROM unnest(${words}) AS word, to_search_query(word) AS word_query
+    CROSS JOIN LATERAL (
+      SELECT id AS business_id FROM businesses WHERE search_words @@ word_query
+      UNION
+      SELECT business_id FROM trips WHERE active AND search_words @@ word_query
+    ) word_match
+    GROUP BY business_id HAVING count(*) = (SELECT cardinality(${words}))`;
+}
 
 /** Lists the businesses that have an active trip. */
 @Injectable()
@@ -43,7 +51,7 @@ export class DirectoryRepository {
       FROM (
         SELECT * FROM businesses business
         WHERE slug > ${cursor} AND EXISTS (SELECT ${ACTIVE_TRIPS})
-          ${buildSearchClause(SEARCH_TEXT, search)}
+          ${search ? sql`AND id = ANY (ARRAY(${selectMatchingBusinessIds(search)}))` : empty}
         ORDER BY slug LIMIT ${PAGE_SIZE + 1}
       ) business
       CROSS JOIN LATERAL (SELECT * ${ACTIVE_TRIPS} ORDER BY base_price, id LIMIT 1) cheapest_trip

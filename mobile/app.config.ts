@@ -35,6 +35,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    ['./plugins/withAccentColor', { light: BRAND_COLOR, dark: '#7FB0FF' }],
     'expo-font',
     'expo-image',
     'expo-localization',

@@ -27,6 +27,7 @@ function AndroidPicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProp
       value: toPickerDate(mode, value),
       onValueChange: (_event, date) => onConfirm(toLocalValue(mode, date)),
       onDismiss,
+      onError: onDismiss,
     });
   });
   useEffect(() => openDialog(), []);

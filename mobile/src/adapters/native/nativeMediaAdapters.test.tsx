@@ -1,7 +1,7 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { File, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Image, Text } from 'react-native';
+import { Image, Linking, Text } from 'react-native';
 import NativeMap from 'react-native-maps';
 import type { ImageViewerProps, MapViewProps } from '../MediaAdapters';
 import { nativeMediaAdapters } from './nativeMediaAdapters';
@@ -169,10 +169,38 @@ describe('ImageViewer', () => {
   });
 });
 
-it("marks WebPage's requests as a preview", () => {
-  render(<WebPage url="http://localhost" title="Preview" onLoad={jest.fn()} onError={jest.fn()} />);
+describe('WebPage', () => {
+  function renderWebView(onError = jest.fn()) {
+    render(<WebPage url="http://localhost" title="Preview" onLoad={jest.fn()} onError={onError} />);
+    return screen.getByLabelText('Preview');
+  }
 
-  expect(screen.getByLabelText('Preview').props.applicationNameForUserAgent).toBe(
-    'SkiffbookPreview',
+  it('marks its requests as a preview', () => {
+    expect(renderWebView().props.applicationNameForUserAgent).toBe('SkiffbookPreview');
+  });
+
+  it('loads a web address itself', () => {
+    const { props } = renderWebView();
+
+    expect(props.onShouldStartLoadWithRequest({ url: 'http://localhost/reports' })).toBe(true);
+  });
+
+  it('opens a phone link in another app', () => {
+    jest.mocked(Linking.openURL).mockResolvedValue(undefined);
+
+    fireEvent(renderWebView(), 'shouldStartLoadWithRequest', { url: 'tel:2395550142' });
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:2395550142');
+  });
+
+  it.each(['contentProcessDidTerminate', 'renderProcessGone'])(
+    'reports %s as an error',
+    (eventName) => {
+      const onError = jest.fn();
+
+      fireEvent(renderWebView(onError), eventName);
+
+      expect(onError).toHaveBeenCalledTimes(1);
+    },
   );
 });

@@ -4,6 +4,7 @@ import { deleteItemAsync, setItemAsync } from 'expo-secure-store';
 import type { ComponentType } from 'react';
 import { Image, Linking } from 'react-native';
 import { queryClient } from '@/services/queryClient';
+import { listRegisteredRoutes } from './listRegisteredRoutes';
 import { sendOverHttp } from './sendOverHttp';
 import '../../index';
 
@@ -19,7 +20,7 @@ jest.mock('expo', () => ({
 declare const RootComponent: ComponentType;
 
 type Name = string | RegExp;
-/** The screen, the deep link to start at, the controls to press, and what must then be on screen. */
+/** The route and its view, the deep link to start at, the controls to press, and what must then be on screen. */
 type Visit = [screen: string, path: string, presses: Name[], expectedName: Name];
 
 const SERVER_URL = `http://127.0.0.1:${process.env.E2E_PORT ?? 3100}`;
@@ -43,11 +44,15 @@ const OWNER_VISITS: Visit[] = [
   ['DateOverrideEditor', 'availability', ['Add special dates'], 'Special hours'],
   ['CalendarConnections', 'calendar-connections', [], 'Tournaments'],
   ['FeedEditor', 'calendar-connections', ['Add a calendar link'], 'Add calendar'],
+  ['Inbox', 'inbox', [], 'Dana Whitfield'],
   ['Thread', 'inbox', ['Dana Whitfield'], 'Half-Day Inshore'],
   ['NewMessage', 'inbox/new', [], /trips? · /],
+  ['Guests', 'guests', [], /trips? · /],
   ['GuestDetail', 'guests', [/trips? · /], 'Book again'],
   ['GuestEditor', 'guests', [/trips? · /, 'Edit guest'], 'Save guest'],
+  ['Trips', 'trips', [], 'Sunset Snook'],
   ['TripEditor', 'trips', ['Sunset Snook'], 'Save trip'],
+  ['Reports', 'reports', [], /^Tailing reds/],
   ['ReportDetail', 'reports', [/^Tailing reds/], 'What worked'],
   ['FeedReport', 'reports?view=feed', [/^Tailing reds/], 'What worked'],
   ['ReportEditor', 'reports?view=drafts', [/^Trout on topwater/], 'Bold'],
@@ -56,16 +61,30 @@ const OWNER_VISITS: Visit[] = [
   ['AddPhotos', 'photos', ['Add photos', 'Drop a pin'], 'Use this spot'],
   ['WebsiteEditor, gallery', 'website', ['Gallery'], /^Gallery photo/],
   ['WebsiteEditor, preview', 'website', ['Preview'], /website/],
+  ['Reviews', 'reviews', [], 'Reply'],
   ['ReviewReply', 'reviews', ['Reply'], 'Post reply'],
   ['Insights', 'insights', [], 'Report views'],
+  ['More', 'more', [], 'Pine Island Charters'],
   ['PaymentsSetup', 'more', ['Payments setup'], 'Card payment'],
+  ['Team', 'team', [], 'Alex Moreno'],
   ['NewInvite', 'team', ['Invite'], 'Send invite'],
+  ['Settings', 'settings', [], 'Business details'],
   ['ProfileEditor', 'settings', ['Name'], /^Save/],
   ['ChangeEmail', 'settings', ['Email'], 'New email'],
   ['ChangePassword', 'settings', ['Password'], 'New password'],
   ['BusinessDetails', 'settings', ['Business details'], 'Save details'],
   ['PublicContact', 'settings', ['Public contact'], /^Save/],
   ['TransferOwnership', 'settings', ['Transfer ownership'], 'New owner'],
+];
+
+const INVITEE_VISITS: Visit[] = [
+  ['Onboarding', '', [], 'Accept'],
+  ['CreateBusiness', '', ['Create a business'], 'Business name'],
+];
+
+const NEW_USER_VISITS: Visit[] = [
+  ['Onboarding', '', [], 'Business name'],
+  ['VerifyEmail', '', ['Settings', 'Verify your email'], /new code/],
 ];
 
 async function storeSession(route: 'login' | 'signup', email: string) {
@@ -79,6 +98,15 @@ async function storeSession(route: 'login' | 'signup', email: string) {
     'skiffbook.session',
     JSON.stringify({ token, userId: user.id, businessId: null }),
   );
+}
+
+function getRouteName(screenLabel: string) {
+  return screenLabel.split(',')[0];
+}
+
+/** Returns the name of the route that renders `element`. */
+function findRouteName(element: typeof screen.root): string {
+  return element.props.route?.name ?? findRouteName(element.parent!);
 }
 
 function findElement(name: Name) {
@@ -107,21 +135,23 @@ afterEach(async () => {
   await Promise.all([AsyncStorage.clear(), deleteItemAsync('skiffbook.session')]);
 });
 
-it.each(SIGNED_OUT_VISITS)(
-  'opens %s without a session',
-  async (_screen, path, presses, expectedName) => {
+describe.each([
+  ['without a session', SIGNED_OUT_VISITS, async () => {}],
+  ['as the owner', OWNER_VISITS, () => storeSession('login', 'sam@skiffbook.test')],
+  ['as an invited user', INVITEE_VISITS, () => storeSession('login', 'casey@skiffbook.test')],
+  [
+    'as a new user',
+    NEW_USER_VISITS,
+    () => storeSession('signup', `${crypto.randomUUID()}@example.com`),
+  ],
+])('%s', (_user, visits, signIn) => {
+  it.each(visits)('opens %s', async (screenLabel, path, presses, expectedName) => {
+    await signIn();
+
     await openScreen(path, presses);
 
-    expect(await findElement(expectedName)).toBeOnTheScreen();
-  },
-);
-
-it.each(OWNER_VISITS)('opens %s as the owner', async (_screen, path, presses, expectedName) => {
-  await storeSession('login', 'sam@skiffbook.test');
-
-  await openScreen(path, presses);
-
-  expect(await findElement(expectedName)).toBeOnTheScreen();
+    expect(findRouteName(await findElement(expectedName))).toBe(getRouteName(screenLabel));
+  });
 });
 
 it('opens ResetPassword after a code is requested', async () => {
@@ -130,21 +160,12 @@ it('opens ResetPassword after a code is requested', async () => {
   fireEvent.changeText(await screen.findByLabelText('Email'), 'someone@example.com');
   fireEvent.press(await findElement('Send code'));
 
-  expect(await findElement('New password')).toBeOnTheScreen();
+  expect(findRouteName(await findElement('New password'))).toBe('ResetPassword');
 });
 
-it('opens Onboarding for an invited user', async () => {
-  await storeSession('login', 'casey@skiffbook.test');
+it('has a visit for every registered route', () => {
+  const visits = [...SIGNED_OUT_VISITS, ...OWNER_VISITS, ...INVITEE_VISITS, ...NEW_USER_VISITS];
+  const visitedNames = ['ResetPassword', ...visits.map(([label]) => getRouteName(label))];
 
-  await openScreen('', []);
-
-  expect(await findElement('Accept')).toBeOnTheScreen();
-});
-
-it('opens CreateBusiness for a new user', async () => {
-  await storeSession('signup', `${crypto.randomUUID()}@example.com`);
-
-  await openScreen('', []);
-
-  expect(await findElement('Business name')).toBeOnTheScreen();
+  expect(new Set(visitedNames)).toEqual(new Set(listRegisteredRoutes()));
 });

@@ -30,11 +30,12 @@ function createProject(platform, testMatch) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}']),
+    createProject('ios', ['<rootDir>/**/*.test.{ts,tsx}', '!**/*.android.test.tsx']),
     // Only the adapters, and the app that they are mounted in, differ by platform.
     createProject('android', [
       '<rootDir>/src/adapters/**/*.test.{ts,tsx}',
       '<rootDir>/src/*.test.tsx',
+      '<rootDir>/src/**/*.android.test.tsx',
       '<rootDir>/test/phone/*.test.tsx',
     ]),
   ],

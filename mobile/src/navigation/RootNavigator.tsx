@@ -8,9 +8,10 @@ import { renderSignedOutScreens } from '@/screens/auth/routes';
 import { useAccountQuery } from '@/services/accountService';
 import { useSessionStore } from '@/stores/sessionStore';
 import { BackgroundSync } from './BackgroundSync';
-import { LINKING } from './linking';
+import { createStackListeners } from './createStackListeners';
 import { renderSignedInScreens } from './renderSignedInScreens';
 import { Stack } from './Stack';
+import { useDeepLinks } from './useDeepLinks';
 
 function createNavigationTheme(colors: Colors): Theme {
   const { primary, background, surface, text, border, dangerFill } = colors;
@@ -32,17 +33,22 @@ export function RootNavigator(): ReactElement {
       membership: data.memberships.find((membership) => membership.businessId === businessId),
     };
   }, [token, data, businessId]);
+  const linking = useDeepLinks(account !== undefined);
 
   if (token && !account) return <LaunchScreen error={error} onRetry={refetch} />;
   return (
     <AccountContext value={account}>
       {account?.membership && <BackgroundSync key={businessId} />}
       <NavigationContainer
-        linking={LINKING}
+        key={account?.user.id}
+        linking={linking}
         theme={createNavigationTheme(colors)}
         documentTitle={{ enabled: false }}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenListeners={createStackListeners}
+        >
           {account ? renderSignedInScreens(account) : renderSignedOutScreens()}
         </Stack.Navigator>
       </NavigationContainer>

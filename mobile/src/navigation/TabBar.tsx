@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       role="navigation"
       className="-mx-px rounded-t-sheet border border-b-0 border-border bg-surface"
-      style={{ paddingBottom: Math.max(insets.bottom - 8, 8) }}
+      style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
       <View role="tablist" className="flex-row px-2 pt-2">
         {state.routes.map((route, index) => {

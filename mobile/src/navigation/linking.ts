@@ -14,6 +14,7 @@ import { SETTINGS_LINKS } from '@/screens/settings/routes';
 import { TEAM_LINKS } from '@/screens/team/routes';
 import { TRIP_LINKS } from '@/screens/trips/routes';
 import { WEBSITE_LINKS } from '@/screens/website/routes';
+import { parseDateParam } from './linkParams';
 import type { RootRoutes } from './types';
 
 /** Deep links, such as `skiffbook://bookings/<id>`. Back from one leads to the tabs. */
@@ -25,7 +26,7 @@ export const LINKING: LinkingOptions<RootRoutes> = {
       Tabs: {
         screens: {
           Home: '',
-          Calendar: 'calendar',
+          Calendar: { path: 'calendar', parse: { date: parseDateParam } },
           Inbox: 'inbox',
           Reports: 'reports',
           More: 'more',

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import {
   type Control,
   type DefaultValues,
@@ -10,6 +11,7 @@ import {
 import { Keyboard } from 'react-native';
 import { ApiError } from '@/services/ApiError';
 import { describeError } from '@/services/describeError';
+import { showError } from '@/utils/feedback';
 import type { InputSchema } from '@/utils/fieldSchemas';
 import { createZodResolver } from './createZodResolver';
 
@@ -47,11 +49,21 @@ export function useZodForm<Input extends FieldValues, Output>({
     defaultValues,
   });
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return (): void => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   async function submitValues(values: Output): Promise<void> {
     Keyboard.dismiss();
     try {
       await onSubmit(values);
     } catch (error) {
+      // The user may leave a form while it is saving.
+      if (!isMountedRef.current) return showError(error);
       const code = error instanceof ApiError ? error.code : 'UNKNOWN';
       const fieldName = fieldsByErrorCode[code] ?? 'root';
       form.setError(

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { hasErrorCode } from '@/services/ApiError';
 import { describeError } from '@/services/describeError';
 import { Button } from '../Button';
 import { Notice } from './Notice';
@@ -34,13 +35,11 @@ export function QueryView<Data>({
     return isEmpty && empty ? empty : children(data);
   }
   if (!error) return <Skeleton heights={skeletonHeights} />;
+
+  const errorText = { title: `Couldn’t load ${subject}`, message: describeError(error) };
+  if (hasErrorCode(error, 'NOT_FOUND')) return <Notice icon="help-circle-outline" {...errorText} />;
   return (
-    <Notice
-      icon="cloud-offline-outline"
-      tone="danger"
-      title={`Couldn’t load ${subject}`}
-      message={describeError(error)}
-    >
+    <Notice icon="cloud-offline-outline" tone="danger" {...errorText}>
       <Button
         label="Retry"
         icon="refresh"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { parseLocalStartParam } from '@/navigation/linkParams';
 import { EDITOR_OPTIONS, Stack } from '@/navigation/Stack';
 import type { Guest } from '@/types/models';
 import { BookingDetailScreen } from './BookingDetailScreen';
@@ -21,7 +22,10 @@ export type BookingRoutes = {
   EditBooking: { bookingId: string; mode: 'edit' | 'reschedule' };
 };
 
-export const BOOKING_LINKS = { QuickBook: 'quick-book', BookingDetail: 'bookings/:bookingId' };
+export const BOOKING_LINKS = {
+  QuickBook: { path: 'quick-book', parse: { localStart: parseLocalStartParam } },
+  BookingDetail: 'bookings/:bookingId',
+};
 
 export function renderBookingScreens(): ReactElement {
   return <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />;

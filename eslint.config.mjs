@@ -51,7 +51,7 @@ export default defineConfig(
             {
               name: 'zod',
               message:
-                "Import 'zod/v3'. Metro does not tree-shake, and the root entry adds 0.6 MB of locales and JSON Schema code.",
+                "Import 'zod/v3'. Metro does not tree-shake, and the root entry adds 0.5 MB of locales and JSON Schema code.",
             },
           ],
           patterns: [

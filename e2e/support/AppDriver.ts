@@ -110,10 +110,10 @@ export class AppDriver {
 
   /** Cuts the app off from the server, also across a restart. The preview's own files still load. */
   async goOffline() {
-    await this.page.route(`${SERVER_URL}/**`, (route) => route.abort());
     await this.page.addInitScript(overrideNetworkState);
     await this.page.evaluate(overrideNetworkState);
     await this.page.evaluate(setNetworkState, 'offline');
+    await this.page.route(`${SERVER_URL}/**`, (route) => route.abort());
   }
 
   async goOnline() {

@@ -32,6 +32,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
             titleColor={tone === 'danger' ? 'danger' : 'text'}
             subtitle={description}
             leading={<IconWell icon={icon} tone={tone} />}
+            hasChevron={false}
             onPress={() => {
               onClose();
               onPress();

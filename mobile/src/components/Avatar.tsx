@@ -6,6 +6,8 @@ import { getInitials } from '@/utils/formatText';
 import { Text } from './Text';
 
 const TONES: Tone[] = ['info', 'accent', 'success', 'warning'];
+/** A prime, so that every character affects the tone. */
+const HASH_MODULUS = 997;
 
 interface AvatarProps {
   name: string;
@@ -14,8 +16,11 @@ interface AvatarProps {
 
 /** A name always gets the same tone. */
 function pickTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return TONES[checksum % TONES.length] ?? 'info';
+  const hash = [...name].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
+  return TONES[hash % TONES.length] ?? 'info';
 }
 
 export function Avatar({ name, isLarge = false }: AvatarProps): ReactElement {

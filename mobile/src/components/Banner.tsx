@@ -26,15 +26,16 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const colors = useColors();
-  const isNarrow = useIsNarrow();
+  // On a narrow screen the text needs the icon's width beside an action.
+  const hasIcon = !useIsNarrow() || !action;
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       className={`min-h-12 flex-row items-center rounded-control pl-3.5 ${onDismiss ? '' : 'pr-3.5'}`}
       style={{ backgroundColor: colors[`${tone}Tint`] }}
     >
-      <Icon name={icon} color={tone} size={22} />
-      <View className="flex-1 px-2.5 py-2.5">
+      {hasIcon && <Icon name={icon} color={tone} size={22} />}
+      <View className={`flex-1 py-2.5 ${hasIcon ? 'pl-2.5' : ''}`}>
         <Text variant="action" color={tone}>
           {title}
         </Text>
@@ -43,11 +44,8 @@ export function Banner({
             {message}
           </Text>
         ) : null}
-        {action && isNarrow && (
-          <LinkButton {...action} color={tone} className="-mb-2.5 -mt-1 self-end" />
-        )}
       </View>
-      {action && !isNarrow && <LinkButton {...action} color={tone} />}
+      {action && <LinkButton {...action} color={tone} className="ml-2.5" />}
       {onDismiss && (
         <IconButton isPlain icon="close" label="Dismiss" color={tone} onPress={onDismiss} />
       )}

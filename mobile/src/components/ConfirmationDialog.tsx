@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { answerConfirmation, useConfirmationStore } from '@/stores/confirmationStore';
 import { Button } from './Button';
@@ -8,6 +8,7 @@ import { Text } from './Text';
 /** Renders the dialog that `requestConfirmation` opens. */
 export function ConfirmationDialog(): ReactElement | null {
   const request = useConfirmationStore((state) => state.request);
+  const { height } = useWindowDimensions();
   if (!request) return null;
 
   const { title, message, confirmLabel, cancelLabel, isDestructive = true } = request;
@@ -19,12 +20,16 @@ export function ConfirmationDialog(): ReactElement | null {
       contentContainerStyle={{ margin: 24, borderRadius: 24 }}
     >
       <View role="alertdialog" aria-label={title} className="gap-2 rounded-sheet bg-surface p-5">
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        <Text color="textMuted" className="mb-2">
-          {message}
-        </Text>
+        <ScrollView
+          tabIndex={0}
+          style={{ maxHeight: height / 2 }}
+          contentContainerClassName="gap-2 pb-2"
+        >
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+        </ScrollView>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}

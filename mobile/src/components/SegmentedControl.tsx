@@ -19,7 +19,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-neutralTint">
+    <View role="radiogroup" aria-label={label} className="flex-row rounded-control bg-segmentTrack">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,7 +32,7 @@ export function SegmentedControl<Value>({
           >
             <View
               style={isSelected ? SHADOWS.card : undefined}
-              className={`grow items-center justify-center rounded-[10px] ${isSelected ? 'bg-surface' : ''}`}
+              className={`grow items-center justify-center rounded-[10px] ${isSelected ? 'bg-segmentSelected' : ''}`}
             >
               <Text variant="label" color={isSelected ? 'link' : 'neutral'} numberOfLines={1}>
                 {option.label}

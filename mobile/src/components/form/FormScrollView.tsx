@@ -1,11 +1,5 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactElement,
-  useCallback,
-  useRef,
-} from 'react';
-import { View } from 'react-native';
+import { createContext, type ReactElement, useCallback, useRef } from 'react';
+import { type ScrollViewProps, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -17,7 +11,10 @@ const KEYBOARD_CLEARANCE = 170;
 /** Scrolls a view of the surrounding form to the top of the screen. */
 export const RevealViewContext = createContext<(view: View) => void>(() => undefined);
 
-export function FormScrollView({ children }: PropsWithChildren): ReactElement {
+export function FormScrollView({
+  onScroll,
+  children,
+}: Pick<ScrollViewProps, 'onScroll' | 'children'>): ReactElement {
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -33,6 +30,7 @@ export function FormScrollView({ children }: PropsWithChildren): ReactElement {
       ref={scrollViewRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      onScroll={onScroll}
       contentContainerStyle={{ flexGrow: 1 }}
     >
       <View ref={contentRef} collapsable={false} className="grow">

@@ -22,7 +22,7 @@ interface TagsFieldProps<Input extends FieldValues, Output> extends FieldBinding
 const MAX_SUGGESTION_COUNT = 8;
 
 /** Appends the comma-separated entries of `text`, except blanks and case-insensitive repeats. */
-export function appendTags(tags: string[], text: string): string[] {
+function appendTags(tags: string[], text: string): string[] {
   const candidates = [...tags, ...text.split(/[,;\n]/).map((entry) => entry.trim())];
   const keys = candidates.map((tag) => tag.toLowerCase());
   return candidates.filter((tag, index) => tag !== '' && keys.indexOf(tag.toLowerCase()) === index);

@@ -34,6 +34,7 @@ export function TextBox({
   trailing,
   isInvalid = false,
   inputRef,
+  onFocus,
   onBlur,
   ...inputProps
 }: TextBoxProps): ReactElement {
@@ -53,7 +54,10 @@ export function TextBox({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.link}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

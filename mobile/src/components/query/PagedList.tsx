@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { PagedQuery } from '@/services/usePagedQuery';
 import { Banner } from '../Banner';
 import { useRefreshControl } from '../screen/useRefreshControl';
@@ -23,7 +23,7 @@ interface PagedListProps<Item> {
   hasFloatingButton?: boolean;
 }
 
-/** A virtualised list of cards that loads the next page near its end. */
+/** A virtualized list of cards that loads the next page near its end. */
 export function PagedList<Item extends { id: string }>({
   query,
   subject,
@@ -47,6 +47,7 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: hasFloatingButton ? 84 : 12 }}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}

@@ -30,7 +30,7 @@ export function ScreenHeader({
         variant={kind === 'tab' ? 'title' : 'heading'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.1}
-        className={`flex-1 ${kind === 'tab' ? '' : 'ml-1'}`}
+        className={`min-w-0 flex-1 ${kind === 'tab' ? '' : 'ml-1'}`}
       >
         {title}
       </Text>

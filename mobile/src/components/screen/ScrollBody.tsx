@@ -1,7 +1,8 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useState } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from './useRefreshControl';
+import { useStatusBarBackdrop } from './useStatusBarBackdrop';
 
 interface ScrollBodyProps extends PropsWithChildren {
   /** Full-width artwork that starts behind the status bar and scrolls with the content. */
@@ -17,24 +18,21 @@ export function ScrollBody({
 }: ScrollBodyProps): ReactElement {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(hero ? insets.top : 0);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { onScroll, backdrop } = useStatusBarBackdrop();
   return (
     <>
       <ScrollView
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 8)}
+        onScroll={hero ? onScroll : undefined}
       >
         {hero}
         <View className={`gap-3 px-4 pt-0.5 ${hasFloatingButton ? 'pb-24' : 'pb-6'}`}>
           {children}
         </View>
       </ScrollView>
-      {hero && isScrolled ? (
-        // Keeps the light status bar legible once the hero has moved from behind it.
-        <View className="absolute inset-x-0 top-0 bg-primary" style={{ height: insets.top }} />
-      ) : null}
+      {backdrop}
     </>
   );
 }

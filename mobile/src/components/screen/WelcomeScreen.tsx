@@ -6,6 +6,7 @@ import { IconButton } from '../IconButton';
 import { LogoMark } from '../LogoMark';
 import { Text } from '../Text';
 import { Screen } from './Screen';
+import { useStatusBarBackdrop } from './useStatusBarBackdrop';
 import { WaveHeader } from './WaveHeader';
 
 interface WelcomeScreenProps extends PropsWithChildren {
@@ -28,9 +29,10 @@ export function WelcomeScreen({
   const navigation = useNavigation();
   const { key } = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === key);
+  const { onScroll, backdrop } = useStatusBarBackdrop();
   return (
     <Screen>
-      <FormScrollView>
+      <FormScrollView onScroll={onScroll}>
         <WaveHeader>
           {hero ?? (
             <View className="h-20 flex-row items-center justify-between px-4">
@@ -61,6 +63,7 @@ export function WelcomeScreen({
           </View>
         </View>
       </FormScrollView>
+      {backdrop}
     </Screen>
   );
 }

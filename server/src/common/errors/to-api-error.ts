@@ -1,6 +1,7 @@
 import { HttpException, HttpStatus } from '@nestjs/common';
 import pg from 'pg';
 import { ApiError, BadRequestError, ConflictError } from './api-error.js';
+import { isDatabaseOutage } from './is-database-outage.js';
 
 const DATA_EXCEPTION_CLASS = '22';
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -13,6 +14,8 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof HttpException) {
     return createStatusError(error.getStatus(), error.message + describeBodyLimit(error.cause));
   }
+  // The app's queue retries a 503 without limit, but gives up on a repeated 500.
+  if (isDatabaseOutage(error)) return createStatusError(503, 'The database is unavailable');
   const mappedError = error instanceof pg.DatabaseError ? mapDatabaseError(error) : undefined;
   return mappedError ?? createStatusError(500, 'Internal server error');
 }

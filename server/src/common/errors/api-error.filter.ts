@@ -8,7 +8,7 @@ import { toApiError } from './to-api-error.js';
 export class ApiErrorFilter implements ExceptionFilter {
   private readonly logger = new Logger(ApiErrorFilter.name);
 
-  constructor(private readonly renderErrorPage: (statusCode: number) => string) {}
+  constructor(private readonly renderErrorPage: (statusCode: number, path: string) => string) {}
 
   catch(error: unknown, host: ArgumentsHost): void {
     const apiError = toApiError(error);
@@ -18,15 +18,16 @@ export class ApiErrorFilter implements ExceptionFilter {
       this.logger.error(error instanceof Error ? error.stack : String(error));
     }
     const http = host.switchToHttp();
+    const request = http.getRequest<Request>();
     const response = http.getResponse<Response>().status(statusCode);
     // A route's own headers, such as the type of a download, are set before its handler fails.
     response.set('Cache-Control', 'no-store').removeHeader('Content-Disposition');
-    if (http.getRequest<Request>().originalUrl.startsWith('/api/')) {
+    if (request.originalUrl.startsWith('/api/')) {
       const { code, message, details } = apiError;
       const body: ErrorDto = { statusCode, code, message, details };
       response.type('json').json(body);
     } else {
-      response.type('html').send(this.renderErrorPage(statusCode));
+      response.type('html').send(this.renderErrorPage(statusCode, request.path));
     }
   }
 }

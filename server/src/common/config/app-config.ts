@@ -1,6 +1,7 @@
 import { applyDecorators } from '@nestjs/common';
 import { Expose, plainToInstance, Type } from 'class-transformer';
 import {
+  IsEmail,
   IsFQDN,
   IsInt,
   IsNotEmpty,
@@ -16,6 +17,7 @@ function IsPortNumber(variableName: string): PropertyDecorator {
   const message = `${variableName} must be a number from 0 to 65535`;
   return applyDecorators(
     Type(() => Number),
+    IsInt({ message }),
     Min(0, { message }),
     Max(65535, { message }),
   );
@@ -55,7 +57,10 @@ export class AppConfig {
   smtpUrl: string;
 
   @Expose({ name: 'MAIL_FROM' })
-  @IsNotEmpty({ message: 'MAIL_FROM must be set, such as bookings@example.com' })
+  @IsEmail(
+    {},
+    { message: 'MAIL_FROM must be an address without a name, such as bookings@example.com' },
+  )
   mailFrom: string;
 
   /** The domain of reply addresses. Its MX record leads to `inboundSmtpPort`. */
@@ -86,12 +91,20 @@ export class AppConfig {
 
   @Expose({ name: 'TRUSTED_PROXY_COUNT' })
   @Type(() => Number)
+  @Min(0, { message: 'TRUSTED_PROXY_COUNT must not be negative' })
   @IsInt({ message: 'TRUSTED_PROXY_COUNT must be an integer' })
   trustedProxyCount: number = 0;
 }
 
+/** An environment file can leave a variable blank, or end it with a carriage return. */
+function normalizeVariables(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  return Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+}
+
 export function loadConfig(environment: NodeJS.ProcessEnv): AppConfig {
-  const config = plainToInstance(AppConfig, environment, {
+  const config = plainToInstance(AppConfig, normalizeVariables(environment), {
     excludeExtraneousValues: true,
     exposeDefaultValues: true,
   });

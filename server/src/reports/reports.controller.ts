@@ -76,13 +76,13 @@ export class ReportsController {
     return this.reportsService.unpublishReport(member, id);
   }
 
-  /** Counts one use of the share sheet. */
+  /** Counts one use of the share sheet. A draft is a 404. */
   @Post(':id/shares')
-  @HttpCode(HttpStatus.OK)
+  @HttpCode(HttpStatus.NO_CONTENT)
   recordShare(
     @CurrentMember() member: Member,
     @Param('id', ParseUUIDPipe) id: string,
-  ): Promise<ReportDto> {
+  ): Promise<void> {
     return this.reportsService.recordShare(member, id);
   }
 

@@ -16,6 +16,7 @@ import type {
   SpeciesSuggestionsDto,
 } from './dto/report.dto.js';
 import type { SaveReportDto } from './dto/save-report.dto.js';
+import { PublicReportsService } from './public-reports.service.js';
 import { ReportCountsRepository } from './report-counts.repository.js';
 import { ReportsRepository, type ReportSummaryRow } from './reports.repository.js';
 
@@ -23,6 +24,7 @@ import { ReportsRepository, type ReportSummaryRow } from './reports.repository.j
 export class ReportsService {
   constructor(
     private readonly database: Database,
+    private readonly publicReportsService: PublicReportsService,
     private readonly publicUrls: PublicUrls,
     private readonly reportsRepository: ReportsRepository,
     private readonly reportCountsRepository: ReportCountsRepository,
@@ -96,13 +98,11 @@ export class ReportsService {
     if (deletedCount === 0) throw new NotFoundError('Report', reportId);
   }
 
-  async recordShare(member: Member, reportId: string): Promise<ReportDto> {
-    const report = await this.getReport(member, reportId);
-    if (report.status !== 'published') {
-      throw new ConflictError('REPORT_NOT_PUBLISHED', `Report ${reportId} is a draft`);
-    }
+  /** Any member can share a published report of the business, whoever wrote it. */
+  async recordShare(member: Member, reportId: string): Promise<void> {
+    const { businessId } = await this.publicReportsService.getPublishedReport(reportId);
+    if (businessId !== member.businessId) throw new NotFoundError('Report', reportId);
     await this.reportCountsRepository.addCounts(reportId, { views: 0, shares: 1 });
-    return { ...report, shares: report.shares + 1 };
   }
 
   private resolveUrls<Row extends ReportSummaryRow>(

@@ -23,7 +23,6 @@ describe.each([
     ['put', '', buildReportRequest()],
     ['post', '/publish', { targets: ['feed'] }],
     ['post', '/unpublish', undefined],
-    ['post', '/shares', undefined],
     ['delete', '', undefined],
   ] as const)('%s /reports/:id%s of the owner’s report is a 404', async (method, suffix, body) => {
     const report = await createPublishedReportFixture(owner);
@@ -44,6 +43,14 @@ describe.each([
 
     expect((await putReport(member, { photoIds: [photo.id] })).status).toBe(404);
   });
+});
+
+it('counts a mate’s share of the owner’s report', async () => {
+  const report = await createPublishedReportFixture(owner);
+
+  await mate.api.post(`/reports/${report.id}/shares`);
+
+  expect((await owner.api.get(`/reports/${report.id}`)).body.shares).toBe(1);
 });
 
 it('keeps the author when the owner edits a mate’s report', async () => {

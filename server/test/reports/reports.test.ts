@@ -153,10 +153,10 @@ describe('publishing', () => {
     expect(response.body.publishedAt).toBe(report.publishedAt);
   });
 
-  it('returns 409 for a share of a draft', async () => {
+  it('returns 404 for a share of a draft', async () => {
     const draft = await createDraftFixture(owner);
 
-    expect((await owner.api.post(`/reports/${draft.id}/shares`)).status).toBe(409);
+    expect((await owner.api.post(`/reports/${draft.id}/shares`)).status).toBe(404);
   });
 });
 

@@ -87,7 +87,7 @@ export const CONTENT_CASES = [
     referToReport({ targets: ['feed'] }),
   ),
   defineMemberCase('POST /reports/{id}/unpublish', [404, 404, 200], referToReport()),
-  defineMemberCase('POST /reports/{id}/shares', [404, 404, 200], referToReport()),
+  defineMemberCase('POST /reports/{id}/shares', [204, 204, 204], referToReport()),
   defineSessionCase('GET /feed', [200, 200, 200]),
   defineSessionCase('GET /feed/{id}', [200, 200, 200], referToReport()),
 

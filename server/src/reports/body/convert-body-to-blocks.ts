@@ -1,10 +1,8 @@
 import type { Element, RootContent } from 'hast';
 import type { TextBlockDto, TextSpanDto } from '../dto/report.dto.js';
-import { parseBody } from './sanitize-body.js';
+import { BLOCK_TAG_NAMES, parseBody } from './sanitize-body.js';
 
 type Format = Omit<TextSpanDto, 'text'> & Pick<TextBlockDto, 'isHeading' | 'listDepth'>;
-
-const BLOCK_TAG_NAMES = ['p', 'h2', 'ul', 'ol', 'li'];
 
 const PLAIN_FORMAT: Format = {
   isBold: false,

@@ -12,9 +12,11 @@ export interface ReportBody {
   bodyText: string;
 }
 
+export const BLOCK_TAG_NAMES = ['p', 'h2', 'ul', 'ol', 'li'];
+
 /** Exactly what the Report Editor can produce. */
 const SCHEMA: SanitizeSchema = {
-  tagNames: ['p', 'br', 'h2', 'strong', 'em', 'ul', 'ol', 'li', 'a'],
+  tagNames: [...BLOCK_TAG_NAMES, 'br', 'strong', 'em', 'a'],
   attributes: { a: [['href', /^(https?:\/\/|mailto:|tel:)/i]] },
   // The pattern above is stricter than a protocol list, which would allow relative addresses.
   protocols: {},
@@ -29,13 +31,34 @@ const EQUIVALENT_TAG_NAMES = new Map([
   ...['h1', 'h3', 'h4', 'h5', 'h6'].map((tagName) => [tagName, 'h2'] as const),
 ]);
 
+/** Removing these tags would join the words on both sides, so the innermost become paragraphs. */
+const CONTAINER_TAG_NAMES = [
+  'div',
+  'section',
+  'article',
+  'blockquote',
+  'pre',
+  'td',
+  'th',
+  'dt',
+  'dd',
+];
+
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
+
+function containsBlock(parent: Parents): boolean {
+  return parent.children.some(
+    (child) =>
+      child.type === 'element' && (BLOCK_TAG_NAMES.includes(child.tagName) || containsBlock(child)),
+  );
+}
 
 function normalizeTagNames(parent: Parents): void {
   for (const child of parent.children) {
     if (child.type !== 'element') continue;
     child.tagName = EQUIVALENT_TAG_NAMES.get(child.tagName) ?? child.tagName;
     normalizeTagNames(child);
+    if (CONTAINER_TAG_NAMES.includes(child.tagName) && !containsBlock(child)) child.tagName = 'p';
   }
 }
 

@@ -73,6 +73,12 @@ describe('content', () => {
     ]);
   });
 
+  it('refuses an email without text, subject or attachment with 554', async () => {
+    await expect(receiveEmail({ text: '', subject: '' })).rejects.toMatchObject({
+      responseCode: 554,
+    });
+  });
+
   it('removes NUL characters', async () => {
     expect(await receiveEmail({ text: 'Ye\0s' })).toMatchObject([{ body: 'Yes' }]);
   });

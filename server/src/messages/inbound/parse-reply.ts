@@ -79,6 +79,9 @@ export async function parseReply(source: Buffer | string): Promise<Reply | undef
   const attachmentNames = email.attachments
     .slice(0, MAX_ATTACHMENT_COUNT)
     .map(({ filename }) => normalizeHeader(filename) ?? 'Unnamed file');
+  if (!fullText && !subject && attachmentNames.length === 0) {
+    throw new Error('The email has no text, subject or attachment');
+  }
   const isAttachmentOnly = replyText === '' && attachmentNames.length > 0;
   const body = isAttachmentOnly
     ? ''

@@ -3,7 +3,7 @@ import { buildSampleCalendars, type StandInCalendar } from './sample-calendars.j
 
 export interface StandInAccount {
   calendars: StandInCalendar[];
-  /** Each entry refuses one Calendar API request. */
+  /** Each entry fails one Calendar API request. With status 200, `reason` is sent as HTML. */
   queuedFailures: { status: number; reason: string }[];
   issuesRefreshToken: boolean;
   /** The tokens are invalid until the next consent. */

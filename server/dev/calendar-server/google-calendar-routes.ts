@@ -25,6 +25,7 @@ export function createCalendarRoutes(accounts: GoogleAccounts): Router {
     if (!claims) return sendError(response, 401, 'authError');
     response.locals.account = accounts.getAccount(claims.email);
     const failure = response.locals.account.queuedFailures.shift();
+    if (failure?.status === 200) return void response.type('html').send(failure.reason);
     if (failure) return sendError(response, failure.status, failure.reason);
     next();
   });

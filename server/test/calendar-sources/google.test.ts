@@ -256,6 +256,13 @@ describe('a sync', () => {
     expect((await syncSource(owner, primary)).lastError).toBe(expectedError);
   });
 
+  it('fails when Google answers with an HTML page', async () => {
+    const { owner, account, primary } = await createGoogleFixture();
+    account.queuedFailures = [{ status: 200, reason: '<html>Sign in</html>' }];
+
+    expect((await syncSource(owner, primary)).lastError).toContain('isn’t answering');
+  });
+
   it('fails after three retries', async () => {
     const { owner, account, primary } = await createGoogleFixture();
     account.queuedFailures = Array(4).fill({ status: 429, reason: 'rateLimitExceeded' });

@@ -2,6 +2,7 @@ import { calendar, type calendar_v3 } from '@googleapis/calendar';
 import { Injectable } from '@nestjs/common';
 import { AppOptions } from '../../common/config/app-options.js';
 import { assertOccurrenceCount, type BusyPeriod, type ImportSettings } from '../busy-period.js';
+import { SyncError } from '../sync-error.js';
 import { convertGoogleEvent } from './convert-google-event.js';
 import { convertGoogleError, isTemporaryError } from './google-errors.js';
 import type { OAuthClient } from './google-oauth.js';
@@ -67,6 +68,8 @@ export class GoogleCalendarApi {
       const { data } = await requestPage(api, pageToken).catch((error: unknown) => {
         throw convertGoogleError(error);
       });
+      // The client returns a body that is not JSON as a string, which would read as an empty list.
+      if (typeof data !== 'object') throw new SyncError('GOOGLE_UNAVAILABLE');
       items.push(...(data.items ?? []));
       assertOccurrenceCount(items.length);
       pageToken = data.nextPageToken ?? undefined;

@@ -14,26 +14,29 @@ export class SyncScheduler {
   ) {}
 
   async enqueueSource(sourceId: string): Promise<void> {
-    await this.enqueueSyncs(await this.scheduleRepository.claimSource(sourceId));
+    await this.enqueueSyncs(() => this.scheduleRepository.claimSource(sourceId));
   }
 
   async enqueueUserSources(userId: string): Promise<void> {
-    await this.enqueueSyncs(await this.scheduleRepository.claimUserSources(userId));
+    await this.enqueueSyncs(() => this.scheduleRepository.claimUserSources(userId));
   }
 
   /** Each source is due 15 minutes after its own last attempt, which spreads the polls. */
   async enqueueDueSources(): Promise<void> {
-    await this.enqueueSyncs(await this.scheduleRepository.claimDueSources());
+    await this.enqueueSyncs(() => this.scheduleRepository.claimDueSources());
   }
 
   /** Syncs, in the background, the members' sources that were not tried in the last two minutes. */
   refreshBusinessSources(businessId: string): void {
     this.database.runAfterCommit(async () => {
-      await this.enqueueSyncs(await this.scheduleRepository.claimStaleBusinessSources(businessId));
+      await this.enqueueSyncs(() => this.scheduleRepository.claimStaleBusinessSources(businessId));
     });
   }
 
-  private enqueueSyncs(sources: SourceKey[]): Promise<void> {
-    return this.jobQueue.enqueueJobs(SYNC_SOURCE_JOB, sources);
+  /** One transaction, because a source that is claimed without a job would miss this sync. */
+  private enqueueSyncs(claimSources: () => Promise<SourceKey[]>): Promise<void> {
+    return this.database.runInTransaction(async () => {
+      await this.jobQueue.enqueueJobs(SYNC_SOURCE_JOB, await claimSources());
+    });
   }
 }

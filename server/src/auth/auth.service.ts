@@ -57,7 +57,7 @@ export class AuthService {
 
   /** Also clears the push token, so that the signed-out device receives no notifications. */
   async signOut(session: Session): Promise<void> {
-    await this.usersService.clearPushToken(session.userId);
+    await this.usersService.setPushToken(session.userId, null);
     await this.sessionsService.revokeSession(session);
   }
 
@@ -86,7 +86,7 @@ export class AuthService {
     return this.database.runInTransaction(async () => {
       await this.usersService.setPassword(userId, password);
       await this.usersService.markEmailVerified(userId, email);
-      await this.usersService.clearPushToken(userId);
+      await this.usersService.setPushToken(userId, null);
       await this.sessionsService.revokeUserSessions(userId);
       return this.startSession(userId);
     });

@@ -10,8 +10,8 @@ import { BookingsRepository, type LockedMember } from './bookings.repository.js'
 interface SchedulePlan {
   /** The users whose time the booking may take. */
   userIds: string[];
-  /** Returns the booking that an earlier copy of this request created. */
-  findReplay?: () => Promise<BookingRecord | undefined>;
+  /** Returns the id of the booking that an earlier copy of this request created. */
+  findReplayedId?: () => Promise<string | undefined>;
   buildBooking: () => Promise<BookingRecord> | BookingRecord;
   saveBooking: (booking: BookingRecord) => Promise<void>;
 }
@@ -38,23 +38,23 @@ export class BookingScheduler {
     private readonly conflictsService: ConflictsService,
   ) {}
 
-  /** For an update, the caller locks the booking row first, in the same transaction. */
-  scheduleBooking(actor: Actor, plan: SchedulePlan): Promise<BookingRecord> {
+  /** Returns the booking's id. For an update, the caller's transaction locks the booking row first. */
+  scheduleBooking(actor: Actor, plan: SchedulePlan): Promise<string> {
     return this.database.runInTransaction(async () => {
       // Lock the user rows first: concurrent inserts deadlock on the exclusion constraint.
       // The two statements share a round trip, and run in this order.
-      const [members, replay] = await Promise.all([
+      const [members, replayedId] = await Promise.all([
         this.bookingsRepository.lockMembers(actor.businessId, plan.userIds),
-        plan.findReplay?.(),
+        plan.findReplayedId?.(),
       ]);
-      if (replay) return replay;
+      if (replayedId) return replayedId;
 
       const booking = await plan.buildBooking();
       const userIds = listAssigneeIds(booking).filter((userId) => plan.userIds.includes(userId));
       for (const userId of userIds) assertAssignable(booking, userId, members);
       await this.assertNoConflict(actor, booking, userIds);
       await plan.saveBooking(booking);
-      return booking;
+      return booking.id;
     });
   }
 

@@ -50,7 +50,6 @@ import { RequestExpiryService } from './request-expiry.service.js';
     BookingQueriesService,
     BookingScheduler,
     BookingWriter,
-    BookingsRepository,
     CardPaymentsService,
     GuestBookingsService,
   ],

@@ -54,28 +54,28 @@ export class QuickBookService {
         this.localTimeService.resolveLocalTime(request.localStart, member.timeZone),
         this.tripsService.getTrip(member.businessId, request.tripId),
       ]);
-      const { id } = await this.scheduler.scheduleBooking(member, {
+      const bookingId = await this.scheduler.scheduleBooking(member, {
         userIds,
-        findReplay: () => this.findReplay(member, request, start),
+        findReplayedId: () => this.findReplayedId(member, request, start),
         buildBooking: () => this.buildBooking(member, request, trip, start),
         saveBooking: (booking) => this.saveBooking(booking, request),
       });
-      return this.queriesService.getBooking(member, id);
+      return this.queriesService.getBooking(member, bookingId);
     });
   }
 
-  private async findReplay(
+  private async findReplayedId(
     member: Member,
     request: CreateBookingDto,
     start: string,
-  ): Promise<BookingRecord | undefined> {
+  ): Promise<string | undefined> {
     const booking = await this.bookingsRepository.findBooking(member.businessId, request.id);
     if (booking && (booking.tripId !== request.tripId || booking.start !== start)) {
       throw new ReplayMismatchError(
         `Booking ${request.id} exists with another tripId or localStart`,
       );
     }
-    return booking;
+    return booking?.id;
   }
 
   private async buildBooking(

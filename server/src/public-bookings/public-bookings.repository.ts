@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import sql from 'sql-template-tag';
 import { selectCandidates } from '../availability/select-open-windows.js';
+import type { BookingStatus } from '../bookings/dto/booking.dto.js';
 import { Database } from '../common/database/database.js';
 import type { CreatePublicBookingDto } from './dto/public-booking.dto.js';
 
@@ -16,6 +17,11 @@ interface StoredRequest {
   bookingId: string;
   tripId: string;
   localStart: string;
+}
+
+interface RequestOutcome {
+  status: BookingStatus;
+  accessToken: string;
 }
 
 @Injectable()
@@ -51,10 +57,9 @@ export class PublicBookingsRepository {
       VALUES (${businessId}, ${idempotencyKey}, ${bookingId}, ${tripId}, ${localStart})`);
   }
 
-  async getAccessToken(businessId: string, bookingId: string): Promise<string> {
-    const { accessToken } = await this.database.queryRow<{ accessToken: string }>(sql`
-      SELECT access_token AS "accessToken" FROM bookings
+  getOutcome(businessId: string, bookingId: string): Promise<RequestOutcome> {
+    return this.database.queryRow(sql`
+      SELECT status, access_token AS "accessToken" FROM bookings
       WHERE id = ${bookingId} AND business_id = ${businessId}`);
-    return accessToken;
   }
 }

@@ -4,7 +4,6 @@ import { SlotsService } from '../availability/slots.service.js';
 import type { BookingRecord } from '../bookings/booking-record.js';
 import { BookingScheduler } from '../bookings/booking-scheduler.js';
 import { BookingWriter } from '../bookings/booking-writer.js';
-import { BookingsRepository } from '../bookings/bookings.repository.js';
 import { calculateTerms } from '../bookings/calculate-terms.js';
 import { createGuestActor } from '../common/access/create-guest-actor.js';
 import { PublicUrls } from '../common/config/public-urls.js';
@@ -21,7 +20,6 @@ export class PublicBookingsService {
   constructor(
     private readonly database: Database,
     private readonly publicBookingsRepository: PublicBookingsRepository,
-    private readonly bookingsRepository: BookingsRepository,
     private readonly bookingWriter: BookingWriter,
     private readonly guestsService: GuestsService,
     private readonly publicUrls: PublicUrls,
@@ -36,27 +34,30 @@ export class PublicBookingsService {
     const { businessId, timeZone } = business;
     const actor = createGuestActor(businessId, timeZone);
     return this.database.runInTransaction(async () => {
-      const { id, status } = await this.scheduler.scheduleBooking(actor, {
+      const bookingId = await this.scheduler.scheduleBooking(actor, {
         userIds: business.candidateUserIds,
-        findReplay: () => this.findReplay(businessId, request),
+        findReplayedId: () => this.findReplayedId(businessId, request),
         buildBooking: () => this.buildBooking(business, request),
         saveBooking: (booking) => this.saveBooking(booking, request),
       });
-      const accessToken = await this.publicBookingsRepository.getAccessToken(businessId, id);
+      const { status, accessToken } = await this.publicBookingsRepository.getOutcome(
+        businessId,
+        bookingId,
+      );
       return { status, url: this.publicUrls.buildBookingUrl(accessToken) };
     });
   }
 
-  private async findReplay(
+  private async findReplayedId(
     businessId: string,
     { idempotencyKey, tripId, localStart }: CreatePublicBookingDto,
-  ): Promise<BookingRecord | undefined> {
+  ): Promise<string | undefined> {
     const original = await this.publicBookingsRepository.findRequest(businessId, idempotencyKey);
     if (!original) return undefined;
     if (original.tripId !== tripId || original.localStart !== localStart) {
       throw new ReplayMismatchError('idempotencyKey was used with another tripId or localStart');
     }
-    return this.bookingsRepository.findBooking(businessId, original.bookingId);
+    return original.bookingId;
   }
 
   private async buildBooking(

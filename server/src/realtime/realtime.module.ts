@@ -1,7 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
-import { PushTokenController } from './push-token.controller.js';
 import { RealtimeListeners } from './realtime.listeners.js';
 import { RealtimeRepository } from './realtime.repository.js';
 import { SocketAuthenticator } from './socket-authenticator.js';
@@ -9,7 +8,6 @@ import { SocketServer } from './socket-server.js';
 
 @Module({
   imports: [AuthModule, BookingsModule],
-  controllers: [PushTokenController],
   providers: [RealtimeListeners, RealtimeRepository, SocketAuthenticator, SocketServer],
   exports: [SocketServer],
 })

@@ -12,11 +12,4 @@ export class RealtimeRepository {
       SELECT business_id AS "businessId", role FROM memberships
       WHERE user_id = ${userId} AND status = 'active'`);
   }
-
-  /** A token identifies a device, so it is removed from whoever used that device before. */
-  async updatePushToken(userId: string, pushToken: string | null): Promise<void> {
-    await this.database.executeStatement(sql`
-      UPDATE users SET push_token = CASE WHEN id = ${userId} THEN ${pushToken} END
-      WHERE id = ${userId} OR push_token = ${pushToken}`);
-  }
 }

@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { GuestMailer } from '../booking-emails/guest-mailer.js';
-import { type BookingChange, BookingWriter } from '../bookings/booking-writer.js';
+import { type BookingChange, BookingWriter, hasEnteredStatus } from '../bookings/booking-writer.js';
 import { GuestBookingsService } from '../bookings/guest-view/guest-bookings.service.js';
 import type { JobDefinition } from '../common/jobs/job-definition.js';
 import { JobQueue } from '../common/jobs/job-queue.js';
@@ -30,10 +30,10 @@ export class ReviewInvitations implements OnModuleInit {
     this.jobRunner.registerHandler(SEND_INVITATION_JOB, (payload) => this.sendInvitation(payload));
   }
 
-  private async enqueueInvitation({ booking, previous }: BookingChange): Promise<void> {
-    if (booking.status !== 'completed' || previous?.status === 'completed') return;
-    const payload = { businessId: booking.businessId, bookingId: booking.id };
-    await this.jobQueue.enqueueJob(SEND_INVITATION_JOB, payload);
+  private async enqueueInvitation(change: BookingChange): Promise<void> {
+    if (!hasEnteredStatus(change, 'completed')) return;
+    const { id: bookingId, businessId } = change.booking;
+    await this.jobQueue.enqueueJob(SEND_INVITATION_JOB, { businessId, bookingId });
   }
 
   private async sendInvitation({ businessId, bookingId }: InvitationPayload): Promise<void> {

@@ -36,7 +36,7 @@ export class AccountSettingsService {
     await this.usersService.assertPassword(session.userId, password);
     await this.database.runInTransaction(async () => {
       await this.usersService.setPassword(session.userId, newPassword);
-      await this.usersService.clearPushToken(session.userId);
+      await this.usersService.setPushToken(session.userId, null);
       await this.sessionsService.revokeOtherSessions(session);
     });
   }

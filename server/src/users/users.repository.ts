@@ -74,9 +74,11 @@ export class UsersRepository {
       RETURNING ${USER_COLUMNS}`);
   }
 
-  async clearPushToken(userId: string): Promise<void> {
+  /** A token identifies a device, so it is removed from whoever used that device before. */
+  async updatePushToken(userId: string, pushToken: string | null): Promise<void> {
     await this.database.executeStatement(sql`
-      UPDATE users SET push_token = NULL WHERE id = ${userId}`);
+      UPDATE users SET push_token = CASE WHEN id = ${userId} THEN ${pushToken} END
+      WHERE id = ${userId} OR push_token = ${pushToken}`);
   }
 
   async anonymizeUser(userId: string): Promise<void> {

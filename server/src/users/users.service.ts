@@ -78,8 +78,8 @@ export class UsersService {
     return user;
   }
 
-  clearPushToken(userId: string): Promise<void> {
-    return this.usersRepository.clearPushToken(userId);
+  setPushToken(userId: string, pushToken: string | null): Promise<void> {
+    return this.usersRepository.updatePushToken(userId, pushToken);
   }
 
   /** Removes the personal data and frees the email. The row stays for the records that refer to it. */

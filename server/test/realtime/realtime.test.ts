@@ -4,11 +4,7 @@ import sql from 'sql-template-tag';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { AppOptions } from '../../src/common/config/app-options.js';
 import { createApp } from '../../src/create-app.js';
-import {
-  createMemberFixture,
-  createUserFixture,
-  type MemberFixture,
-} from '../support/account-fixtures.js';
+import { createMemberFixture, type MemberFixture } from '../support/account-fixtures.js';
 import { createBookingFixture, postBooking } from '../support/booking-fixtures.js';
 import { createThreadFixture, postMessage, sendReply } from '../support/message-fixtures.js';
 import { createTestApp } from '../support/test-app.js';
@@ -151,30 +147,5 @@ describe('a dropped database connection', () => {
     await owner.api.post(`/bookings/${booking.id}/cancel`);
 
     expect(await event).toMatchObject({ bookingId: booking.id });
-  });
-});
-
-describe('PUT /account/push-token', () => {
-  async function createUserWithToken(pushToken: string) {
-    const { api } = await createUserFixture(app);
-    await api.put('/account/push-token', { pushToken }).expect(204);
-    return { api, getPushToken: async () => (await api.get('/account')).body.user.pushToken };
-  }
-
-  it('stores null', async () => {
-    const user = await createUserWithToken('device-1');
-
-    await user.api.put('/account/push-token', { pushToken: null }).expect(204);
-
-    expect(await user.getPushToken()).toBeNull();
-  });
-
-  it('moves a token to the user who registered it last', async () => {
-    const firstUser = await createUserWithToken('device-2');
-
-    const secondUser = await createUserWithToken('device-2');
-
-    expect(await firstUser.getPushToken()).toBeNull();
-    expect(await secondUser.getPushToken()).toBe('device-2');
   });
 });

@@ -29,13 +29,43 @@ it('updates displayName', async () => {
   expect((await user.api.get('/account')).body.user.displayName).toBe('Capt. Sam');
 });
 
-it('clears pushToken on sign-out', async () => {
-  const user = await createUserFixture(app);
-  await user.api.put('/account/push-token', { pushToken: 'device-token' }).expect(204);
+describe('pushToken', () => {
+  async function createUserWithToken(pushToken: string) {
+    const user = await createUserFixture(app);
+    await user.api.put('/account/push-token', { pushToken }).expect(204);
+    return user;
+  }
 
-  await user.api.post('/auth/logout');
+  async function getPushToken({ email }: { email: string }) {
+    return (await signIn(email)).body.user.pushToken;
+  }
 
-  expect((await signIn(user.email)).body.user.pushToken).toBeNull();
+  it('can be set to null', async () => {
+    const user = await createUserWithToken('device-1');
+
+    await user.api.put('/account/push-token', { pushToken: null });
+
+    expect(await getPushToken(user)).toBeNull();
+  });
+
+  it('is cleared on sign-out', async () => {
+    const user = await createUserWithToken('device-2');
+
+    await user.api.post('/auth/logout');
+
+    expect(await getPushToken(user)).toBeNull();
+  });
+
+  it('moves to the user who registered it last', async () => {
+    const firstUser = await createUserWithToken('device-3');
+
+    const secondUser = await createUserWithToken('device-3');
+
+    expect([await getPushToken(firstUser), await getPushToken(secondUser)]).toEqual([
+      null,
+      'device-3',
+    ]);
+  });
 });
 
 it.each([

@@ -1,6 +1,11 @@
 import { hasPermission, type Member } from '../common/access/member.js';
 import { ConflictError, ForbiddenError } from '../common/errors/api-error.js';
-import { type BookingRecord, isActiveBooking, listAssigneeIds } from './booking-record.js';
+import {
+  type BookingRecord,
+  hasEnded,
+  isActiveBooking,
+  listAssigneeIds,
+} from './booking-record.js';
 import { BOOKING_ACTIONS, type BookingAction } from './dto/booking.dto.js';
 
 type BookingState = Pick<
@@ -31,7 +36,7 @@ function isPendingBooking(booking: BookingState): boolean {
 }
 
 function isFinishedBooking(booking: BookingState): boolean {
-  return booking.status === 'confirmed' && Date.parse(booking.end) <= Date.now();
+  return booking.status === 'confirmed' && hasEnded(booking);
 }
 
 function hasBalanceDue(booking: BookingState): boolean {

@@ -41,3 +41,7 @@ export function listAssigneeIds({ assignedUserId, mateUserId }: Assignees): stri
 export function isActiveBooking({ status }: { status: BookingStatus }): boolean {
   return status === 'pending' || status === 'confirmed';
 }
+
+export function hasEnded({ end }: { end: string }): boolean {
+  return Date.parse(end) <= Date.now();
+}

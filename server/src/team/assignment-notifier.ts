@@ -1,5 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { type Assignees, listAssigneeIds } from '../bookings/booking-record.js';
+import { type Assignees, hasEnded, listAssigneeIds } from '../bookings/booking-record.js';
 import { type BookingChange, BookingWriter } from '../bookings/booking-writer.js';
 import { GuestBookingsService } from '../bookings/guest-view/guest-bookings.service.js';
 import { JobQueue } from '../common/jobs/job-queue.js';
@@ -22,7 +22,7 @@ function listReassignedUserIds({ booking, previous }: BookingChange): string[] {
     .filter((userId) => findAssignedRole(booking, userId) !== findAssignedRole(previous, userId));
 }
 
-/** Emails the members whom someone else assigns to a booking, or removes from one. */
+/** Emails the members whom someone else assigns to an upcoming booking, or removes from one. */
 @Injectable()
 export class AssignmentNotifier implements OnModuleInit {
   constructor(
@@ -40,6 +40,7 @@ export class AssignmentNotifier implements OnModuleInit {
     const { booking, actorUserId } = change;
     // A public booking has its own email to the guide.
     if (actorUserId === null) return;
+    if (hasEnded(booking)) return;
     const userIds = listReassignedUserIds(change).filter((userId) => userId !== actorUserId);
     if (userIds.length === 0) return;
 

@@ -237,6 +237,17 @@ describe('assignment emails', () => {
     expect(await listSubjects(guide)).toEqual([]);
   });
 
+  it('sends nothing for a trip that has ended', async () => {
+    const { owner, guide, trip } = await createTeamFixture(app);
+
+    await createBookingFixture(owner, trip, {
+      localStart: '2020-06-10T08:00',
+      assignedUserId: guide.userId,
+    });
+
+    expect(await listSubjects(guide)).toEqual([]);
+  });
+
   it('sends nothing for an edit that keeps the assignees', async () => {
     const { owner, guide, trip } = await createTeamFixture(app);
     const booking = await createBookingFixture(guide, trip);

@@ -40,9 +40,9 @@ function planBooking(
 
 /** The days around today, which screenshots and end-to-end tests refer to. */
 const FEATURED_PLANS = [
-  planBooking(-200, '07:00', 'inshore', 'Elena Marsh'),
+  planBooking(-199, '07:00', 'inshore', 'Elena Marsh'),
   planBooking(-120, '07:00', 'inshore', 'Dana Whitfield'),
-  planBooking(-60, '17:00', 'sunset', 'Elena Marsh', { source: 'app_quick' }),
+  planBooking(-62, '17:00', 'sunset', 'Elena Marsh', { source: 'app_quick' }),
   planBooking(-2, '07:00', 'offshore', 'Ana Lindqvist', { partySize: 5, crew: 'ownerAndMate' }),
   planBooking(-1, '07:00', 'inshore', 'Joel Brandt', { status: 'confirmed' }),
   planBooking(0, '07:00', 'inshore', 'Dana Whitfield', { partySize: 4, crew: 'ownerAndMate' }),
@@ -58,7 +58,7 @@ const FEATURED_PLANS = [
   }),
 ];
 
-/** The weekday of this day has no weekly hours. */
+/** The weekday of this day has no weekly hours, and any plan that falls on it is dropped. */
 const CLOSED_DAY_OFFSET = 3;
 
 const TYPICAL_DAYS: Departure[][] = [

@@ -81,7 +81,7 @@ export class ConflictAlertsRepository {
       JOIN guests guest ON guest.id = subject.guest_id
       JOIN LATERAL (${selectConflicts(member, STORED_SUBJECT)}) live
         ON live.start_at = alert.start_at AND live.end_at = alert.end_at
-      WHERE alert.end_at > now() AND NOT alert.dismissed
+      WHERE alert.end_at > now() AND ${member.userId}::uuid <> ALL (alert.dismissed_by)
       ORDER BY subject.start_at, alert.id`);
   }
 
@@ -100,7 +100,8 @@ export class ConflictAlertsRepository {
   /** Returns whether the alert exists. */
   async dismissAlert(member: Member, alertId: string): Promise<boolean> {
     const rowCount = await this.database.executeStatement(sql`
-      UPDATE conflict_alerts alert SET dismissed = true
+      UPDATE conflict_alerts alert
+      SET dismissed_by = array_remove(dismissed_by, ${member.userId}) || ${member.userId}::uuid
       FROM bookings subject
       WHERE alert.id = ${alertId} AND ${matchMemberAlerts(member)}`);
     return rowCount > 0;

@@ -1,5 +1,5 @@
 import { Controller, HttpCode, HttpStatus, Param, ParseUUIDPipe, Post } from '@nestjs/common';
-import { CurrentMember, RequirePermission } from '../common/access/access.decorators.js';
+import { CurrentMember } from '../common/access/access.decorators.js';
 import type { Member } from '../common/access/member.js';
 import { ConflictsService } from './conflicts.service.js';
 
@@ -7,9 +7,8 @@ import { ConflictsService } from './conflicts.service.js';
 export class ConflictsController {
   constructor(private readonly conflictsService: ConflictsService) {}
 
-  /** Removes the alert from Home. The calendar keeps its conflict badge. */
+  /** Removes the alert from the member's Home. The calendar keeps its conflict badge. */
   @Post(':id/dismiss')
-  @RequirePermission('manageOwnBookings')
   @HttpCode(HttpStatus.NO_CONTENT)
   dismissConflictAlert(
     @CurrentMember() member: Member,

@@ -71,6 +71,30 @@ describe('a block that lands on a booking', () => {
   });
 });
 
+describe('an alert that the mate dismisses', () => {
+  async function dismissAlertAsMate() {
+    const { owner, trip } = await createBusinessFixture(app);
+    const mate = await createMemberFixture(app, owner, 'mate');
+    await createBookingFixture(owner, trip, { mateUserId: mate.userId });
+    await createBlockFixture(mate);
+    const [alert] = await listAlerts(mate);
+    await mate.api.post(`/conflict-alerts/${alert.id}/dismiss`).expect(204);
+    return { owner, mate };
+  }
+
+  it('is no longer listed for the mate', async () => {
+    const { mate } = await dismissAlertAsMate();
+
+    expect(await listAlerts(mate)).toEqual([]);
+  });
+
+  it('is still listed for the owner', async () => {
+    const { owner } = await dismissAlertAsMate();
+
+    expect(await listAlerts(owner)).toHaveLength(1);
+  });
+});
+
 describe('a person in two businesses', () => {
   async function createTwoBusinesses() {
     const own = await createBusinessFixture(app);

@@ -100,7 +100,7 @@ export const SCHEDULE_CASES = [
   defineMemberCase('DELETE /blocks/{id}', [404, 403, 204], referToBlock()),
   defineMemberCase(
     'POST /conflict-alerts/{id}/dismiss',
-    [403, 404, 204],
+    [404, 404, 204],
     async ({ owner, trip }) => {
       await createBookingFixture(owner, trip);
       await createBlockFixture(owner);

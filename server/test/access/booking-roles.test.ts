@@ -53,14 +53,32 @@ describe('a guide', () => {
     expect((await postBlock(member, { userId: null })).status).toBe(403);
   });
 
-  it('loses access on the first request after revocation', async () => {
-    const { member } = await createTeam('guide');
+  it.each([
+    [
+      'assignedUserId',
+      'card_link',
+      ['confirm', 'cancel', 'edit', 'recordPayment', 'sendPaymentLink'],
+    ],
+    [
+      'assignedUserId',
+      'none',
+      ['cancel', 'complete', 'markNoShow', 'edit', 'recordPayment', 'sendPaymentLink'],
+    ],
+    ['mateUserId', 'card_link', ['recordPayment']],
+    ['mateUserId', 'none', ['complete', 'markNoShow', 'recordPayment']],
+  ])(
+    'as the %s of a past booking with paymentChoice %s may %j',
+    async (field, paymentChoice, expectedActions) => {
+      const { owner, trip, member } = await createTeam('guide');
+      const { id } = await createBookingFixture(owner, trip, {
+        localStart: '2020-06-10T08:00',
+        paymentChoice,
+        [field]: member.userId,
+      });
 
-    await app.database.executeStatement(sql`
-      UPDATE memberships SET status = 'revoked' WHERE user_id = ${member.userId}`);
-
-    expect((await member.api.get('/bookings')).status).toBe(403);
-  });
+      expect((await getBooking(member, id)).allowedActions).toEqual(expectedActions);
+    },
+  );
 });
 
 describe('a mate', () => {

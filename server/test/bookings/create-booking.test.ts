@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { countStatuses } from '../support/api-client.js';
+import { createOpenBusinessFixture } from '../support/availability-fixtures.js';
 import {
   buildBookingRequest,
   createBookingFixture,
@@ -65,6 +66,31 @@ it.each([
   const booking = await createBookingFixture(owner, trip, { paymentChoice });
 
   expect(booking.status).toBe(expectedStatus);
+});
+
+it.each([
+  [undefined, 'app_quick'],
+  ['external', 'external'],
+])('stores source %s as %s', async (source, expectedSource) => {
+  const { owner, trip } = await createBusinessFixture(app);
+
+  expect((await createBookingFixture(owner, trip, { source })).source).toBe(expectedSource);
+});
+
+it('ignores the weekly hours, bufferMinutes and maxAdvanceDays', async () => {
+  const { owner, trip } = await createOpenBusinessFixture(app, { bufferMinutes: 60 });
+  await createBookingFixture(owner, trip, { localStart: '2099-06-10T14:00' });
+
+  const response = await postBooking(owner, trip, { localStart: '2099-06-10T18:00' });
+
+  expect(response.status).toBe(201);
+});
+
+it('accepts an inactive trip', async () => {
+  const { owner } = await createBusinessFixture(app);
+  const trip = await createTripFixture(owner, { active: false });
+
+  expect((await postBooking(owner, trip)).status).toBe(201);
 });
 
 it('records cashAmount as paid', async () => {

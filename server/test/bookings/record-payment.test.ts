@@ -79,3 +79,13 @@ it('refuses a payment for a cancelled booking', async () => {
 
   expect((await recordCash(100)).body.code).toBe('ACTION_NOT_ALLOWED');
 });
+
+it('records a future paidAt as the present', async () => {
+  const { owner, trip } = await createBusinessFixture(app);
+  const { id } = await createBookingFixture(owner, trip);
+  const request = { id: randomUUID(), method: 'cash', amount: 100, paidAt: '2099-06-10T12:00Z' };
+
+  const { body: payment } = await owner.api.post(`/bookings/${id}/payments`, request);
+
+  expect(Date.parse(payment.paidAt)).toBeLessThanOrEqual(Date.parse(payment.createdAt));
+});

@@ -4,7 +4,6 @@ import {
   createOwnerFixture,
   type MemberFixture,
 } from '../support/account-fixtures.js';
-import sql from 'sql-template-tag';
 import {
   createBlockFixture,
   createBookingFixture,
@@ -88,9 +87,7 @@ it('answers 404 for a revoked member', async () => {
   const guide = await createMemberFixture(app, await createOwnerFixture(app), 'guide');
   const url = await createExportUrl(guide);
 
-  await app.database.executeStatement(
-    sql`UPDATE memberships SET status = 'revoked' WHERE user_id = ${guide.userId}`,
-  );
+  await guide.api.post('/business/leave').expect(204);
 
   expect((await fetch(url)).status).toBe(404);
 });

@@ -8,6 +8,7 @@ import {
   createBusinessFixture,
   postBooking,
 } from '../support/booking-fixtures.js';
+import { getRelativeDate } from '../support/relative-dates.js';
 import { createTestApp } from '../support/test-app.js';
 import {
   buildDayEvent,
@@ -73,6 +74,18 @@ describe('a feed', () => {
     await Promise.all([syncSource(owner, source), syncSource(owner, source)]);
 
     expect(await listBusyStarts(owner)).toEqual(['09:00']);
+  });
+
+  it.each([
+    [-32, 0],
+    [-28, 1],
+    [540, 1],
+    [555, 0],
+  ])('turns an event %i days from today into %i busy times', async (dayOffset, expectedCount) => {
+    const { owner, source } = await createFeedFixture();
+    await publishFeed(buildFeed(buildEvent(`DTSTART:${getRelativeDate(dayOffset)}`)), source.url);
+
+    expect((await syncSource(owner, source)).busyTimeCount).toBe(expectedCount);
   });
 
   it('discards the result of a sync that a later one has overtaken', async () => {

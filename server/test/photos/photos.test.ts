@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   createMemberFixture,
@@ -7,6 +6,7 @@ import {
 } from '../support/account-fixtures.js';
 import { createBusinessFixture } from '../support/booking-fixtures.js';
 import { createPhotoFixture } from '../support/photo-fixtures.js';
+import { createDraftFixture, createPublishedReportFixture } from '../support/report-fixtures.js';
 import { createTestApp } from '../support/test-app.js';
 
 const app = await createTestApp();
@@ -124,21 +124,13 @@ describe('update', () => {
 });
 
 describe('usage', () => {
-  async function createReportFixture(owner: MemberFixture, title: string, photoId: string) {
-    const report = { title, date: '2026-06-10', bodyHtml: '<p>Reds</p>', species: [] };
-    const path = `/reports/${randomUUID()}`;
-    await owner.api.put(path, { ...report, photoIds: [photoId] }).expect(200);
-    return path;
-  }
-
   it('lists the website sections, trips and reports that show the photo', async () => {
     const { owner, trip } = await createBusinessFixture(app);
     const { id } = await createPhotoFixture(owner);
     await owner.api.patch('/site-page', { heroPhotoId: id, galleryPhotoIds: [id] });
     await owner.api.patch(`/trips/${trip.id}`, { photoIds: [id] });
-    await createReportFixture(owner, 'Unfinished', id);
-    const reportPath = await createReportFixture(owner, 'Tailing reds', id);
-    await owner.api.post(`${reportPath}/publish`, { targets: ['website'] });
+    await createDraftFixture(owner, { photoIds: [id] });
+    await createPublishedReportFixture(owner, { photoIds: [id] });
 
     expect((await owner.api.get(`/photos/${id}/usage`)).body).toEqual({
       isHero: true,

@@ -215,6 +215,19 @@ describe("a request with a stored guest's email", () => {
     expect(guest).toMatchObject({ name: 'Elena Marsh', phone: '239 555 0199', bookingCount: 2 });
   });
 
+  it('shows the guide the submitted name and phone', async () => {
+    const { owner, trip } = await createStoredGuestFixture();
+
+    await postPublicBooking(app, trip, {
+      guest: { name: 'Dana', phone: '555 0100', email: 'dana@example.com' },
+    });
+
+    expect(await listBookings(owner)).toMatchObject([
+      { source: 'app_quick', guestName: 'Elena Marsh', guestPhone: '239 555 0199' },
+      { source: 'public_site', guestName: 'Dana', guestPhone: '555 0100' },
+    ]);
+  });
+
   it('does not reveal the stored details on the booking page', async () => {
     const { trip } = await createStoredGuestFixture();
     const { body } = await postPublicBooking(app, trip);

@@ -7,6 +7,7 @@ import { createApp } from '../../src/create-app.js';
 import { createMemberFixture, type MemberFixture } from '../support/account-fixtures.js';
 import { createBookingFixture, postBooking } from '../support/booking-fixtures.js';
 import { createThreadFixture, postMessage, sendReply } from '../support/message-fixtures.js';
+import { getMembershipId } from '../support/team-fixtures.js';
 import { createTestApp } from '../support/test-app.js';
 
 // Requests go to `app` and sockets to `secondApp`, so every event passes through PostgreSQL.
@@ -49,6 +50,15 @@ describe('authentication', () => {
     const error = await waitForEvent(createSocket(token), 'connect_error');
 
     expect(error).toMatchObject({ message: 'UNAUTHORIZED' });
+  });
+
+  it('closes the socket of a revoked member', async () => {
+    const { owner, mate } = await createCrewFixture();
+    const disconnection = waitForEvent(await connectSocket(mate), 'disconnect');
+
+    await owner.api.post(`/members/${await getMembershipId(mate)}/revoke`);
+
+    expect(await disconnection).toBe('io server disconnect');
   });
 
   it('closes the socket of a user who signs out', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
 import { createBookingFixture, createBusyTimeFixture } from '../support/booking-fixtures.js';
 import { createPhotoFixture } from '../support/photo-fixtures.js';
+import { buildReportRequest, createPublishedReportFixture } from '../support/report-fixtures.js';
 import {
   defineMemberCase,
   definePublicCase,
@@ -12,14 +13,6 @@ import {
 
 type Values = RouteRequest['values'];
 
-const REPORT = {
-  title: 'Reds',
-  date: '2027-03-12',
-  bodyHtml: '<p>Nine reds.</p>',
-  species: [],
-  photoIds: [],
-};
-
 function referToPhoto(values?: Values) {
   return async ({ owner }: RouteContext) => ({
     ids: [(await createPhotoFixture(owner)).id],
@@ -28,12 +21,10 @@ function referToPhoto(values?: Values) {
 }
 
 function referToReport(values?: Values) {
-  return async ({ owner }: RouteContext) => {
-    const id = randomUUID();
-    await owner.api.put(`/reports/${id}`, REPORT);
-    await owner.api.post(`/reports/${id}/publish`, { targets: ['feed'] });
-    return { ids: [id], values };
-  };
+  return async ({ owner }: RouteContext) => ({
+    ids: [(await createPublishedReportFixture(owner)).id],
+    values,
+  });
 }
 
 function referToReview(values?: Values) {
@@ -79,7 +70,7 @@ export const CONTENT_CASES = [
   defineMemberCase('GET /reports', [200, 200, 200]),
   defineMemberCase('GET /reports/species', [200, 200, 200]),
   defineMemberCase('GET /reports/{id}', [404, 404, 200], referToReport()),
-  defineMemberCase('PUT /reports/{id}', [404, 404, 200], referToReport(REPORT)),
+  defineMemberCase('PUT /reports/{id}', [404, 404, 200], referToReport(buildReportRequest())),
   defineMemberCase('DELETE /reports/{id}', [404, 404, 204], referToReport()),
   defineMemberCase(
     'POST /reports/{id}/publish',

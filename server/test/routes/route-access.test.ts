@@ -1,4 +1,3 @@
-import sql from 'sql-template-tag';
 import { expect, it } from 'vitest';
 import {
   createMemberFixture,
@@ -24,8 +23,7 @@ async function createCallers(owner: MemberFixture) {
     createMemberFixture(app, owner, 'mate'),
     createMemberFixture(app, owner, 'guide'),
   ]);
-  await app.database.executeStatement(sql`
-    UPDATE memberships SET status = 'revoked' WHERE user_id = ${revoked.userId}`);
+  await revoked.api.post('/business/leave').expect(204);
   return {
     anonymous: app.anonymousApi,
     otherOwner: createApiClient(app.url, otherOwner.token, owner.business.id),

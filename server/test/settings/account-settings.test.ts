@@ -12,6 +12,7 @@ import {
   createBusyTimeFixture,
   getBooking,
 } from '../support/booking-fixtures.js';
+import { createPublishedReportFixture } from '../support/report-fixtures.js';
 import { createTeamFixture, listMemberships } from '../support/team-fixtures.js';
 import { createTestApp } from '../support/test-app.js';
 
@@ -204,6 +205,15 @@ describe('deleting the account', () => {
     await deleteAccount(guide);
 
     expect((await getBooking(owner, booking.id)).assignedUserName).toBe('Former member');
+  });
+
+  it('keeps a published report', async () => {
+    const { owner, guide } = await createTeamFixture(app);
+    const report = await createPublishedReportFixture(guide, {}, ['feed']);
+
+    await deleteAccount(guide).expect(204);
+
+    expect((await owner.api.get(`/reports/${report.id}`)).body.status).toBe('published');
   });
 
   it('deletes calendar connections', async () => {

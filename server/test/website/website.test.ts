@@ -1,4 +1,3 @@
-import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import {
   createMemberFixture,
@@ -7,18 +6,19 @@ import {
 } from '../support/account-fixtures.js';
 import { createBusinessFixture } from '../support/booking-fixtures.js';
 import { createPhotoFixture } from '../support/photo-fixtures.js';
+import { getPage, listMatches } from '../support/site-fixtures.js';
 import { createTestApp } from '../support/test-app.js';
 
 const app = await createTestApp();
 
-async function getPage(path: string) {
-  return (await supertest(app.url).get(path).expect(200)).text;
+async function getPageHtml(path: string) {
+  return (await getPage(app, path).expect(200)).text;
 }
 
 /** Returns the ids of the photo tiles on a page of the owner's website, in order. */
 async function listTileIds({ business }: MemberFixture, path = '/gallery') {
-  const html = await getPage(`/guides/${business.slug}${path}`);
-  return [...html.matchAll(/ id="photo-([^"]+)"/g)].map(([, id]) => id);
+  const html = await getPageHtml(`/guides/${business.slug}${path}`);
+  return listMatches(html, / id="photo-([^"]+)"/g);
 }
 
 async function createGalleryFixture(photoCount = 3) {
@@ -63,7 +63,7 @@ describe('home page', () => {
 
     await owner.api.patch('/site-page', { headline: '<b>Reds & snook' });
 
-    expect(await getPage(`/guides/${owner.business.slug}`)).toContain('&lt;b>Reds &amp; snook');
+    expect(await getPageHtml(`/guides/${owner.business.slug}`)).toContain('&lt;b>Reds &amp; snook');
   });
 
   it('clears heroPhotoId when the photo is deleted', async () => {
@@ -124,7 +124,7 @@ describe('gallery', () => {
     const owner = await createOwnerFixture(app);
     await createPhotoFixture(owner);
 
-    expect(await getPage(`/guides/${owner.business.slug}/gallery`)).toContain('No photos yet');
+    expect(await getPageHtml(`/guides/${owner.business.slug}/gallery`)).toContain('No photos yet');
   });
 });
 
@@ -163,7 +163,9 @@ it.each(['', '/gallery', '/trips/:tripId'])(
     await owner.api.patch('/site-page', { heroPhotoId: id, galleryPhotoIds: [id] });
     await owner.api.patch(`/trips/${trip.id}`, { coverPhotoId: id });
 
-    const html = await getPage(`/guides/${owner.business.slug}${path.replace(':tripId', trip.id)}`);
+    const html = await getPageHtml(
+      `/guides/${owner.business.slug}${path.replace(':tripId', trip.id)}`,
+    );
 
     expect(html).toContain(storagePath);
     expect(html).not.toMatch(/26\.625|82\.187/);

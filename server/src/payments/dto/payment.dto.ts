@@ -2,7 +2,7 @@ import { IsIn } from 'class-validator';
 import { IsInstant } from '../../common/validation/time-validators.js';
 import { IsAmount, IsId, IsOmittable } from '../../common/validation/value-validators.js';
 
-export type PaymentPurpose = 'deposit' | 'balance';
+type PaymentPurpose = 'deposit' | 'balance';
 
 export class AmountDueDto {
   purpose: PaymentPurpose;

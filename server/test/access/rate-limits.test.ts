@@ -1,4 +1,6 @@
 import { expect, it } from 'vitest';
+import { prepareCase, sendRequest } from '../routes/route-case.js';
+import { getRouteCase } from '../routes/route-cases.js';
 import { generateEmail } from '../support/account-fixtures.js';
 import { countStatuses } from '../support/api-client.js';
 import { createTestApp } from '../support/test-app.js';
@@ -36,4 +38,23 @@ it('counts clients behind a trusted proxy separately', async () => {
   const statusCounts = await attemptSignIns(generateEmail, (index) => `127.3.0.${index}`);
 
   expect(statusCounts).toEqual({ 401: 21 });
+});
+
+it.each([
+  ['POST /auth/signup', 20],
+  ['POST /auth/resend-verification', 6],
+  ['POST /auth/verify-email', 20],
+  ['POST /auth/forgot-password', 6],
+  ['POST /auth/reset-password', 20],
+  ['POST /public/bookings', 15],
+  ['POST /invites', 30],
+  ['POST /messages', 60],
+])('limits %s to %i requests', async (route, limit) => {
+  const { owner, request } = await prepareCase(app, getRouteCase(route));
+
+  const responses = await Promise.all(
+    Array.from({ length: limit + 1 }, () => sendRequest(owner.api, route, request)),
+  );
+
+  expect(countStatuses(responses)[429]).toBe(1);
 });

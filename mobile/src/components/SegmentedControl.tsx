@@ -34,7 +34,12 @@ export function SegmentedControl<Value>({
               style={isSelected ? SHADOWS.card : undefined}
               className={`grow items-center justify-center rounded-[10px] ${isSelected ? 'bg-segmentSelected' : ''}`}
             >
-              <Text variant="label" color={isSelected ? 'link' : 'neutral'} numberOfLines={1}>
+              <Text
+                variant="label"
+                color={isSelected ? 'link' : 'neutral'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
                 {option.label}
               </Text>
             </View>

@@ -24,7 +24,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       className="-mx-px rounded-t-sheet border border-b-0 border-border bg-surface"
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
-      <View role="tablist" className="flex-row px-2 pt-2">
+      <View role="tablist" className="flex-row pt-2">
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const icon = TAB_ICONS[route.name as keyof TabRoutes];

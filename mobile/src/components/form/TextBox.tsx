@@ -1,5 +1,12 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { Pressable, TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 import { Icon, type IconName } from '../Icon';
@@ -39,16 +46,22 @@ export function TextBox({
   ...inputProps
 }: TextBoxProps): ReactElement {
   const colors = useColors();
+  const textInputRef = useRef<TextInput>(null);
+  useImperativeHandle(inputRef, () => textInputRef.current as TextInput, []);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderClassName = isFocused ? 'border-link' : 'border-inputBorder';
   return (
-    <View
-      className={`flex-row items-center gap-2.5 rounded-control border bg-surface px-3.5 ${isInvalid ? 'border-danger' : validBorderClassName}`}
+    // A press on the icon, an affix or the padding also focuses the input.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => textInputRef.current?.focus()}
+      className={`flex-row items-center gap-2.5 rounded-control border bg-surface px-3.5 outline-none ${isInvalid ? 'border-danger' : validBorderClassName}`}
     >
       {icon && <Icon name={icon} />}
       <Affix text={prefix} />
       <TextInput
-        ref={inputRef}
+        ref={textInputRef}
         aria-label={label}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
@@ -68,6 +81,6 @@ export function TextBox({
       />
       <Affix text={suffix} />
       {trailing}
-    </View>
+    </Pressable>
   );
 }

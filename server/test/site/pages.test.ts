@@ -110,6 +110,15 @@ describe('a trip page', () => {
     expect((await getPage(app, `${homePath}/trips/${trip.id}`)).status).toBe(404);
   });
 
+  it("links the 404 page of an inactive trip to the guide's website", async () => {
+    const { owner, homePath } = await createWebsiteFixture(app);
+    const trip = await createTripFixture(owner, { active: false });
+
+    const { text } = await getPage(app, `${homePath}/trips/${trip.id}`);
+
+    expect(text).toContain(`<a class="button" href="${homePath}">`);
+  });
+
   it('is a 404 for a truncated id', async () => {
     const { tripPath } = await createWebsiteFixture(app);
 

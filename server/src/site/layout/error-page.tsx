@@ -27,7 +27,7 @@ const SERVER_ERROR_TEXT: ErrorText = {
 };
 
 /** Under a guide's website, such as at a deactivated trip, the page leads back to that website. */
-export function renderErrorPage(statusCode: number, requestPath: string = ''): string {
+export function renderErrorPage(statusCode: number, requestPath: string): string {
   const websitePath = /^\/guides\/[\w-]+(?=\/.)/.exec(requestPath)?.[0];
   const { title, message } =
     TEXTS_BY_STATUS[statusCode] ?? (statusCode < 500 ? CLIENT_ERROR_TEXT : SERVER_ERROR_TEXT);

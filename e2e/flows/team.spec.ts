@@ -23,7 +23,7 @@ test('acceptance 9: a mate without the website permission sees no Website Editor
   await app.pressButton('Sign in');
   await app.openTab('More');
 
-  await expect(app.findText('Jo Tran · Mate')).toBeVisible();
+  await expect(app.findText('· Mate')).toBeVisible();
   await expect(app.findButton('Website')).toBeHidden();
 });
 

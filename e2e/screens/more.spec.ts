@@ -16,12 +16,19 @@ defineScreen('more', async (app) => {
 
 defineScreen('more-guide', async (app) => {
   await app.openAs(await getSeedAccount('alex'), '/more');
-  await app.findText('Alex Moreno · Guide').waitFor();
+  await app.findText('Alex Moreno').waitFor();
 });
 
 defineScreen('more-mate', async (app) => {
   await app.openAs(await getSeedAccount('jo'), '/more');
-  await app.findText('Jo Tran · Mate').waitFor();
+  await app.findText('Jo Tran').waitFor();
+});
+
+defineScreen('more-offline', async (app) => {
+  await app.openAsSeedOwner('/more');
+  await app.findText(/^Synced/).waitFor();
+  await app.goOffline();
+  await app.findText('No signal').waitFor();
 });
 
 defineScreen('more-long-names', openWithLongNames);

@@ -6,13 +6,15 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { ROLE_LABELS } from '@/constants/roles';
 import { useAccount, useMembership } from '@/hooks/useAccount';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { SettingsButton } from '@/screens/settings/components/SettingsButton';
-import { getInitials, joinDetails } from '@/utils/formatText';
+import { getInitials } from '@/utils/formatText';
 import { BusinessSheet } from './BusinessSheet';
 
 export function ProfileHeader(): ReactElement {
   const { user } = useAccount();
   const { business, role } = useMembership();
+  const isNarrow = useIsNarrow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <WaveHeader>
@@ -27,13 +29,19 @@ export function ProfileHeader(): ReactElement {
             </Text>
           </View>
           <View className="flex-1">
-            <Text role="heading" variant="figure" color="onPrimary" numberOfLines={2}>
+            <Text
+              role="heading"
+              variant={isNarrow ? 'section' : 'figure'}
+              color="onPrimary"
+              numberOfLines={3}
+            >
               {business.name}
             </Text>
             <View className="flex-row items-center gap-1">
-              <Text color="onPrimary" numberOfLines={2} className="shrink">
-                {joinDetails(user.displayName, ROLE_LABELS[role])}
+              <Text color="onPrimary" numberOfLines={1} className="shrink">
+                {user.displayName}
               </Text>
+              <Text color="onPrimary">· {ROLE_LABELS[role]}</Text>
               <Icon name="chevron-down" color="onPrimary" size={16} />
             </View>
           </View>

@@ -54,7 +54,7 @@ defineScreen('insights-export-empty', async (app) => {
   await openWithTrips(app, 0);
   await app.pressButton('Export');
   await app.pressButton('Export payments');
-  await app.findText(/^There are no payments/).waitFor();
+  await app.findText(/^No payments in/).waitFor();
 });
 
 defineQueryStates('insights', 'insights*', (app) => app.openAsSeedOwner('/insights'));

@@ -13,8 +13,11 @@ export function generateLongEmail() {
   return `alexandria.wolfeschlegelstein.${generateEmail()}`;
 }
 
-export async function createLongNameBusinessFixture() {
+export async function createLongNameBusinessFixture(tripOverrides: object = {}) {
   const owner = await createOwnerFixture({ name: LONG_NAMES.business });
   await callApi(owner, 'PATCH', '/account', { displayName: LONG_NAMES.owner });
-  return { owner, trip: await createTripFixture(owner, { title: LONG_NAMES.trip }) };
+  return {
+    owner,
+    trip: await createTripFixture(owner, { title: LONG_NAMES.trip, ...tripOverrides }),
+  };
 }

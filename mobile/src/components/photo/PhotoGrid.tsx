@@ -41,6 +41,7 @@ export function PhotoGrid({
       {...listProps}
       query={{ ...query, data: photos && groupIntoRows(photos) }}
       subject="your photos"
+      skeletonHeights={[28, 111, 111, 111, 111]}
       renderItem={renderRow}
     />
   );

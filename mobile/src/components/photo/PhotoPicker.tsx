@@ -99,8 +99,8 @@ export function PhotoPicker({
           empty={
             <Notice
               icon="images-outline"
-              title="No other photos yet"
-              message="Take one, or choose from your phone’s library."
+              title="No photos to choose"
+              message="Take one, or choose from your library."
             />
           }
         />

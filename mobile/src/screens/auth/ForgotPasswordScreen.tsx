@@ -26,7 +26,7 @@ export function ForgotPasswordScreen({
     },
   });
   return (
-    <WelcomeScreen title="Forgot your password?" message="We’ll email you a code to set a new one.">
+    <WelcomeScreen title="Reset your password" message="We’ll email you a six-digit code.">
       <TextField
         control={form.control}
         label="Email"

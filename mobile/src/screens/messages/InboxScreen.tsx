@@ -47,6 +47,7 @@ export function InboxScreen(): ReactElement {
       <PagedList
         query={inboxQuery}
         subject="your messages"
+        skeletonHeights={[70, 70, 70, 70, 70, 70]}
         empty={empty}
         renderItem={(conversation) => <ConversationCard conversation={conversation} />}
       />

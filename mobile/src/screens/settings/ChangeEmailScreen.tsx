@@ -34,7 +34,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
         control={form.control}
 
         label="New email"
-        hint="You’ll sign in with this address. We’ll send it a code to verify it."
+        hint="You’ll sign in with this address. We’ll email you a six-digit code to verify it."
 
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}

@@ -26,8 +26,8 @@ export function ExportSheet({ exportYears, onClose }: ExportSheetProps): ReactEl
   const years = [...new Set([currentYear, ...exportYears])].sort((first, second) => second - first);
   const hint =
     query.kind === 'payments'
-      ? `Every payment received in ${query.year}, with refunded ones marked.`
-      : `Every trip dated in ${query.year}, with its guest, status and price.`;
+      ? `Every payment received in ${query.year}, with refunded ones marked`
+      : `Every trip dated in ${query.year}, with its guest, status and price`;
 
   function changeQuery(changes: Partial<ExportQuery>): void {
     shareExport.reset();
@@ -52,7 +52,7 @@ export function ExportSheet({ exportYears, onClose }: ExportSheetProps): ReactEl
       </Field>
       {shareExport.error && <Banner tone="danger" title={describeError(shareExport.error)} />}
       {shareExport.data === 0 && (
-        <Banner tone="info" title={`There are no ${query.kind} in ${query.year}.`} />
+        <Banner tone="info" icon="information-circle" title={`No ${query.kind} in ${query.year}`} />
       )}
       <Button
         label={`Export ${query.kind}`}

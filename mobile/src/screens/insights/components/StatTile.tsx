@@ -6,6 +6,7 @@ import { IconWell } from '@/components/IconWell';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/tokens';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { describeChange } from '../insightFigures';
 
 interface StatTileProps {
@@ -25,6 +26,7 @@ export function StatTile({
   previousValue,
   formatValue,
 }: StatTileProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const change = describeChange(value, previousValue);
   const previousText = change && `vs. ${formatValue(previousValue)}`;
   const labelParts = [label, formatValue(value), change?.description, previousText];
@@ -35,7 +37,7 @@ export function StatTile({
           <IconWell icon={icon} tone={tone} />
           {change && <Pill {...change.pill} />}
         </View>
-        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={isNarrow ? 'figure' : 'title'} numberOfLines={1} adjustsFontSizeToFit>
           {formatValue(value)}
         </Text>
 

@@ -11,11 +11,11 @@ import { Stars } from './Stars';
 export function ReviewContent({ review }: { review: Review }): ReactElement {
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row gap-3">
         <Avatar name={review.authorName} />
-        <View className="flex-1">
+        <View className="flex-1 justify-center">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="row" numberOfLines={2} className="shrink">
+            <Text variant="row" className="shrink">
               {review.authorName}
             </Text>
             <Stars rating={review.rating} />

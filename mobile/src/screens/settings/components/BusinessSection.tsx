@@ -14,7 +14,7 @@ export function BusinessSection(): ReactElement {
       <ListCard>
         <ListRow
           title="Business details"
-          subtitle="Name, website address, time zone and currency"
+          subtitle="Name, website address and time zone"
           leading={<IconWell icon="boat-outline" tone="success" />}
           onPress={() => navigation.navigate('BusinessDetails')}
         />

@@ -15,7 +15,7 @@ export function LeaveBusinessRow(): ReactElement {
       message:
         'You lose access to its bookings and guests, and need a new invite to come back. The owner reassigns your upcoming trips.',
       confirmLabel: 'Leave business',
-      cancelLabel: 'Stay',
+      cancelLabel: 'Stay on team',
     });
     if (isConfirmed) await reportOutcome(leaveBusiness.mutateAsync(), `You left ${name}`);
   }

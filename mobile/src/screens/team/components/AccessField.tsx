@@ -18,7 +18,7 @@ const ROLE_OPTIONS = [
     role: 'guide',
     icon: 'boat-outline',
     tone: 'info',
-    description: 'Sees every booking and runs their own trips',
+    description: 'Runs trips and sees every booking',
   },
   {
     role: 'mate',

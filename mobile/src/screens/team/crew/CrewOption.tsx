@@ -31,7 +31,7 @@ export function CrewOption({ member, conflicts, ...radioProps }: CrewOptionProps
       title={member.displayName}
       subtitle={
         conflict
-          ? `${getConflictTitle(conflict)}\n${formatSpan(conflict)}`
+          ? `${formatSpan(conflict)}\n${getConflictTitle(conflict)}`
           : ROLE_LABELS[member.role]
       }
       leading={!isNarrow && <Avatar name={member.displayName} />}

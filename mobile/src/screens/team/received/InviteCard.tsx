@@ -27,7 +27,7 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
     <Card className="px-4 pb-3.5 pt-1">
       <ListRow
         title={businessName}
-        subtitle={`${ownerName} invited you to join as a ${role}`}
+        subtitle={`You’re invited as a ${role} by ${ownerName}`}
         leading={<Avatar name={businessName} />}
       />
       <FieldRow>

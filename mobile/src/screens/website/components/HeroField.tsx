@@ -43,7 +43,7 @@ export function HeroField({ control, defaultHeadline }: HeroFieldProps): ReactEl
           <Image accessibilityLabel="" source={SCENE_IMAGES.sunrise} style={IMAGE_STYLE} />
         )}
         <LinearGradient colors={HEADLINE_GRADIENT} locations={[0, 0.4, 1]} style={HEADLINE_STYLE}>
-          <Text variant="section" color="onPrimary" numberOfLines={2}>
+          <Text variant="section" color="onPrimary" numberOfLines={5}>
             {headline.trim() || defaultHeadline}
           </Text>
         </LinearGradient>

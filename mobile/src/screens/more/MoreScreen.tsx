@@ -27,7 +27,7 @@ export function MoreScreen(): ReactElement {
         key={route}
         title={label}
         subtitle={route === 'CalendarConnections' ? syncSummary : undefined}
-        leading={<IconWell icon={icon} tone={tone} />}
+        leading={<IconWell icon={`${icon}-outline`} tone={tone} />}
         trailing={route === 'Reviews' && reviewsPill}
         onPress={() => navigation.navigate(route)}
       />

@@ -2,6 +2,8 @@ import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/constants/tokens';
 import type { Permission } from '@/types/models';
 
+type FilledIconName<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;
+
 export interface MenuItem {
   label: string;
   route:
@@ -15,7 +17,8 @@ export interface MenuItem {
     | 'CalendarConnections'
     | 'Team'
     | 'PaymentsSetup';
-  icon: IconName;
+  /** A shortcut shows it filled, and a row outlined. */
+  icon: FilledIconName;
   tone?: Tone;
   /** Without it, every member has the item. */
   permission?: Permission;
@@ -30,36 +33,36 @@ interface Menu {
 const SHORTCUT_COUNT = 3;
 
 const SHORTCUT_CANDIDATES: MenuItem[] = [
-  { label: 'Trips', route: 'Trips', icon: 'boat-outline' },
+  { label: 'Trips', route: 'Trips', icon: 'boat' },
   {
     label: 'Availability',
     route: 'Availability',
-    icon: 'time-outline',
+    icon: 'time',
     permission: 'editOwnHours',
   },
-  { label: 'Website', route: 'WebsiteEditor', icon: 'globe-outline', permission: 'editWebsite' },
-  { label: 'Photos', route: 'Photos', icon: 'images-outline', tone: 'accent' },
-  { label: 'Guests', route: 'Guests', icon: 'person-outline', tone: 'success' },
+  { label: 'Website', route: 'WebsiteEditor', icon: 'globe', permission: 'editWebsite' },
+  { label: 'Photos', route: 'Photos', icon: 'images', tone: 'accent' },
+  { label: 'Guests', route: 'Guests', icon: 'person', tone: 'success' },
 ];
 
 const FEATURE_ITEMS: MenuItem[] = [
   {
     label: 'Insights',
     route: 'Insights',
-    icon: 'stats-chart-outline',
+    icon: 'stats-chart',
     tone: 'info',
     permission: 'viewInsights',
   },
-  { label: 'Reviews', route: 'Reviews', icon: 'star-outline', tone: 'warning' },
+  { label: 'Reviews', route: 'Reviews', icon: 'star', tone: 'warning' },
 ];
 
 const SETUP_ITEMS: MenuItem[] = [
-  { label: 'Calendar connections', route: 'CalendarConnections', icon: 'sync-outline' },
-  { label: 'Team', route: 'Team', icon: 'people-outline', permission: 'manageTeam' },
+  { label: 'Calendar connections', route: 'CalendarConnections', icon: 'sync' },
+  { label: 'Team', route: 'Team', icon: 'people', permission: 'manageTeam' },
   {
     label: 'Payments setup',
     route: 'PaymentsSetup',
-    icon: 'card-outline',
+    icon: 'card',
     permission: 'managePayments',
   },
 ];

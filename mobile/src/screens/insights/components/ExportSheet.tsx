@@ -26,7 +26,7 @@ export function ExportSheet({ exportYears, onClose }: ExportSheetProps): ReactEl
   const years = [...new Set([currentYear, ...exportYears])].sort((first, second) => second - first);
   const hint =
     query.kind === 'payments'
-      ? `Every payment received in ${query.year}, with refunded ones marked`
+      ? `Every payment in ${query.year}, with refunds marked`
       : `Every trip dated in ${query.year}, with its guest, status and price`;
 
   function changeQuery(changes: Partial<ExportQuery>): void {

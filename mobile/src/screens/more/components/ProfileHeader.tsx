@@ -41,7 +41,9 @@ export function ProfileHeader(): ReactElement {
               <Text color="onPrimary" numberOfLines={1} className="shrink">
                 {user.displayName}
               </Text>
-              <Text color="onPrimary">· {ROLE_LABELS[role]}</Text>
+              <Text color="onPrimary" className="shrink-0">
+                · {ROLE_LABELS[role]}
+              </Text>
               <Icon name="chevron-down" color="onPrimary" size={16} />
             </View>
           </View>

@@ -29,7 +29,7 @@ export function ShortcutTiles({ items }: { items: MenuItem[] }): ReactElement {
             style={StyleSheet.absoluteFill}
           />
           <View className="size-10 items-center justify-center rounded-control bg-onPrimaryTint">
-            <Icon name={icon} color="onPrimary" size={22} />
+            <Icon name={icon} color="onPrimary" />
           </View>
           <Text
             variant={isNarrow ? 'label' : 'action'}

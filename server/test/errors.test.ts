@@ -25,6 +25,17 @@ it('names the limit when a body exceeds 1 MB', async () => {
   });
 });
 
+it.each([
+  [998, 'email must be an email'],
+  [100_000, 'The body exceeds the limit of 1000 values'],
+])('answers %i nested arrays with "%s"', async (depth, expectedMessage) => {
+  const body = `{"password":"x","email":${'['.repeat(depth)}${']'.repeat(depth)}}`;
+
+  const response = await app.anonymousApi.post('/auth/login').type('json').send(body);
+
+  expect(response.body).toMatchObject({ statusCode: 400, message: expectedMessage });
+});
+
 it('lists an invalid field under its path', async () => {
   const response = await app.anonymousApi.post('/auth/signup', {
     email: 'sam',

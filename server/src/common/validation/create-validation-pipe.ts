@@ -1,5 +1,6 @@
-import { type ValidationError, ValidationPipe } from '@nestjs/common';
+import { type ArgumentMetadata, type ValidationError, ValidationPipe } from '@nestjs/common';
 import { BadRequestError } from '../errors/api-error.js';
+import { assertValueCount } from './assert-value-count.js';
 
 function listFieldMessages(errors: ValidationError[], pathPrefix: string): [string, string][] {
   return errors.flatMap((error): [string, string][] => {
@@ -9,9 +10,16 @@ function listFieldMessages(errors: ValidationError[], pathPrefix: string): [stri
   });
 }
 
+class BoundedValidationPipe extends ValidationPipe {
+  override transform(value: unknown, metadata: ArgumentMetadata): Promise<unknown> {
+    if (metadata.type === 'body') assertValueCount(value);
+    return super.transform(value, metadata);
+  }
+}
+
 /** Rejects an invalid request with `details.fields`, a map from property path to message. */
 export function createValidationPipe(): ValidationPipe {
-  return new ValidationPipe({
+  return new BoundedValidationPipe({
     whitelist: true,
     forbidNonWhitelisted: true,
     transform: true,

@@ -2,12 +2,7 @@
 const INVISIBLE_CHARACTER_PATTERN = /[\u00AD\u200B\u2060\p{Bidi_Control}]/gu;
 
 export function normalizeLine(text: string): string {
-  return text
-    .toWellFormed()
-    .replace(INVISIBLE_CHARACTER_PATTERN, '')
-    .normalize()
-    .replace(/\s+/g, ' ')
-    .trim();
+  return text.toWellFormed().replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim();
 }
 
 export function normalizeParagraphs(text: string): string {

@@ -76,6 +76,10 @@ it('separates the text of blocks with a space', () => {
   );
 });
 
+it('keeps at most 30 consecutive combining marks in the text', () => {
+  expect(sanitizeBody(`a${'\u0301'.repeat(1000)}`).bodyText).toHaveLength(31);
+});
+
 it('accepts 50 levels of nesting', () => {
   expect(sanitizeBody(`${'<div>'.repeat(50)}Calm`).bodyHtml).toBe('<p>Calm</p>');
 });

@@ -45,6 +45,8 @@ const CONTAINER_TAG_NAMES = [
 ];
 
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}]/u;
+/** The search index normalizes `bodyText`, which takes quadratic time in a run of combining marks. */
+const EXCESS_MARKS_PATTERN = /([\p{M}\p{Grapheme_Extend}]{30})[\p{M}\p{Grapheme_Extend}]+/gu;
 
 function containsBlock(parent: Parents): boolean {
   return parent.children.some(
@@ -78,6 +80,6 @@ export function sanitizeBody(html: string): ReportBody {
   assertBodyStructure(html);
   const tree = processor.runSync(parseBody(html));
   const bodyHtml = processor.stringify(tree);
-  const text = toText(tree).replace(/\s+/g, ' ').trim();
+  const text = toText(tree).replace(EXCESS_MARKS_PATTERN, '$1').replace(/\s+/g, ' ').trim();
   return { bodyHtml, bodyText: VISIBLE_CHARACTER_PATTERN.test(text) ? text : '' };
 }

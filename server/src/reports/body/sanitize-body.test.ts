@@ -76,6 +76,10 @@ it('separates the text of blocks with a space', () => {
   );
 });
 
+it('collapses 200,000 spaces in the text', () => {
+  expect(sanitizeBody(`Nine${' '.repeat(200_000)}reds`).bodyText).toBe('Nine reds');
+});
+
 it('keeps at most 30 consecutive combining marks in the text', () => {
   expect(sanitizeBody(`a${'\u0301'.repeat(1000)}`).bodyText).toHaveLength(31);
 });

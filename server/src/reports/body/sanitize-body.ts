@@ -1,5 +1,4 @@
-import type { Parents, Root } from 'hast';
-import { toText } from 'hast-util-to-text';
+import type { Nodes, Parents, Root } from 'hast';
 import rehypeParse from 'rehype-parse';
 import rehypeSanitize, { type Options as SanitizeSchema } from 'rehype-sanitize';
 import rehypeStringify from 'rehype-stringify';
@@ -13,10 +12,11 @@ export interface ReportBody {
 }
 
 export const BLOCK_TAG_NAMES = ['p', 'h2', 'ul', 'ol', 'li'];
+const INLINE_TAG_NAMES = ['strong', 'em', 'a'];
 
 /** Exactly what the Report Editor can produce. */
 const SCHEMA: SanitizeSchema = {
-  tagNames: [...BLOCK_TAG_NAMES, 'br', 'strong', 'em', 'a'],
+  tagNames: [...BLOCK_TAG_NAMES, ...INLINE_TAG_NAMES, 'br'],
   attributes: { a: [['href', /^(https?:\/\/|mailto:|tel:)/i]] },
   // The pattern above is stricter than a protocol list, which would allow relative addresses.
   protocols: {},
@@ -64,6 +64,14 @@ function normalizeTagNames(parent: Parents): void {
   }
 }
 
+/** Linear, whereas hast-util-to-text takes quadratic time in a run of spaces. */
+function extractText(node: Nodes): string {
+  if (node.type === 'text') return node.value;
+  const text = 'children' in node ? node.children.map(extractText).join('') : '';
+  const isInline = node.type === 'element' && INLINE_TAG_NAMES.includes(node.tagName);
+  return isInline ? text : ` ${text} `;
+}
+
 const processor = unified()
   .use(rehypeParse, { fragment: true })
   .use(() => normalizeTagNames)
@@ -80,6 +88,6 @@ export function sanitizeBody(html: string): ReportBody {
   assertBodyStructure(html);
   const tree = processor.runSync(parseBody(html));
   const bodyHtml = processor.stringify(tree);
-  const text = toText(tree).replace(EXCESS_MARKS_PATTERN, '$1').replace(/\s+/g, ' ').trim();
+  const text = extractText(tree).replace(EXCESS_MARKS_PATTERN, '$1').replace(/\s+/g, ' ').trim();
   return { bodyHtml, bodyText: VISIBLE_CHARACTER_PATTERN.test(text) ? text : '' };
 }

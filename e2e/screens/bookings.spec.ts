@@ -104,8 +104,8 @@ defineScreen('quick-book-cash', async (app) => {
 
 defineScreen('quick-book-long-names', async (app) => {
   await openWithLongNames(app, '/quick-book');
-  await app.fillFields({ Guest: 'Max' });
-  await app.findButton(/^Maximiliana/).waitFor();
+  await app.fillFields({ Guest: 'Alex' });
+  await app.findButton(/^Alexandria/).waitFor();
 });
 
 defineScreen('quick-book-discard', async (app) => {

@@ -79,7 +79,7 @@ defineScreen('calendar-mate', async (app) => {
 
 defineScreen('calendar-long-names', async (app) => {
   await openWithLongNames(app, '/calendar');
-  await app.findText(/^Maximiliana/).waitFor();
+  await app.findText(/^Alexandria/).waitFor();
 });
 
 defineScreen('calendar-month-ten-guides', async (app) => {

@@ -43,7 +43,7 @@ defineScreen('guests-long-names', async (app) => {
 
 defineScreen('guest-detail-long-names', async (app) => {
   await openLongNamesGuest(app);
-  await app.findText(/^Ten Thousand Islands/).waitFor();
+  await app.findText(/^Boca Grande/).waitFor();
 });
 
 defineScreen('guest-editor', async (app) => {
@@ -55,7 +55,7 @@ defineScreen('guest-editor', async (app) => {
 defineScreen('guest-editor-invalid', async (app) => {
   await openLongNamesGuest(app);
   await app.pressButton('Edit guest');
-  await app.fillFields({ Name: '', Email: 'max@' });
+  await app.fillFields({ Name: '', Email: 'alexandria@' });
   await app.pressButton('Save guest');
   await app.findText('Enter the guest’s name.').waitFor();
 });

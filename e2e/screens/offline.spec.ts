@@ -45,3 +45,13 @@ defineScreen('offline-payment', async (app) => {
   await app.pressButton('Save payment');
   await app.findText('Discard').scrollIntoViewIfNeeded();
 });
+
+defineScreen('offline-booking-uncached', async (app) => {
+  const { owner, trip } = await createBusinessFixture();
+  await createBookingFixture(owner, trip, { localStart: `${getRelativeDate(60)}T08:00` });
+  await app.openAs(owner);
+  await app.waitForOfflineData();
+  await app.goOffline();
+  await app.pressButton(/Dana Whitfield/);
+  await app.findButton('Retry').waitFor();
+});

@@ -63,7 +63,7 @@ defineScreen('trip-editor-price', async (app) => {
 
 defineScreen('trip-delete', async (app) => {
   await openWithLongNames(app, '/trips');
-  await app.pressButton(/^Ten Thousand Islands/);
+  await app.pressButton(/^Boca Grande/);
   await app.pressButton('Delete trip');
   await app.findButton('Keep trip').waitFor();
 });

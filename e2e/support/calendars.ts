@@ -3,7 +3,7 @@ import { type Account, callApi } from './api';
 import { CALENDAR_SERVER_URL } from './environment';
 
 /** Returns a URL of the stand-in that answers 404 until a feed is published at it. */
-export function generateFeedUrl() {
+function generateFeedUrl() {
   return `${CALENDAR_SERVER_URL}/feeds/${randomUUID()}.ics`;
 }
 

@@ -1,20 +1,10 @@
-import {
-  callApi,
-  createBookingFixture,
-  createOwnerFixture,
-  createTripFixture,
-  getRelativeDate,
-} from './api';
+import { createBookingFixture, getRelativeDate } from './api';
 import { AppDriver } from './AppDriver';
+import { createLongNameBusinessFixture, generateLongEmail, LONG_NAMES } from './longNameBusiness';
 
-/** A pending booking today, whose guide, trip and guest have names of 40 characters or more. */
-export async function createLongNamesBooking(overrides: object = {}) {
-  const owner = await createOwnerFixture();
-  await callApi(owner, 'PATCH', '/account', {
-    displayName: 'Bartholomew-Alexander Vanderhoeven-Smith',
-  });
-  const trip = await createTripFixture(owner, {
-    title: 'Ten Thousand Islands Backcountry Tarpon Run',
+/** A pending booking today, whose guide, trip and guest have names of 40 characters. */
+export async function createLongNamesBooking() {
+  const { owner, trip } = await createLongNameBusinessFixture({
     species: ['Atlantic Goliath Grouper', 'Spotted Seatrout', 'Tarpon'],
     basePrice: 1_234_550,
     departureTimes: ['06:00', '10:30', '12:30', '17:00'],
@@ -22,13 +12,12 @@ export async function createLongNamesBooking(overrides: object = {}) {
   const booking = await createBookingFixture(owner, trip, {
     localStart: `${getRelativeDate(0)}T10:30`,
     guest: {
-      name: 'Maximiliana Featherstonehaugh-Cholmondeley',
+      name: LONG_NAMES.guest,
       phone: '+44 20 7946 0958',
-      email: 'maximiliana.featherstonehaugh@example.com',
+      email: generateLongEmail(),
     },
     paymentChoice: 'card_link',
     notes: 'Left-handed reel',
-    ...overrides,
   });
   return { owner, booking };
 }

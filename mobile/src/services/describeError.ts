@@ -6,6 +6,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   NETWORK_ERROR: 'This needs a signal. Try again when you’re connected.',
   TIMEOUT: 'That took too long. Check your signal and try again.',
   TOO_MANY_REQUESTS: 'That’s too many tries. Wait a while, then try again.',
+  BAD_REQUEST: 'That link or request isn’t valid. Go back and try again.',
   VALIDATION_FAILED: 'Some of these details aren’t valid. Check them and try again.',
   UNAUTHORIZED: 'You’ve been signed out. Sign in to continue.',
   FORBIDDEN: 'Your role doesn’t allow that. Ask the business owner.',

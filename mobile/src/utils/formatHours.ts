@@ -1,5 +1,5 @@
 import type { Schemas } from '@/types/models';
-import { formatCount, preventWrapping } from './formatText';
+import { formatCount } from './formatText';
 import { formatDateRange, formatTime } from './formatTime';
 import { getDatePart, type LocalRange } from './localTime';
 import {
@@ -14,9 +14,7 @@ import {
 /** `6 AM – 12:30 PM` */
 export function formatWindow({ start, end }: TimeWindow): string {
   if (start === START_OF_DAY && end === END_OF_DAY) return '24 hours';
-  return preventWrapping(
-    [start, end].map((time) => formatTime(time).replace(':00', '')).join(' – '),
-  );
+  return [start, end].map((time) => formatTime(time).replace(':00', '')).join(' – ');
 }
 
 export function formatWindows(windows: TimeWindow[]): string {

@@ -61,7 +61,7 @@ export function formatTimeRange({ localStart, localEnd }: LocalRange): string {
   const end = formatTime(localEnd);
   const isSamePeriod =
     getDatePart(localStart) === getDatePart(localEnd) && start.slice(-2) === end.slice(-2);
-  return preventWrapping(`${isSamePeriod ? start.slice(0, -3) : start} – ${end}`);
+  return `${isSamePeriod ? start.slice(0, -3) : start} – ${end}`;
 }
 
 /** `Mar 7 – 13`, or `Mar 28 – Apr 3` */

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/Button';
 import { FilterChips } from '@/components/FilterChips';
 import { Notice } from '@/components/query/Notice';
 import { QueryView } from '@/components/query/QueryView';
@@ -6,11 +8,14 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { NoTripsState } from '@/components/trip/NoTripsState';
+import { usePermission } from '@/hooks/useAccount';
 import { type AvailabilityPreview, useAvailabilityPreview } from '@/services/availabilityService';
 import { useTrips } from '@/services/tripService';
 import { TripSlots } from './components/TripSlots';
 
 function TripPreviews({ trips }: Pick<AvailabilityPreview, 'trips'>): ReactElement {
+  const navigation = useNavigation();
+  const canEditTrips = usePermission('editTrips');
   const [selectedTripId, setSelectedTripId] = useState<string>();
   const { data: allTrips = [] } = useTrips();
   const trip = trips.find(({ tripId }) => tripId === selectedTripId) ?? trips[0];
@@ -41,7 +46,16 @@ function TripPreviews({ trips }: Pick<AvailabilityPreview, 'trips'>): ReactEleme
           tone="warning"
           title="Guests can’t book this trip"
           message="It needs free time that fits it from start to finish. Check its length and departure times against your hours and booking limits."
-        />
+        >
+          {canEditTrips && (
+            <Button
+              label="Edit trip"
+              variant="tonal"
+              className="min-w-40"
+              onPress={() => navigation.navigate('TripEditor', { tripId: trip.tripId })}
+            />
+          )}
+        </Notice>
       )}
     </>
   );

@@ -7,12 +7,12 @@ it('accepts windows that touch', () => {
 });
 
 it.each([
-  ['11:30', '18:00', /^11:30\sAM\s–\s6\sPM overlaps 6\sAM\s–\s12\sPM\.$/],
-  ['18:00', '18:00', /^The end must be after the start\.$/],
+  ['11:30', '18:00', '11:30\u00A0AM – 6\u00A0PM overlaps 6\u00A0AM – 12\u00A0PM.'],
+  ['18:00', '18:00', 'The end must be after the start.'],
 ])('refuses a second window from %s to %s', (start, end, expectedMessage) => {
   expect(findWindowError([MORNING, { start, end }])).toEqual({
     index: 1,
-    message: expect.stringMatching(expectedMessage),
+    message: expectedMessage,
   });
 });
 

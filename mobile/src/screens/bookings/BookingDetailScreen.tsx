@@ -10,14 +10,15 @@ import { BookingDetailView } from './detail/BookingDetailView';
 export function BookingDetailScreen({ route }: ScreenProps<'BookingDetail'>): ReactElement {
   const { bookingId } = route.params;
   const queuedBooking = useQueuedBooking(bookingId);
-  const { data: detail, error, refetch } = useBooking(bookingId);
+  const detailQuery = useBooking(bookingId);
+  const { data: detail, error, refetch } = detailQuery;
   // Until the details load, and without a signal, the calendar's copy stands in for them.
   const booking =
     detail ?? queuedBooking?.preview ?? listCachedBookings().find(({ id }) => id === bookingId);
   const query = { data: hasErrorCode(error, 'NOT_FOUND') ? undefined : booking, error, refetch };
   return (
     <QueryScreen kind="detail" title="Booking" query={query} subject="this booking">
-      {(loadedBooking) => <BookingDetailView booking={loadedBooking} detail={detail} />}
+      {(loadedBooking) => <BookingDetailView booking={loadedBooking} detailQuery={detailQuery} />}
     </QueryScreen>
   );
 }

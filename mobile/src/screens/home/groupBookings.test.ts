@@ -7,6 +7,7 @@ const EMPTY_HOME = {
   nextBookings: [],
   unstaffedBookings: [],
   overdueDepositBookings: [],
+  refundDueBookings: [],
 };
 
 it('separates website requests from phone bookings that wait for a payment', () => {
@@ -18,14 +19,13 @@ it('separates website requests from phone bookings that wait for a payment', () 
   expect(groups).toMatchObject({ requests: [request], unpaidBookings: [phoneBooking] });
 });
 
-it('leaves an unstaffed booking out of the later bookings', () => {
-  const staffed = buildBooking({ id: 'staffed' });
-  const unstaffed = buildBooking({ id: 'unstaffed' });
-  const home = {
-    ...EMPTY_HOME,
-    nextBookings: [staffed, unstaffed],
-    unstaffedBookings: [unstaffed],
-  };
+it.each(['unstaffedBookings', 'overdueDepositBookings', 'refundDueBookings'])(
+  'excludes one of the %s from the later bookings',
+  (listName) => {
+    const unflagged = buildBooking({ id: 'unflagged' });
+    const flagged = buildBooking({ id: 'flagged' });
+    const home = { ...EMPTY_HOME, nextBookings: [unflagged, flagged], [listName]: [flagged] };
 
-  expect(groupBookings(home, TODAY).laterBookings).toEqual([staffed]);
-});
+    expect(groupBookings(home, TODAY).laterBookings).toEqual([unflagged]);
+  },
+);

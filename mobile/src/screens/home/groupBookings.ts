@@ -5,7 +5,11 @@ import { getDatePart } from '@/utils/localTime';
 
 type HomeBookings = Pick<
   Home,
-  'pendingBookings' | 'nextBookings' | 'unstaffedBookings' | 'overdueDepositBookings'
+  | 'pendingBookings'
+  | 'nextBookings'
+  | 'unstaffedBookings'
+  | 'overdueDepositBookings'
+  | 'refundDueBookings'
 >;
 
 interface BookingGroups {
@@ -14,10 +18,12 @@ interface BookingGroups {
   laterBookings: Booking[];
 }
 
-/** Groups bookings by section. Only a request is repeated from the unstaffed and overdue lists. */
+/** Groups bookings by section. Of those flagged in another section, only a request is repeated. */
 export function groupBookings(home: HomeBookings, today: string): BookingGroups {
   const flaggedIds = new Set(
-    [...home.unstaffedBookings, ...home.overdueDepositBookings].map(({ id }) => id),
+    [...home.unstaffedBookings, ...home.overdueDepositBookings, ...home.refundDueBookings].map(
+      ({ id }) => id,
+    ),
   );
   return {
     requests: home.pendingBookings.filter(isGuestRequest),

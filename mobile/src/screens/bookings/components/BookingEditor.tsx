@@ -101,7 +101,7 @@ export function BookingEditor({
         <ScheduleCard
           kind="booking"
           tripId={booking.tripId}
-          timeText={`Now ${formatDateTime(booking.localStart)}`}
+          timeText={`Currently ${formatDateTime(booking.localStart)}`}
           title={booking.guestName}
           subtitle={booking.tripTitle}
         />

@@ -4,6 +4,7 @@ import { ListCard } from '@/components/ListCard';
 import { NotesCard } from '@/components/NotesCard';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { QueuedWriteCard } from '@/components/offline/QueuedWriteCard';
+import { type QueryState, QueryView } from '@/components/query/QueryView';
 import { Screen } from '@/components/screen/Screen';
 import { ScrollBody } from '@/components/screen/ScrollBody';
 import { useBookingWithQueuedPayments } from '@/hooks/useBookingWithQueuedPayments';
@@ -24,14 +25,15 @@ import { RecordPaymentSheet } from './RecordPaymentSheet';
 
 interface BookingDetailViewProps {
   booking: Booking;
-  /** Absent for a queued booking, and for one that is cached only as part of the calendar. */
-  detail: BookingDetail | undefined;
+  /** Has no data for a queued booking, or for one that is cached only as part of the calendar. */
+  detailQuery: QueryState<BookingDetail>;
 }
 
 export function BookingDetailView({
   booking: savedBooking,
-  detail,
+  detailQuery,
 }: BookingDetailViewProps): ReactElement {
+  const detail = detailQuery.data;
   const booking = useBookingWithQueuedPayments(savedBooking);
   const queuedBooking = useQueuedBooking(booking.id);
   const queuedPayments = useQueuedPayments(booking.id);
@@ -66,11 +68,15 @@ export function BookingDetailView({
         ))}
         {booking.notes ? <NotesCard notes={booking.notes} /> : null}
         {detail?.status === 'completed' && <BookingReview booking={detail} />}
-        {detail && (
-          <ListCard>
-            <CrewRow booking={detail} />
-            <MessagesRow booking={detail} />
-          </ListCard>
+        {!queuedBooking && (
+          <QueryView query={detailQuery} subject="the other details" skeletonHeights={[130]}>
+            {(loadedDetail) => (
+              <ListCard>
+                <CrewRow booking={loadedDetail} />
+                <MessagesRow booking={loadedDetail} />
+              </ListCard>
+            )}
+          </QueryView>
         )}
       </ScrollBody>
       {isPaymentSheetOpen && (

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useBusiness } from '@/hooks/useAccount';
 import type { PartyPrice } from '@/types/models';
-import { formatGuestCount } from '@/utils/formatText';
+import { formatGuestCount, preventWrapping } from '@/utils/formatText';
 import { type Currency, formatMoney } from '@/utils/money';
 import { findCapacityError } from './fieldRules';
 
@@ -24,7 +24,8 @@ function describePricing(prices: PartyPrice[], currency: Currency): string {
   const basePrice = prices[0]?.totalPrice ?? 0;
   const firstIncrease = prices.find((price) => price.totalPrice > basePrice);
   if (!firstIncrease) return `Up to ${formatGuestCount(prices.length)} included`;
-  return `${firstIncrease.partySize - 1} included, ${formatMoney(firstIncrease.totalPrice - basePrice, currency)} each extra`;
+  const extraPrice = formatMoney(firstIncrease.totalPrice - basePrice, currency);
+  return `${firstIncrease.partySize - 1} included, ${preventWrapping(`${extraPrice} each extra`)}`;
 }
 
 export function PartySizeField<Input extends FieldValues, Output>({

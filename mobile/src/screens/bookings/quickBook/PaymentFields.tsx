@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { getLinkChannel, type LinkChannel } from '@/screens/payments/paymentLinkText';
 import { PaymentSetupWarning } from '@/screens/payments/PaymentSetupWarning';
+import { useIsOffline } from '@/stores/connectivityStore';
 import type { PartyPrice } from '@/types/models';
 import { AmountField } from '../fields/AmountField';
 import type { QuickBookFieldsProps } from './quickBookValues';
@@ -19,18 +20,23 @@ const LINK_HINTS: Record<LinkChannel, string> = {
   share: 'Add an email or phone, or share the link from the booking.',
 };
 
+const OFFLINE_TEXT_HINT = 'Once you have a signal, text the link from the booking.';
+
 interface PaymentFieldsProps extends QuickBookFieldsProps {
   price: PartyPrice | undefined;
 }
 
 export function PaymentFields({ form, price }: PaymentFieldsProps): ReactElement {
   const { control } = form;
+  const isOffline = useIsOffline();
   const paymentChoice = useWatch({ control, name: 'paymentChoice' });
   const linkChannel = useWatch({
     control,
     name: 'guest',
     compute: ({ email, phone }) => getLinkChannel(email, phone),
   });
+  const linkHint =
+    isOffline && linkChannel === 'text' ? OFFLINE_TEXT_HINT : LINK_HINTS[linkChannel];
   return (
     <>
       <SegmentedField
@@ -38,7 +44,7 @@ export function PaymentFields({ form, price }: PaymentFieldsProps): ReactElement
         name="paymentChoice"
         label="Payment"
         options={PAYMENT_OPTIONS}
-        hint={paymentChoice === 'card_link' ? LINK_HINTS[linkChannel] : undefined}
+        hint={paymentChoice === 'card_link' ? linkHint : undefined}
       />
       {paymentChoice === 'card_link' && <PaymentSetupWarning />}
       {paymentChoice === 'cash' && price && (

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
-import { formatDateRange, formatLocal } from '@/utils/formatTime';
+import { formatDateRange, formatLocal, formatMonth } from '@/utils/formatTime';
 import { getMonthPart, getWeekStart, shiftDate, shiftMonth } from '@/utils/localTime';
 import type { DateSelection } from '../DateSelection';
 import type { CalendarView } from '../routes';
@@ -11,7 +11,8 @@ const FULL_MONTH_NAME_WIDTH = 385;
 
 function formatTitle(view: CalendarView, date: string, isNarrow: boolean): string {
   if (view === 'list') return 'Bookings';
-  if (view === 'month') return formatLocal(date, isNarrow ? 'MMM yyyy' : 'MMMM yyyy');
+  if (isNarrow) return formatLocal(date, 'MMM yyyy');
+  if (view === 'month') return formatMonth(date);
   const weekStart = getWeekStart(date);
   return formatDateRange(weekStart, shiftDate(weekStart, 6));
 }

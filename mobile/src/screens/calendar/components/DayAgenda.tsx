@@ -6,7 +6,8 @@ import { BookingCard } from '@/components/schedule/BookingCard';
 import { CONFLICT_PILL } from '@/components/schedule/bookingPills';
 import { ScheduleCard } from '@/components/schedule/ScheduleCard';
 import { Section } from '@/components/Section';
-import { formatLongDate, formatSpan } from '@/utils/formatTime';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { formatDate, formatLongDate, formatSpan } from '@/utils/formatTime';
 import { getDayRange } from '@/utils/localTime';
 import { listConflictingIds, listItemsOnDate, type ScheduleItem } from '@/utils/scheduleItems';
 import type { CalendarViewProps } from '../DateSelection';
@@ -42,11 +43,12 @@ interface DayAgendaProps extends Omit<CalendarViewProps, 'onSelectDate'> {
 
 export function DayAgenda({ date, today, userId, items }: DayAgendaProps): ReactElement {
   const { openQuickBook, openBlockEditor } = useCalendarActions(userId);
+  const isNarrow = useIsNarrow();
   const dayItems = listItemsOnDate(items, date);
   const conflictingIds = listConflictingIds(dayItems);
   return (
     <Section
-      title={formatLongDate(date)}
+      title={isNarrow ? formatDate(date) : formatLongDate(date)}
       action={{ label: 'Block time', onPress: () => openBlockEditor(getDayRange(date)) }}
     >
       {date >= today && <DayHoursRow date={date} filteredUserId={userId} />}

@@ -3,28 +3,41 @@ import { View } from 'react-native';
 import { ConflictBadge } from '@/components/schedule/ConflictBadge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatCount, getFirstName } from '@/utils/formatText';
 import { formatCompactTime } from '@/utils/formatTime';
+import { getTimePart } from '@/utils/localTime';
 import { listConflicts, listItemsOnDate, type ScheduleItem } from '@/utils/scheduleItems';
 import { ItemTile } from './ItemTile';
 
 const MAX_TILE_COUNT = 3;
 
-function getTileLabel(item: ScheduleItem): string {
-  if (item.kind === 'booking') return formatCompactTime(item.localStart);
-  return item.kind === 'block' ? 'Off' : 'Busy';
+function getTileLabel(item: ScheduleItem, isNarrow: boolean): string {
+  if (item.kind !== 'booking') return item.kind === 'block' ? 'Off' : 'Busy';
+  const label = formatCompactTime(item.localStart);
+  // A narrow tile fits the minutes or the a/p suffix, not both.
+  return isNarrow && label.includes(':') ? label.slice(0, -1) : label;
 }
 
-function DayTiles({ items }: { items: ScheduleItem[] }): ReactElement {
+/** Items that start before noon are at the top of the cell, and the others at the bottom. */
+function DayTiles({
+  items,
+  isSelected,
+}: {
+  items: ScheduleItem[];
+  isSelected: boolean;
+}): ReactElement {
+  const isNarrow = useIsNarrow();
   const hiddenCount = items.length - MAX_TILE_COUNT;
+  const firstAfternoonItem = items.find((item) => getTimePart(item.localStart) >= '12:00');
   return (
-    <View className="flex-1 justify-center gap-0.5 px-px py-1">
+    <View className={`flex-1 gap-0.5 px-px py-1 ${isSelected ? 'bg-surfaceMuted' : ''}`}>
       {items.slice(0, MAX_TILE_COUNT).map((item) => (
         <ItemTile
           key={item.id}
           item={item}
-          label={getTileLabel(item)}
-          className="h-5 items-center justify-center rounded-md"
+          label={getTileLabel(item, isNarrow)}
+          className={`h-5 items-center justify-center rounded-md ${item === firstAfternoonItem ? 'mt-auto' : ''}`}
         />
       ))}
       {hiddenCount > 0 && (
@@ -35,7 +48,6 @@ function DayTiles({ items }: { items: ScheduleItem[] }): ReactElement {
           className="text-center"
         >{`+${hiddenCount}`}</Text>
       )}
-      {items.length === 0 && <View className="size-1 self-center rounded-full bg-inputBorder" />}
       {listConflicts(items).length > 0 && <ConflictBadge />}
     </View>
   );
@@ -44,12 +56,19 @@ function DayTiles({ items }: { items: ScheduleItem[] }): ReactElement {
 interface MemberWeekRowProps {
   name: string;
   dates: string[];
+  selectedDate: string;
   /** The member's items in this week. */
   items: ScheduleItem[];
   onPress: () => void;
 }
 
-export function MemberWeekRow({ name, dates, items, onPress }: MemberWeekRowProps): ReactElement {
+export function MemberWeekRow({
+  name,
+  dates,
+  selectedDate,
+  items,
+  onPress,
+}: MemberWeekRowProps): ReactElement {
   const firstName = getFirstName(name);
   const lastName = name.slice(firstName.length).trim();
   const bookingCount = items.filter((item) => item.kind === 'booking').length;
@@ -71,7 +90,11 @@ export function MemberWeekRow({ name, dates, items, onPress }: MemberWeekRowProp
         ) : null}
       </View>
       {dates.map((date) => (
-        <DayTiles key={date} items={listItemsOnDate(items, date)} />
+        <DayTiles
+          key={date}
+          items={listItemsOnDate(items, date)}
+          isSelected={date === selectedDate}
+        />
       ))}
     </Touchable>
   );

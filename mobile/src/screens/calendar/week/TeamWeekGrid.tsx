@@ -41,6 +41,7 @@ export function TeamWeekGrid({
           key={userId}
           name={displayName}
           dates={dates}
+          selectedDate={selection.date}
           items={filterItemsByMember(items, userId)}
           onPress={() => onSelectMember(userId)}
         />

@@ -40,6 +40,13 @@ export function WeekGrid({
           />
         ))}
       </View>
+      {items.length === 0 && (
+        <Text variant="caption" color="info" className="bg-infoTint px-3 py-2 text-center">
+          {actions.openQuickBook
+            ? 'Tap an hour to book it, or hold to block it'
+            : 'Tap an hour to block it'}
+        </Text>
+      )}
       <View className="flex-row py-2.5 pr-1">
         <View aria-hidden className="-mt-2 w-9 pl-1.5">
           {listHours(hours).map((hour) => (

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconWell } from '@/components/IconWell';
-import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { useNow } from '@/hooks/useNow';
 import { type CalendarSource, useSyncSources } from '@/services/calendarSourceService';
 import { showError, showSuccess, showToast } from '@/utils/feedback';
@@ -28,8 +29,16 @@ export function SyncStatusCard({ sources }: { sources: CalendarSource[] }): Reac
   const { state, text } = summarizeSync(sources, useNow());
   const { subtitle, ...iconProps } = APPEARANCES[state];
   return (
-    <Card className="gap-1 px-4 pb-4 pt-1.5">
-      <ListRow title={text} subtitle={subtitle} leading={<IconWell {...iconProps} />} />
+    <Card>
+      <View className="flex-row items-center gap-3">
+        <IconWell {...iconProps} />
+        <View className="flex-1">
+          <Text variant="row">{text}</Text>
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        </View>
+      </View>
       <Button
         isCompact
         label="Sync now"

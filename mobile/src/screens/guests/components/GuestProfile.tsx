@@ -9,6 +9,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { NotesCard } from '@/components/NotesCard';
 import { Text } from '@/components/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { Guest } from '@/types/models';
 import { formatCount } from '@/utils/formatText';
 
@@ -16,7 +17,7 @@ function ContactLine({ icon, text }: { icon: IconName; text: string }): ReactEle
   return (
     <View className="flex-row items-center gap-2">
       <Icon name={icon} size={16} />
-      <Text selectable color="textMuted" className="flex-1">
+      <Text selectable color="textMuted" className="min-w-0 flex-1">
         {text}
       </Text>
     </View>
@@ -29,13 +30,14 @@ interface GuestProfileProps {
 }
 
 export function GuestProfile({ guest, onEdit }: GuestProfileProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Card>
         <View className="flex-row items-center gap-3">
           <Avatar isLarge name={guest.name} />
           <View className="flex-1">
-            <Text variant="heading">{guest.name}</Text>
+            <Text variant={isNarrow ? 'section' : 'heading'}>{guest.name}</Text>
             <Text color="textMuted">{formatCount(guest.bookingCount, 'trip')}</Text>
           </View>
         </View>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/Banner';
 import { LinkButton } from '@/components/LinkButton';
-import { usePermission } from '@/hooks/useAccount';
 import { useDismissConflictAlert } from '@/services/homeService';
 import type { Schemas } from '@/types/models';
 import { describeOverlap } from '@/utils/describeConflict';
@@ -16,7 +15,6 @@ const COLLAPSED_ALERT_COUNT = 2;
 
 function ConflictAlert({ alert }: { alert: Alert }): ReactElement {
   const navigation = useNavigation();
-  const canDismiss = usePermission('manageOwnBookings');
   const dismissAlert = useDismissConflictAlert();
   return (
     <Banner
@@ -27,9 +25,7 @@ function ConflictAlert({ alert }: { alert: Alert }): ReactElement {
         label: 'Review',
         onPress: () => navigation.navigate('BookingDetail', { bookingId: alert.bookingId }),
       }}
-      onDismiss={
-        canDismiss ? (): void => dismissAlert.mutate(alert.id, { onError: showError }) : undefined
-      }
+      onDismiss={() => dismissAlert.mutate(alert.id, { onError: showError })}
     />
   );
 }

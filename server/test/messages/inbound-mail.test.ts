@@ -67,6 +67,19 @@ describe('content', () => {
     ]);
   });
 
+  it('keeps a text part that precedes an unrelated HTML part', async () => {
+    const raw = [
+      'Content-Type: multipart/mixed; boundary=part\n',
+      '--part\nContent-Type: text/plain\n\nWe are four.',
+      '--part\nContent-Type: text/html\n\n<p>Is there parking?</p>',
+      '--part--',
+    ].join('\n');
+
+    expect(await receiveEmail({ raw })).toMatchObject([
+      { body: 'We are four.\n\nIs there parking?' },
+    ]);
+  });
+
   it('uses the subject of an empty email as its body', async () => {
     expect(await receiveEmail({ text: '', subject: 'Running late' })).toMatchObject([
       { body: 'Running late' },

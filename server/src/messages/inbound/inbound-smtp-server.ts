@@ -6,11 +6,12 @@ import {
   type OnApplicationBootstrap,
   type OnModuleDestroy,
 } from '@nestjs/common';
+import { Piscina } from 'piscina';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerEnvelope } from 'smtp-server';
 import { AppConfig } from '../../common/config/app-config.js';
 import { StartupError } from '../../common/errors/startup-error.js';
 import { InboundMailService } from './inbound-mail.service.js';
-import { parseReply } from './parse-reply.js';
+import type { ParseResult } from './parse-reply.worker.js';
 import { SmtpError } from './smtp-error.js';
 
 const MAX_EMAIL_MEGABYTES = 25;
@@ -30,6 +31,14 @@ async function readSource(stream: SMTPServerDataStream): Promise<Buffer> {
 export class InboundSmtpServer implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly logger = new Logger(InboundSmtpServer.name);
   private readonly smtpServer: SMTPServer;
+  /** A large or malformed email takes seconds to parse, which must not block requests. */
+  private readonly parserPool = new Piscina<Uint8Array, ParseResult>({
+    filename: new URL('./parse-reply.worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 60_000,
+    resourceLimits: { maxOldGenerationSizeMb: 512 },
+  });
 
   constructor(
     private readonly config: AppConfig,
@@ -62,8 +71,9 @@ export class InboundSmtpServer implements OnApplicationBootstrap, OnModuleDestro
     });
   }
 
-  onModuleDestroy(): Promise<void> {
-    return new Promise((resolve) => this.smtpServer.close(resolve));
+  async onModuleDestroy(): Promise<void> {
+    await new Promise<void>((resolve) => this.smtpServer.close(resolve));
+    await this.parserPool.destroy();
   }
 
   private async receiveEmail(
@@ -74,9 +84,8 @@ export class InboundSmtpServer implements OnApplicationBootstrap, OnModuleDestro
     // Bounces and vacation notices have an empty envelope sender.
     if (!mailFrom || mailFrom.address === '') return;
 
-    const reply = await parseReply(source).catch((error: Error) => {
-      throw new SmtpError(554, error.message);
-    });
+    const { reply, errorMessage } = await this.parserPool.run(source);
+    if (errorMessage) throw new SmtpError(554, errorMessage);
     if (!reply) return;
     for (const { address } of rcptTo) await this.inboundMail.storeReply(address, reply);
   }

@@ -65,7 +65,7 @@ function removeHistory(text: string): string {
 }
 
 /** Reads a raw email. Returns undefined for an auto-reply, and rejects for an unreadable email. */
-export async function parseReply(source: Buffer | string): Promise<Reply | undefined> {
+export async function parseReply(source: Buffer): Promise<Reply | undefined> {
   const email = await simpleParser(source, {
     keepCidLinks: true,
     skipHtmlToText: true,

@@ -9,6 +9,7 @@ import { createGuestActor } from '../common/access/create-guest-actor.js';
 import { PublicUrls } from '../common/config/public-urls.js';
 import { Database } from '../common/database/database.js';
 import { ConflictError, NotFoundError, ReplayMismatchError } from '../common/errors/api-error.js';
+import { LocalTimeService } from '../common/time/local-time.service.js';
 import { GuestsService } from '../guests/guests.service.js';
 import { TripsService } from '../trips/trips.service.js';
 import type { CreatePublicBookingDto, PublicBookingDto } from './dto/public-booking.dto.js';
@@ -22,6 +23,7 @@ export class PublicBookingsService {
     private readonly publicBookingsRepository: PublicBookingsRepository,
     private readonly bookingWriter: BookingWriter,
     private readonly guestsService: GuestsService,
+    private readonly localTimeService: LocalTimeService,
     private readonly publicUrls: PublicUrls,
     private readonly scheduler: BookingScheduler,
     private readonly slotsService: SlotsService,
@@ -61,7 +63,7 @@ export class PublicBookingsService {
   }
 
   private async buildBooking(
-    { businessId, instantBook, candidateUserIds }: TripBusiness,
+    { businessId, timeZone, instantBook, candidateUserIds }: TripBusiness,
     { tripId, localStart, partySize, guest: contact, notes }: CreatePublicBookingDto,
   ): Promise<BookingRecord> {
     const [trip, slot] = await Promise.all([
@@ -71,6 +73,8 @@ export class PublicBookingsService {
     if (!trip.active) throw new NotFoundError('Trip', tripId);
     // A member who got their first hours after `candidateUserIds` was read is not locked.
     if (!slot || !candidateUserIds.includes(slot.userId)) {
+      // A time that does not exist is a 400 rather than a conflict.
+      await this.localTimeService.resolveLocalTime(localStart, timeZone);
       throw new ConflictError(
         'SLOT_UNAVAILABLE',
         `localStart ${localStart} is not an open slot of trip ${tripId}`,

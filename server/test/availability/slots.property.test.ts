@@ -103,8 +103,8 @@ async function listBookableTimes(tripId: string, date: string) {
       partySize: 2,
       guest: { name: 'Lee Park', phone: '555-0142' },
     });
-    expect(status).toBeOneOf([201, 409]);
-    if (status === 409) continue;
+    expect(status).toBeOneOf([201, 400, 409]);
+    if (status !== 201) continue;
     bookableTimes.push(time);
     await app.database.executeStatement(sql`
       UPDATE bookings SET status = 'cancelled' WHERE trip_id = ${tripId} AND status = 'pending'`);

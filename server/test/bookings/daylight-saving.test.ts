@@ -5,6 +5,7 @@ import {
   createBusinessFixture,
   postBooking,
 } from '../support/booking-fixtures.js';
+import { postPublicBooking } from '../support/site-fixtures.js';
 import { createTestApp } from '../support/test-app.js';
 
 const app = await createTestApp();
@@ -14,6 +15,14 @@ describe('when New York skips 02:00 to 03:00 on 2027-03-14', () => {
     const { owner, trip } = await createBusinessFixture(app);
 
     const response = await postBooking(owner, trip, { localStart: '2027-03-14T02:30' });
+
+    expect(response.body).toMatchObject({ statusCode: 400, code: 'SKIPPED_LOCAL_TIME' });
+  });
+
+  it('returns 400 for a skipped localStart of a public booking', async () => {
+    const { trip } = await createBusinessFixture(app);
+
+    const response = await postPublicBooking(app, trip, { localStart: '2027-03-14T02:30' });
 
     expect(response.body).toMatchObject({ statusCode: 400, code: 'SKIPPED_LOCAL_TIME' });
   });

@@ -8,6 +8,15 @@ interface ResolvedTime {
   isSkipped: boolean;
 }
 
+export class SkippedLocalTimeError extends BadRequestError {
+  constructor(localTime: string, timeZone: string) {
+    super(
+      'SKIPPED_LOCAL_TIME',
+      `Local time ${localTime} does not exist in ${timeZone}: daylight saving skips it`,
+    );
+  }
+}
+
 /** Converts local times in PostgreSQL, the single source of time zone data for the schedule. */
 @Injectable()
 export class LocalTimeService {
@@ -16,12 +25,7 @@ export class LocalTimeService {
   /** Returns the UTC instant. An ambiguous time is standard time; a skipped time is a 400. */
   async resolveLocalTime(localTime: string, timeZone: string): Promise<string> {
     const { instant, isSkipped } = await this.convertLocalTime(localTime, timeZone);
-    if (isSkipped) {
-      throw new BadRequestError(
-        'SKIPPED_LOCAL_TIME',
-        `Local time ${localTime} does not exist in ${timeZone}: daylight saving skips it`,
-      );
-    }
+    if (isSkipped) throw new SkippedLocalTimeError(localTime, timeZone);
     return instant;
   }
 

@@ -3,6 +3,7 @@ import { Get, Header, HttpStatus, Param, Post, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { RateLimit } from '../../common/access/rate-limit.js';
 import { ConflictError, ReplayMismatchError } from '../../common/errors/api-error.js';
+import { SkippedLocalTimeError } from '../../common/time/local-time.service.js';
 import { PUBLIC_BOOKING_RATE_LIMIT } from '../../public-bookings/public-booking-rate-limit.js';
 import { PublicBookingsService } from '../../public-bookings/public-bookings.service.js';
 import {
@@ -68,7 +69,8 @@ export class BookingFormController {
       const { url } = await this.publicBookingsService.createBooking(request);
       response.redirect(HttpStatus.SEE_OTHER, new URL(url).pathname);
     } catch (error) {
-      if (error instanceof ConflictError) return sendForm(HttpStatus.CONFLICT, {});
+      if (error instanceof ConflictError || error instanceof SkippedLocalTimeError)
+        return sendForm(error.getStatus(), {});
       if (!(error instanceof ReplayMismatchError)) throw error;
       return sendForm(HttpStatus.UNPROCESSABLE_ENTITY, { idempotencyKey: USED_KEY_MESSAGE });
     }

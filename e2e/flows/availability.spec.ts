@@ -55,15 +55,23 @@ test('each booking setting saves at once', async ({ app }) => {
     .toMatchObject({ instantBook: true, minNoticeHours: 48 });
 });
 
-test('a failed save rolls back and says so', async ({ app }) => {
-  const { owner } = await createOpenBusinessFixture();
-  await app.openAs(owner, '/availability');
-  await app.failRequests('availability');
+test.describe('a failed save', () => {
+  test.beforeEach(async ({ app }) => {
+    const { owner } = await createOpenBusinessFixture();
+    await app.openAs(owner, '/availability');
+    await app.failRequests('availability');
+    await app.toggleSwitch('Open on Mondays');
+  });
 
-  await app.toggleSwitch('Open on Mondays');
+  test('shows an error', async ({ app }) => {
+    await expect(app.findText(/^Your last change wasn’t saved/)).toBeVisible();
+  });
 
-  await expect(app.findText(/^Your last change wasn’t saved/)).toBeVisible();
-  await expect(app.findControl('switch', 'Open on Mondays')).toBeChecked();
+  test('rolls the change back', async ({ app }) => {
+    await app.findText('Not saved').waitFor();
+
+    await expect(app.findControl('switch', 'Open on Mondays')).toBeChecked();
+  });
 });
 
 test('inverted hours show an error and are not saved', async ({ app }) => {

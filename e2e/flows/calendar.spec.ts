@@ -82,12 +82,19 @@ test('the list finds a booking by phone number', async ({ app }) => {
   ]);
 });
 
-test('one tap closes the selected day, and says that its booking stays', async ({ app }) => {
+test('closing a day says that its booking stays', async ({ app }) => {
   await openCalendar(app, 'month', WEDNESDAYS);
 
   await app.toggleSwitch('Open on your website');
 
   await expect(app.findText('Wed, Jun 10, 2099 closed. 1 booking stays.')).toBeVisible();
+});
+
+test('one tap closes the selected day', async ({ app }) => {
+  await openCalendar(app, 'month', WEDNESDAYS);
+
+  await app.toggleSwitch('Open on your website');
+
   await expect(app.findControl('radio', 'Wednesday, June 10, 1 booking, closed')).toBeVisible();
 });
 

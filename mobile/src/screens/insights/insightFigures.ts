@@ -2,7 +2,7 @@ import type { PillProps } from '@/components/Pill';
 
 const MAX_SHOWN_PERCENT = 999;
 
-export interface Change {
+interface Change {
   pill: PillProps;
   /** The pill as a screen reader says it. */
   description: string;

@@ -6,7 +6,6 @@ import { Field } from '@/components/form/Field';
 import { Icon } from '@/components/Icon';
 import { PhotoSourceButtons } from '@/components/photo/PhotoSourceButtons';
 import { TileGrid } from '@/components/photo/TileGrid';
-import { Pill } from '@/components/Pill';
 import { Touchable } from '@/components/Touchable';
 import { getCoordinates } from '@/utils/mapRegion';
 import type { NewPhotosValues } from '../photoForm';
@@ -38,8 +37,13 @@ export function DevicePhotosField({
           >
             <Image accessibilityLabel="" source={photo.uri} style={{ flex: 1 }} />
             {getCoordinates(photo.fields) && (
-              <View className="absolute bottom-1.5 left-1">
-                <Pill tone="success" icon="location" label="Pinned" />
+              <View
+                accessible
+                role="img"
+                aria-label="Has a pin"
+                className="absolute bottom-1.5 left-1.5 size-7 items-center justify-center rounded-full bg-successTint"
+              >
+                <Icon name="location" size={16} color="success" />
               </View>
             )}
             <Touchable

@@ -48,7 +48,7 @@ export function HeroField({ control, defaultHeadline }: HeroFieldProps): ReactEl
           </Text>
         </LinearGradient>
       </View>
-      <View className="flex-row gap-2 p-3">
+      <View className="flex-row flex-wrap gap-2 p-3">
         <Button
           isCompact
           label={photoId ? 'Change photo' : 'Choose a hero photo'}

@@ -22,5 +22,5 @@ test('the payments of a year are exported as a CSV file', async ({ app, page }) 
 
   await app.pressButton('Export payments');
 
-  expect(await readFile(await (await download).path(), 'utf8')).toContain(',Cash,Paid,125.00,');
+  expect(await readFile(await (await download).path(), 'utf8')).toContain('"Cash","Paid","125.00"');
 });

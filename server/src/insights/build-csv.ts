@@ -69,6 +69,6 @@ export function buildCsv<Row>(columns: CsvColumns<Row>, rows: Row[]): string {
     // Gnumeric guesses the separator from the first quoted cell, which must be a heading.
     quoted: true,
     // Where the list separator is a semicolon, a spreadsheet starts new cells inside the text.
-    cast: { string: (text) => text.replace(/(?<=[;\t\n\r][ "]*)[=+\-@]/g, "'$&") },
+    cast: { string: (text) => text.replace(/[;\t\n\r][ "]*(?=[=+\-@])/g, "$&'") },
   });
 }

@@ -69,17 +69,11 @@ export class InsightsRepository {
 
   /** Lists every trip, in order of title. */
   listRevenues(member: Member, periodDays: number): Promise<TripRevenue[]> {
-    // A full join cannot be a nested loop, which would look up one booking per payment.
     return this.database.queryRows(sql`
       WITH totals AS MATERIALIZED (
-        SELECT booking.trip_id, sum(payment.amount) AS revenue
-        FROM (
-          SELECT booking_id, amount FROM payments
-          WHERE ${matchCountedPayments(member, getCurrentPeriod(periodDays))}
-        ) payment
-        FULL JOIN (SELECT id, trip_id FROM bookings WHERE business_id = ${member.businessId}) booking
-          ON booking.id = payment.booking_id
-        GROUP BY booking.trip_id
+        SELECT trip_id, sum(amount) AS revenue FROM payments
+        WHERE ${matchCountedPayments(member, getCurrentPeriod(periodDays))}
+        GROUP BY trip_id
       )
       SELECT trip.id AS "tripId", trip.title, coalesce(totals.revenue, 0) AS revenue
       FROM trips trip LEFT JOIN totals ON totals.trip_id = trip.id

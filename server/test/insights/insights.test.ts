@@ -182,6 +182,20 @@ describe('the figures of 30 days', async () => {
   });
 });
 
+it('moves the revenue of a booking to the trip that it is changed to', async () => {
+  const { owner, trip } = await createBusinessFixture(app);
+  const otherTrip = await createTripFixture(owner);
+  const { id } = await createBookingFixture(owner, trip, {
+    paymentChoice: 'cash',
+    cashAmount: 500,
+  });
+
+  await owner.api.patch(`/bookings/${id}`, { tripId: otherTrip.id }).expect(200);
+
+  const { body } = await owner.api.get('/insights');
+  expect(body.trips).toMatchObject([{ tripId: otherTrip.id, revenue: 500 }]);
+});
+
 it('refuses a period other than 30, 90 or 365 days', async () => {
   const owner = await createOwnerFixture(app);
 

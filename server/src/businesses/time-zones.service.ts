@@ -8,13 +8,16 @@ import type { NamedOptionDto } from './dto/business-options.dto.js';
 /** The time zones that both PostgreSQL and the JavaScript runtime know. */
 @Injectable()
 export class TimeZonesService {
-  /** Cached, because validating a zone constructs a formatter. */
+  /** Cached, because each zone needs a formatter, which costs time and memory. */
   private cachedTimeZones?: NamedOptionDto[];
 
   constructor(private readonly businessesRepository: BusinessesRepository) {}
 
   async listTimeZones(): Promise<NamedOptionDto[]> {
-    this.cachedTimeZones ??= (await this.businessesRepository.listTimeZoneIds())
+    if (this.cachedTimeZones) return this.cachedTimeZones;
+    const ids = await this.businessesRepository.listTimeZoneIds();
+    // A concurrent request may have built the list meanwhile.
+    this.cachedTimeZones ??= ids
       .filter(isTimeZone)
       .map((id) => ({ id, name: getTimeZoneName(id) }));
     return this.cachedTimeZones;

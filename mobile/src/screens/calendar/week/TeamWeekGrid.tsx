@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { useMembers } from '@/services/memberService';
-import { isDateClosed, type OpenWindows } from '@/utils/openHours';
+import type { OpenWindows } from '@/utils/openHours';
 import { filterItemsByMember, type ScheduleItem } from '@/utils/scheduleItems';
 import type { DateSelection } from '../DateSelection';
-import { DayHeading } from './DayHeading';
+import { DayHeadings } from './DayHeadings';
 import { MemberWeekRow } from './MemberWeekRow';
 
 interface TeamWeekGridProps extends DateSelection {
@@ -27,14 +27,7 @@ export function TeamWeekGrid({
   return (
     <Card className="overflow-hidden">
       <View className="flex-row py-2 pl-16 pr-1">
-        {dates.map((day) => (
-          <DayHeading
-            key={day}
-            day={day}
-            isClosed={isDateClosed(openWindows, day)}
-            {...selection}
-          />
-        ))}
+        <DayHeadings dates={dates} openWindows={openWindows} {...selection} />
       </View>
       {members.map(({ userId, displayName }) => (
         <MemberWeekRow

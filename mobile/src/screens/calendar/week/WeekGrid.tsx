@@ -4,12 +4,12 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { formatLocal } from '@/utils/formatTime';
 import { convertHourToTime } from '@/utils/localTime';
-import { isDateClosed, type OpenWindows } from '@/utils/openHours';
+import type { OpenWindows } from '@/utils/openHours';
 import { listConflictingIds, type ScheduleItem } from '@/utils/scheduleItems';
 import type { CalendarViewProps } from '../DateSelection';
 import { useCalendarActions } from '../useCalendarActions';
 import { DayColumn } from './DayColumn';
-import { DayHeading } from './DayHeading';
+import { DayHeadings } from './DayHeadings';
 import { calculateVisibleHours, HOUR_HEIGHT, listHours } from './weekLayout';
 
 interface WeekGridProps extends CalendarViewProps {
@@ -31,14 +31,7 @@ export function WeekGrid({
   return (
     <Card className="overflow-hidden">
       <View className="flex-row border-b border-border py-2 pl-9 pr-1">
-        {dates.map((day) => (
-          <DayHeading
-            key={day}
-            day={day}
-            isClosed={isDateClosed(openWindows, day)}
-            {...selection}
-          />
-        ))}
+        <DayHeadings dates={dates} openWindows={openWindows} {...selection} />
       </View>
       {items.length === 0 && (
         <Text variant="caption" color="info" className="bg-infoTint px-3 py-2 text-center">

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatLocal, formatLongDate } from '@/utils/formatTime';
+import { isDateClosed, type OpenWindows } from '@/utils/openHours';
 import type { DateSelection } from '../DateSelection';
+
+interface DayHeadingsProps extends DateSelection {
+  dates: string[];
+  openWindows: OpenWindows;
+}
 
 interface DayHeadingProps extends DateSelection {
   day: string;
   isClosed: boolean;
 }
 
-export function DayHeading({
-  day,
-  isClosed,
-  date,
-  today,
-  onSelectDate,
-}: DayHeadingProps): ReactElement {
+function DayHeading({ day, isClosed, date, today, onSelectDate }: DayHeadingProps): ReactElement {
   const isSelected = day === date;
   const unselectedClassName = day === today ? 'bg-infoTint' : '';
   return (
@@ -34,4 +34,14 @@ export function DayHeading({
       </Text>
     </Touchable>
   );
+}
+
+export function DayHeadings({
+  dates,
+  openWindows,
+  ...selection
+}: DayHeadingsProps): ReactElement[] {
+  return dates.map((day) => (
+    <DayHeading key={day} day={day} isClosed={isDateClosed(openWindows, day)} {...selection} />
+  ));
 }

@@ -25,7 +25,7 @@ export function AddPhotosScreen({ navigation, route }: ScreenProps<'AddPhotos'>)
     defaultValues: { photos: [], tripId: route.params.tripId ?? null, pin: null },
     onSubmit: async (values) => {
       await queuePhotos(photoFiles, applyTripAndPin(values));
-      showSuccess(`${formatCount(values.photos.length, 'photo')} added`);
+      showSuccess(`Adding ${formatCount(values.photos.length, 'photo')}`);
       navigation.goBack();
     },
   });

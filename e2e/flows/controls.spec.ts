@@ -19,6 +19,27 @@ test('closes a sheet that is dragged down', async ({ app, page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test.describe('closing a sheet with a changed form', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openAsSeedOwner('/team');
+    await app.pressButton(/^Alex Moreno/);
+    await app.selectOption(/^Mate/);
+    await app.pressButton('Close');
+  });
+
+  test('keeps the change after Keep editing', async ({ app }) => {
+    await app.pressButton('Keep editing');
+
+    await expect(app.findControl('radio', /^Mate/)).toBeChecked();
+  });
+
+  test('closes it after Discard', async ({ app, page }) => {
+    await app.pressButton('Discard');
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+});
+
 test('focuses a field when its suffix is pressed', async ({ app }) => {
   await app.openAsSeedOwner('/trips');
   await app.findText('Sunset Snook').click();

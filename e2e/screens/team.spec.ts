@@ -92,6 +92,14 @@ defineScreen('team-edit-member', async (app) => {
   await app.findText('A mate can’t run trips').waitFor();
 });
 
+defineScreen('team-edit-member-discard', async (app) => {
+  await app.openAsSeedOwner('/team');
+  await app.pressButton(/^Jo Tran/);
+  await app.selectOption(/^Guide/);
+  await app.pressButton('Close');
+  await app.findButton('Keep editing').waitFor();
+});
+
 defineScreen('team-invite-long-names', async (app) => {
   const [{ owner }, invitee] = await Promise.all([
     createLongNameBusinessFixture(),

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type FieldValues, useFormState } from 'react-hook-form';
+import { DISCARD_QUESTION } from '@/constants/discardQuestion';
 import { requestConfirmation } from '@/stores/confirmationStore';
 import type { ZodForm } from './useZodForm';
 
@@ -14,12 +15,9 @@ export function DiscardGuard<Input extends FieldValues, Output>({
 
   // A submit handler leaves the screen while `isSubmitting` is still true.
   usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
-    void requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+    void requestConfirmation(DISCARD_QUESTION).then(
+      (isConfirmed) => isConfirmed && navigation.dispatch(data.action),
+    );
   });
   return null;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { FormError } from '@/components/form/FormError';
 import { SegmentedField } from '@/components/form/SegmentedField';
@@ -48,10 +49,12 @@ export function RecordPaymentSheet({ booking, onClose }: RecordPaymentSheetProps
     },
     fieldsByErrorCode: { BALANCE_EXCEEDED: 'amount' },
   });
+  const { isDirty } = useFormState({ control: form.control });
   return (
     <Sheet
       title="Record payment"
       subtitle={`${booking.guestName} owes ${formatMoney(balance, business)}`}
+      isDirty={isDirty}
       onClose={onClose}
     >
       <AmountField

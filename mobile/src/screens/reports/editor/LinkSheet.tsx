@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
@@ -26,8 +27,9 @@ export function LinkSheet({ url, onChange, onClose }: LinkSheetProps): ReactElem
     defaultValues: { url: url ?? '' },
     onSubmit: (values) => Promise.resolve(applyLink(values.url)),
   });
+  const { isDirty } = useFormState({ control: form.control });
   return (
-    <Sheet title={url ? 'Edit link' : 'Add a link'} onClose={onClose}>
+    <Sheet title={url ? 'Edit link' : 'Add a link'} isDirty={isDirty} onClose={onClose}>
       <TextField
         control={form.control}
         name="url"

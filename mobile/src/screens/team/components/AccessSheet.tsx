@@ -46,7 +46,7 @@ export function AccessSheet({
   const isDemotion = access.role === 'guide' && role === 'mate';
 
   return (
-    <Sheet title={title} subtitle={email ?? undefined} onClose={onClose}>
+    <Sheet title={title} subtitle={email ?? undefined} isDirty={isDirty} onClose={onClose}>
       <AccessField control={form.control} name="access" />
       {isDemotion && demotionWarning ? (
         <Banner tone="warning" title="A mate can’t run trips" message={demotionWarning} />

@@ -32,6 +32,7 @@ export function AssignSheet({ booking, members, onClose }: AssignSheetProps): Re
   const { push } = useAdapters();
   const updateBooking = useUpdateBooking(bookingId);
   const [crew, setCrew] = useState<Crew>({ assignedUserId, mateUserId });
+  const isDirty = crew.assignedUserId !== assignedUserId || crew.mateUserId !== mateUserId;
   const durationMinutes = differenceInMinutes(booking.end, booking.start);
 
   function saveCrew(): void {
@@ -45,7 +46,12 @@ export function AssignSheet({ booking, members, onClose }: AssignSheetProps): Re
   }
 
   return (
-    <Sheet title="Assign crew" subtitle={formatDateTime(localStart)} onClose={onClose}>
+    <Sheet
+      title="Assign crew"
+      subtitle={formatDateTime(localStart)}
+      isDirty={isDirty}
+      onClose={onClose}
+    >
       <CrewPicker
         members={members}
         crew={crew}

@@ -45,7 +45,7 @@ const OWNER_VISITS: Visit[] = [
   ['CalendarConnections', 'calendar-connections', [], 'Tournaments'],
   ['FeedEditor', 'calendar-connections', ['Add a calendar link'], 'Add calendar'],
   ['Inbox', 'inbox', [], 'Dana Whitfield'],
-  ['Thread', 'inbox', ['Dana Whitfield'], 'Half-Day Inshore'],
+  ['Thread', 'inbox', ['Lee Park'], 'Half-Day Inshore'],
   ['NewMessage', 'inbox/new', [], /trips? · /],
   ['Guests', 'guests', [], /trips? · /],
   ['GuestDetail', 'guests', [/trips? · /], 'Book again'],
